@@ -1,0 +1,26 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { resolveApiUrl } from '@/constants/config';
+
+/** Reports the network and foreground state to TanStack Query, which the rest of the app reads. */
+export function startConnectivityTracking(): void {
+  NetInfo.configure({
+    // The default probe contacts a third party. Any answer of our server proves a connection.
+    reachabilityUrl: resolveApiUrl('/health'),
+    reachabilityMethod: 'GET',
+    reachabilityTest: () => Promise.resolve(true),
+  });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}

@@ -1,0 +1,5 @@
+export interface HapticsService {
+  playSelection(): void;
+  playSuccess(): void;
+  playWarning(): void;
+}

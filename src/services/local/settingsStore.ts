@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export const MAP_LAYERS = [
+  'hydrants',
+  'houseNumbers',
+  'roadNumbers',
+  'kmPosts',
+  'orthophoto',
+] as const;
+
+export type MapLayer = (typeof MAP_LAYERS)[number];
+
+export interface Settings {
+  language: 'system' | 'pl' | 'en';
+  appearance: 'system' | 'light' | 'dark';
+  selectedBrigadeId: string | null;
+  layerDefaults: Record<MapLayer, boolean>;
+  isVoiceMuted: boolean;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  language: 'system',
+  appearance: 'system',
+  selectedBrigadeId: null,
+  layerDefaults: {
+    hydrants: false,
+    houseNumbers: true,
+    roadNumbers: true,
+    kmPosts: false,
+    orthophoto: false,
+  },
+  isVoiceMuted: false,
+};
+
+export const useSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'zastep.settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(changes);
+}

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+
+import { isTransientError } from '@/services/apiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { persist?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_MAX_AGE_MS,
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+    },
+  });
+}
+
+/** Data from before a failed refetch is kept too: it is what the app shows offline. */
+function shouldPersistQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.meta?.persist !== false;
+}
+
+export function createPersistOptions(
+  appVersion: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'zastep.queryCache' }),
+    maxAge: CACHE_MAX_AGE_MS,
+    buster: appVersion,
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** Erases every query whose key does not start with `public`. */
+export function clearPrivateQueries(queryClient: QueryClient): void {
+  const predicate = (query: Query) => query.queryKey[0] !== 'public';
+  // A removed query keeps its last data in mounted observers, so reset it first.
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) query.reset();
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  queryClient.getMutationCache().clear();
+}
