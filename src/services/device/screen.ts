@@ -1,5 +1,7 @@
-/** Each method returns the function that restores the default, for use as an effect's cleanup. */
 export interface ScreenService {
+  /** Returns the function that lets the screen sleep again. */
   keepAwake(): () => void;
+  lockPortrait(): void;
+  /** Returns the function that locks portrait again. */
   allowRotation(): () => void;
 }

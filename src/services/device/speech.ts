@@ -1,5 +1,7 @@
 import type { Language } from '@/locales/i18n';
 
+export const VOICE_LOCALES: Record<Language, string> = { pl: 'pl-PL', en: 'en-GB' };
+
 export interface SpeechService {
   hasVoice(language: Language): Promise<boolean>;
   /** Queues `text` after whatever is being spoken. */

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { configureApp } from '@/constants/config';
+import { phoneServices } from '@/services/device/phone/phoneServices';
+
+configureApp({ apiUrl: process.env.EXPO_PUBLIC_API_URL });
+
+function DevPhoneApp() {
+  return <App services={phoneServices} />;
+}
+
+registerRootComponent(DevPhoneApp);

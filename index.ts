@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { configureApp } from '@/constants/config';
+import { phoneServices } from '@/services/device/phone/phoneServices';
+
+configureApp({ apiUrl: process.env.EXPO_PUBLIC_API_URL });
+
+registerRootComponent(() => createElement(App, { services: phoneServices }));

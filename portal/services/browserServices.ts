@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+
+import type { DeviceServices } from '@/services/device/deviceServices';
+
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserFiles } from './browserFiles';
+import { browserLinks } from './browserLinks';
+import { browserLocation } from './browserLocation';
+import { browserScreen } from './browserScreen';
+import { browserSecureStorage } from './browserSecureStorage';
+import { browserSpeech } from './browserSpeech';
+
+const doNothing = () => undefined;
+
+export const browserServices: DeviceServices = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  DateTimeInput: BrowserDateTimeInput,
+  files: browserFiles,
+  haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
+  links: browserLinks,
+  location: browserLocation,
+  screen: browserScreen,
+  secureStorage: browserSecureStorage,
+  speech: browserSpeech,
+};

@@ -1,0 +1,81 @@
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
+import { useMemo, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, Screen } from '@/components/ui';
+import { ActiveMembershipContext, useMembershipSelection } from '@/hooks/useActiveMembership';
+import { useMe } from '@/hooks/useMe';
+import { useIsSignedIn } from '@/hooks/useSession';
+import type { ApiSchema } from '@/models/api';
+import { useAppNavigation } from '@/navigation/types';
+
+function SignInPrompt() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon={faUsers}
+      title={t('common.gate.title')}
+      message={t('common.gate.signedOutMessage')}
+      action={{ label: t('common.gate.signIn'), onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
+}
+
+function JoinPrompt({ me }: { me: ApiSchema<'Me'> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const request = me.memberships.find(({ status }) => status === 'pending');
+
+  return request ? (
+    <EmptyState
+      icon={faHourglassHalf}
+      title={t('common.gate.pendingTitle')}
+      message={t('common.gate.pendingMessage', { brigade: request.brigadeName })}
+      action={{
+        label: t('common.gate.viewRequest'),
+        onPress: () => navigation.navigate('Join', { brigadeId: request.brigadeId }),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={faUsers}
+      title={t('common.gate.title')}
+      message={t('common.gate.signedInMessage')}
+      action={{ label: t('common.gate.join'), onPress: () => navigation.navigate('Join') }}
+    />
+  );
+}
+
+/** Renders its children for an active member, and remounts them when the brigade changes. */
+export function MembershipGate({ children }: PropsWithChildren) {
+  const isSignedIn = useIsSignedIn();
+  const meQuery = useMe();
+  const { selectedMembership: membership } = useMembershipSelection();
+  const userId = meQuery.data?.id;
+  const context = useMemo(
+    () => (userId && membership ? { userId, membership } : null),
+    [userId, membership],
+  );
+
+  if (!isSignedIn) {
+    return (
+      <Screen>
+        <SignInPrompt />
+      </Screen>
+    );
+  }
+  if (!context) {
+    return (
+      <Screen onRefresh={meQuery.refetch}>
+        <QueryView query={meQuery}>{(me) => <JoinPrompt me={me} />}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <ActiveMembershipContext key={context.membership.brigadeId} value={context}>
+      {children}
+    </ActiveMembershipContext>
+  );
+}

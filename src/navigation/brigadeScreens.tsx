@@ -1,0 +1,18 @@
+import type { PathConfigMap } from '@react-navigation/native';
+
+import { PendingScreen } from './PendingScreen';
+import { Stack } from './stack';
+
+export type BrigadeParamList = {
+  BrigadeCard: { brigadeId: string };
+};
+
+export const brigadePaths: PathConfigMap<BrigadeParamList> = {
+  BrigadeCard: 'brigades/:brigadeId',
+};
+
+export const brigadeScreens = (
+  <Stack.Group>
+    <Stack.Screen name="BrigadeCard" component={PendingScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,31 @@
+import { openSettings } from 'expo-linking';
+import * as Location from 'expo-location';
+
+import { toDevicePosition, type LocationService } from '../location';
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
+
+export const phoneLocation: LocationService = {
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+
+  async getCurrentPosition() {
+    const position = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    return toDevicePosition(position);
+  },
+
+  watchPosition(listener, onError) {
+    const subscription = Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      (position) => listener(toDevicePosition(position)),
+      onError,
+    ).catch(() => onError?.());
+    return () => void subscription.then((watcher) => watcher?.remove());
+  },
+
+  openSettings,
+};

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { SecureStorage } from '../secureStorage';
+
+/** Background tasks read the token while the phone is locked. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+export const phoneSecureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,23 @@
+import { getBuildNumber, getVersion } from 'react-native-device-info';
+
+import type { DeviceServices } from '../deviceServices';
+import { PhoneDateTimeInput } from './PhoneDateTimeInput';
+import { phoneFiles } from './phoneFiles';
+import { phoneHaptics } from './phoneHaptics';
+import { phoneLinks } from './phoneLinks';
+import { phoneLocation } from './phoneLocation';
+import { phoneScreen } from './phoneScreen';
+import { phoneSecureStorage } from './phoneSecureStorage';
+import { phoneSpeech } from './phoneSpeech';
+
+export const phoneServices: DeviceServices = {
+  appVersion: `${getVersion()} (${getBuildNumber()})`,
+  DateTimeInput: PhoneDateTimeInput,
+  files: phoneFiles,
+  haptics: phoneHaptics,
+  links: phoneLinks,
+  location: phoneLocation,
+  screen: phoneScreen,
+  secureStorage: phoneSecureStorage,
+  speech: phoneSpeech,
+};
