@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, radii, spacing } from '@/constants/theme';
+
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children: ReactNode;
+  variant?: 'outlined' | 'filled';
+  onPress?: () => void;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, variant = 'outlined', onPress, label, style }: CardProps) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, styles[variant], style];
+
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={cardStyle}>
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
+  filled: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,13 @@
+import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { Notice } from './Notice';
+
+export function OfflineEditNotice() {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+
+  return <Notice tone="warning" icon={faPlugCircleXmark} message={t('ui.offline.editing')} />;
+}

@@ -1,0 +1,48 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { Notice } from './Notice';
+import { OfflineState } from './OfflineState';
+
+interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError'> {
+  data: Data | undefined;
+  refetch: () => unknown;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  isEmpty?: (data: Data) => boolean;
+  empty?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Cached data stays visible when a refetch fails, under a notice that offers a retry. */
+export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const retry = () => void query.refetch();
+
+  if (query.data === undefined) {
+    if (!isOnline) return <OfflineState />;
+    if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={retry} />;
+    return <LoadingState />;
+  }
+
+  return (
+    <>
+      {isOnline && query.isRefetchError && (
+        <Notice
+          tone="warning"
+          message={t('ui.refreshFailed')}
+          action={{ label: t('ui.refresh'), onPress: retry }}
+        />
+      )}
+      {isEmpty?.(query.data) ? empty : children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, sizes, spacing } from '@/constants/theme';
+
+import { OfflineBanner } from './OfflineBanner';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Full-width content above the padded content, such as a map or photos. */
+  banner?: ReactNode;
+  /** Stays above the keyboard and the home indicator while the content scrolls. */
+  footer?: ReactNode;
+  /** Pass `false` when the content scrolls by itself, as a list does. */
+  scroll?: boolean;
+  padded?: boolean;
+  offlineBanner?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  banner,
+  footer,
+  scroll = true,
+  padded = true,
+  offlineBanner = true,
+  onRefresh,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  const contentStyle = [styles.column, styles.content, padded && styles.padded];
+  const bannerView = banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null;
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.column}>
+          {header}
+          {offlineBanner && <OfflineBanner />}
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.grow}
+          >
+            {bannerView}
+            <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <>
+            {bannerView}
+            <View style={[contentStyle, styles.fill]}>{children}</View>
+          </>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  banner: { marginBottom: spacing.md },
+  content: { gap: spacing.lg },
+  padded: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  scrollEnd: { paddingBottom: spacing.page },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
+}));

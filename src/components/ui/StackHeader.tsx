@@ -1,0 +1,49 @@
+import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import type { IconDefinition } from './Icon';
+import { IconButton } from './IconButton';
+
+interface StackHeaderProps {
+  title: string;
+  actions?: ReactNode;
+  /** Defaults to the navigator's `goBack`. */
+  onBack?: () => void;
+  backIcon?: IconDefinition;
+}
+
+export function StackHeader({ title, actions, onBack, backIcon = faArrowLeft }: StackHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={backIcon}
+        color="text"
+        label={t('ui.back')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      <AppText variant="rowTitle" role="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1, paddingHorizontal: spacing.xs },
+});

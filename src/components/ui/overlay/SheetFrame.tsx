@@ -1,0 +1,71 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { createStyles, radii, sizes, spacing, useTheme } from '@/constants/theme';
+
+import { AppText } from '../AppText';
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called after the closing animation, whoever started it. */
+  onClose: () => void;
+  title?: string;
+  children: ReactNode;
+}
+
+export function SheetFrame({
+  visible,
+  onClose,
+  title,
+  children,
+  overlay,
+}: SheetProps & { overlay?: ReactNode }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (visible) sheetRef.current?.show();
+    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+  }, [visible]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      overdrawEnabled={false}
+      drawUnderStatusBar={false}
+      onClose={onClose}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.5}
+      backdropProps={{ role: 'button', 'aria-label': t('ui.close') }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={overlay}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {title ? (
+          <AppText variant="section" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+        ) : null}
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    maxWidth: sizes.sheetMaxWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.border },
+  content: { gap: spacing.lg, padding: spacing.page, paddingTop: spacing.md },
+}));

@@ -1,0 +1,10 @@
+export { incidentClassColors, MARK_COLORS } from './colors';
+export type { ColorName, ColorScheme, Tone } from './colors';
+export { getReadableTextColor } from './contrast';
+export { createStyles } from './createStyles';
+export { radii, shadows, sizes, spacing } from './metrics';
+export { createNavigationTheme } from './navigationTheme';
+export { ThemeProvider, themes, useTheme } from './ThemeProvider';
+export type { Theme } from './ThemeProvider';
+export { FONT_ASSETS, fontFamilies, typography } from './typography';
+export type { FontWeightName, TextVariant } from './typography';
