@@ -1,0 +1,37 @@
+import {
+  useController,
+  type Control,
+  type FieldError,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+export interface FieldProps<Values extends FieldValues, Name extends FieldPath<Values>> {
+  control: Control<Values>;
+  name: Name;
+  label: string;
+  rules?: UseControllerProps<Values, Name>['rules'];
+  hint?: string;
+}
+
+const RULES_WITH_DEFAULT_MESSAGE = ['required', 'minLength', 'maxLength', 'min', 'max'] as const;
+
+function getDefaultMessageKey(error: FieldError) {
+  const rule = RULES_WITH_DEFAULT_MESSAGE.find((name) => name === error.type) ?? 'invalid';
+  return `ui.form.${rule}` as const;
+}
+
+/** Binds a field and supplies a translated message for a rule that declares none. */
+export function useFormField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  rules,
+}: Pick<FieldProps<Values, Name>, 'control' | 'name' | 'rules'>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name, rules });
+  const { error } = fieldState;
+
+  return { ...field, error: error && (error.message || t(getDefaultMessageKey(error))) };
+}
