@@ -32,10 +32,10 @@ function JoinPrompt({ me }: { me: ApiSchema<'Me'> }) {
     <EmptyState
       icon={faHourglassHalf}
       title={t('common.gate.pendingTitle')}
-      message={t('common.gate.pendingMessage', { brigade: request.brigadeName })}
+      message={t('common.gate.pendingMessage', { brigade: request.brigade.name })}
       action={{
         label: t('common.gate.viewRequest'),
-        onPress: () => navigation.navigate('Join', { brigadeId: request.brigadeId }),
+        onPress: () => navigation.navigate('Join', { brigadeId: request.brigade.id }),
       }}
     />
   ) : (
@@ -74,7 +74,7 @@ export function MembershipGate({ children }: PropsWithChildren) {
     );
   }
   return (
-    <ActiveMembershipContext key={context.membership.brigadeId} value={context}>
+    <ActiveMembershipContext key={context.membership.brigade.id} value={context}>
       {children}
     </ActiveMembershipContext>
   );

@@ -4,7 +4,7 @@ import { useMe } from '@/hooks/useMe';
 import type { ApiSchema } from '@/models/api';
 import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
 
-export type OwnMembership = ApiSchema<'Me'>['memberships'][number];
+export type OwnMembership = ApiSchema<'OwnMembership'>;
 
 /** Provided by `MembershipGate`, so a screen below it always has a membership. */
 export const ActiveMembershipContext = createContext<{
@@ -32,13 +32,13 @@ export function useMembershipSelection() {
     [allMemberships],
   );
   const selectedMembership =
-    memberships.find(({ brigadeId }) => brigadeId === selectedBrigadeId) ?? memberships[0];
+    memberships.find(({ brigade }) => brigade.id === selectedBrigadeId) ?? memberships[0];
   return { memberships, selectedMembership, selectBrigade };
 }
 
 export function useBrigadeRoles(brigadeId: string | undefined) {
   const { memberships } = useMembershipSelection();
-  return getRoleFlags(memberships.find((membership) => membership.brigadeId === brigadeId));
+  return getRoleFlags(memberships.find((membership) => membership.brigade.id === brigadeId));
 }
 
 export function useActiveMembership() {
@@ -46,7 +46,7 @@ export function useActiveMembership() {
   if (!context) throw new Error('useActiveMembership was called outside MembershipGate.');
   return {
     ...context,
-    brigadeId: context.membership.brigadeId,
+    brigadeId: context.membership.brigade.id,
     ...getRoleFlags(context.membership),
   };
 }

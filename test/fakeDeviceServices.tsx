@@ -1,0 +1,68 @@
+import { TextInput } from 'react-native';
+
+import type { DateTimeInputProps } from '@/services/device/dateTimeInput';
+import type { DeviceServices } from '@/services/device/deviceServices';
+import type { DevicePosition } from '@/services/device/location';
+import type { SecureStorage } from '@/services/device/secureStorage';
+
+export const FAKE_POSITION: DevicePosition = {
+  lat: 51.12,
+  lng: 18.91,
+  accuracyMeters: 5,
+  headingDegrees: null,
+  speedMetersPerSecond: null,
+  timestamp: 0,
+};
+
+/** Tests type an ISO timestamp into it. */
+function FakeDateTimeInput({ label, value, onChange }: DateTimeInputProps) {
+  return (
+    <TextInput
+      aria-label={label}
+      value={value?.toISOString()}
+      onChangeText={(text) => onChange(new Date(text))}
+    />
+  );
+}
+
+export function createFakeSecureStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** Every method is a Jest mock function with the result of a phone that grants everything. */
+export function createFakeDeviceServices(): DeviceServices {
+  return {
+    appVersion: '1.0.0 (1)',
+    DateTimeInput: FakeDateTimeInput,
+    files: {
+      pickImage: jest.fn().mockResolvedValue(null),
+      pickDocument: jest.fn().mockResolvedValue(null),
+      shareDownload: jest.fn().mockResolvedValue(undefined),
+    },
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    links: {
+      shareLink: jest.fn().mockResolvedValue('shared'),
+      getAuthRedirectUrl: () => 'zastep://auth-callback',
+      openAuthSession: jest.fn().mockResolvedValue(null),
+    },
+    location: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      getCurrentPosition: jest.fn().mockResolvedValue(FAKE_POSITION),
+      watchPosition: jest.fn(() => jest.fn()),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    screen: {
+      keepAwake: jest.fn(() => jest.fn()),
+      lockPortrait: jest.fn(),
+      allowRotation: jest.fn(() => jest.fn()),
+    },
+    secureStorage: createFakeSecureStorage(),
+    speech: { hasVoice: jest.fn().mockResolvedValue(true), speak: jest.fn(), stop: jest.fn() },
+  };
+}

@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { configureApp } from '@/constants/config';
+import { clearSession } from '@/services/local/sessionStore';
+import { useSettingsStore } from '@/services/local/settingsStore';
+
+beforeEach(async () => {
+  configureApp({ apiUrl: 'https://zastep.test' });
+  clearSession();
+  useSettingsStore.setState(useSettingsStore.getInitialState());
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
