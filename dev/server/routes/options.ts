@@ -1,0 +1,1 @@
+export const PUBLIC_ROUTE = { config: { access: 'public' } } as const;

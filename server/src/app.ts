@@ -1,0 +1,63 @@
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { AppDependencies } from './dependencies.ts';
+import { getErrorCode, OperatorError } from './lib/errors.ts';
+import { createLogger } from './lib/logger.ts';
+import { modules } from './modules/index.ts';
+import { accessPlugin } from './plugins/access.ts';
+import { corsPlugin } from './plugins/cors.ts';
+import { databasePlugin } from './plugins/database.ts';
+import { errorsPlugin } from './plugins/errors.ts';
+import { eventsPlugin } from './plugins/events.ts';
+import { healthPlugin } from './plugins/health.ts';
+import { jobsPlugin } from './plugins/jobs.ts';
+import { openApiPlugin } from './plugins/openapi.ts';
+import { rateLimitPlugin } from './plugins/rate-limit.ts';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export type App = FastifyInstance;
+
+/** Opens no connection and starts no process, so the OpenAPI file needs no database. */
+export async function buildApp(dependencies: AppDependencies): Promise<App> {
+  const { config, clock, mailer, pushGateway, logDestination } = dependencies;
+  const loggerInstance: FastifyBaseLogger = createLogger(config.LOG_LEVEL, logDestination);
+  const app = fastify({
+    loggerInstance,
+    disableRequestLogging: config.LOG_LEVEL !== 'debug',
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+  });
+  app.decorate('config', config);
+  app.decorate('clock', clock);
+  app.decorate('mailer', mailer);
+  app.decorate('pushGateway', pushGateway);
+
+  await app.register(errorsPlugin);
+  await app.register(corsPlugin);
+  await app.register(databasePlugin);
+  await app.register(eventsPlugin);
+  await app.register(jobsPlugin);
+  await app.register(accessPlugin);
+  await app.register(rateLimitPlugin);
+  await app.register(openApiPlugin);
+  await app.register(healthPlugin);
+  await app.register(modules);
+  return app;
+}
+
+/** Starts the event listener, the job runner and the HTTP server. Returns the server's URL. */
+export async function startApp(app: App) {
+  const { HOST, PORT } = app.config;
+  await app.ready();
+  await app.events.start();
+  await app.jobs.start();
+  try {
+    return await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    await app.close();
+    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${PORT} is in use. Stop the program that uses it, or set PORT.`);
+  }
+}

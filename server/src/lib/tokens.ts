@@ -1,0 +1,14 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
+/** A 256-bit random token cannot be guessed from its hash, so the hash needs no key or salt. */
+export function hashToken(token: string) {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+export function parseBearerToken(authorizationHeader: string | undefined) {
+  return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
+}

@@ -1,0 +1,26 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { type Executor, requireRow } from '../../database/client.ts';
+import { brigades } from '../brigades/tables.ts';
+import { memberships } from '../memberships/tables.ts';
+import { users } from './tables.ts';
+
+function listOwnMemberships(executor: Executor, userId: string) {
+  return executor
+    .select({
+      id: memberships.id,
+      status: memberships.status,
+      roles: memberships.roles,
+      joinedAt: memberships.joinedAt,
+      unavailableUntil: memberships.unavailableUntil,
+      brigade: { id: brigades.id, name: brigades.name, lat: brigades.lat, lng: brigades.lng },
+    })
+    .from(memberships)
+    .innerJoin(brigades, eq(brigades.id, memberships.brigadeId))
+    .where(and(eq(memberships.userId, userId), ne(memberships.status, 'left')))
+    .orderBy(memberships.requestedAt);
+}
+
+export async function getProfile(executor: Executor, userId: string) {
+  const user = requireRow(await executor.select().from(users).where(eq(users.id, userId)), 'User');
+  return { ...user, memberships: await listOwnMemberships(executor, userId) };
+}

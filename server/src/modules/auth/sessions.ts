@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../database/client.ts';
+import { generateToken, hashToken } from '../../lib/tokens.ts';
+import { defineEvent } from '../../plugins/events.ts';
+import { sessions } from './tables.ts';
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+export const sessionRevokedEvent = defineEvent<{ sessionId: string }>('session.revoked');
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(executor: Executor, userId: string) {
+  const token = generateToken();
+  await executor.insert(sessions).values({ userId, tokenHash: hashToken(token) });
+  return token;
+}
+
+export async function findSession(executor: Executor, token: string): Promise<Session | undefined> {
+  const [session] = await executor
+    .select({ id: sessions.id, userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, hashToken(token)));
+  return session;
+}
+
+/** Also unregisters the session's device, which references it. */
+export async function revokeSession(executor: Executor, sessionId: string) {
+  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+  await sessionRevokedEvent.publish(executor, { sessionId });
+}

@@ -1,0 +1,3 @@
+export interface PushGateway {
+  send(userId: string, payload: object): Promise<unknown>;
+}

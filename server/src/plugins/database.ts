@@ -1,0 +1,19 @@
+import fastifyPlugin from 'fastify-plugin';
+import { createDatabase, type Database } from '../database/client.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    database: Database;
+    /** For public map queries. Its pool is separate, so that they cannot queue ahead of alarms. */
+    mapDatabase: Database;
+  }
+}
+
+export const databasePlugin = fastifyPlugin(async (app) => {
+  const { DATABASE_URL } = app.config;
+  app.decorate('database', createDatabase(DATABASE_URL, { max: 10 }));
+  app.decorate('mapDatabase', createDatabase(DATABASE_URL, { max: 4, statement_timeout: 10_000 }));
+  app.addHook('onClose', async () => {
+    await Promise.all([app.database.$client.end(), app.mapDatabase.$client.end()]);
+  });
+});

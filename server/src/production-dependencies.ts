@@ -1,0 +1,13 @@
+import type { Config } from './config.ts';
+import type { AppDependencies } from './dependencies.ts';
+import { systemClock } from './lib/time.ts';
+import { createSmtpMailer } from './modules/auth/mailer.ts';
+
+export function createProductionDependencies(config: Config): AppDependencies {
+  return {
+    config,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    pushGateway: { send: () => Promise.reject(new Error('No push relay client exists yet.')) },
+  };
+}
