@@ -1,0 +1,51 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import { createInstance } from 'i18next';
+
+import { en } from '../../src/locales/en';
+import { pl } from '../../src/locales/pl';
+import { API_URL } from './environment';
+import { test } from './fixtures';
+
+const ANIMATION_DURATION_MS = 700;
+
+const i18n = createInstance();
+void i18n.init({
+  resources: { pl: { translation: pl }, en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** The app's text for `key` in the language of the running variant. */
+export function translate(key: string, values: Record<string, unknown> = {}): string {
+  const lng = test.info().project.use.locale?.slice(0, 2);
+  return i18n.t(key, { ...values, lng, defaultValue: key });
+}
+
+/** Writes `screenshots/<feature>/<name>.<variant>.png` once the visible images have loaded. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const { file, project } = test.info();
+  await page.waitForFunction(() => document.body.innerText.trim() !== '');
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  const feature = path.basename(file, '.shots.ts');
+  await page.screenshot({ path: `screenshots/${feature}/${name}.${project.name}.png` });
+}
+
+/** Leaves API requests that match `pathGlob`, such as `/alarms/*`, unanswered. */
+export function forceLoading(page: Page, pathGlob: string) {
+  return page.route(`${API_URL}${pathGlob}`, () => undefined);
+}
+
+export function forceResponse(page: Page, pathGlob: string, json: unknown, status = 200) {
+  return page.route(`${API_URL}${pathGlob}`, (route) => route.fulfill({ status, json }));
+}
+
+export function forceError(page: Page, pathGlob: string) {
+  return forceResponse(page, pathGlob, { code: 'INTERNAL_ERROR', message: 'Forced.' }, 500);
+}
+
+export function forceOffline(page: Page) {
+  return page.context().setOffline(true);
+}
