@@ -31,6 +31,6 @@ test('loading and offline', async ({ openApp }) => {
 test('error', async ({ openApp }) => {
   const user = await signInAs('newcomer');
   const page = await openApp({ path, user, prepare: (page) => forceError(page, '/me') });
-  await page.getByText(translate('ui.retry')).waitFor();
+  await page.getByRole('button', { name: translate('ui.retry') }).waitFor();
   await captureScreen(page, 'error');
 });
