@@ -1,0 +1,3 @@
+import type { Executor } from '../../database/client.ts';
+
+export const rebuildSearchIndex: (transaction: Executor) => Promise<void> = async () => {};
