@@ -61,7 +61,7 @@ CREATE TABLE "sign_in_codes" (
 );
 --> statement-breakpoint
 CREATE TABLE "brigades" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (left(gen_random_uuid()::text, 13) || '-8000-8000-000000000000')::uuid NOT NULL,
 	"registry_id" text NOT NULL,
 	"name" text NOT NULL,
 	"official_name" text,

@@ -1,14 +1,20 @@
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { createdAtColumn, idColumn, locationColumn } from '../../database/columns.ts';
+import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createdAtColumn, locationColumn } from '../../database/columns.ts';
 
 export const BRIGADE_KINDS = ['OSP', 'PSP'] as const;
+
+/**
+ * A version 8 UUID with 48 random bits. Brigade ids are public, and every device downloads all of
+ * them: with 122 random bits, the ids alone would take 320 KB of that download.
+ */
+const COMPACT_UUID = sql`(left(gen_random_uuid()::text, 13) || '-8000-8000-000000000000')::uuid`;
 
 /** Null means that no source states the fact. */
 export const brigades = pgTable(
   'brigades',
   {
-    id: idColumn(),
+    id: uuid().primaryKey().default(COMPACT_UUID),
     /** The identifier in the source register, such as `osm:way/123`. */
     registryId: text().notNull().unique(),
     /** The short name, such as "OSP Turbia". */
