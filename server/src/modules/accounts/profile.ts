@@ -1,7 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
+import type { z } from 'zod';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { brigades } from '../brigades/tables.ts';
 import { memberships } from '../memberships/tables.ts';
+import type { profileChangesSchema } from './schemas.ts';
 import { users } from './tables.ts';
 
 function listOwnMemberships(executor: Executor, userId: string) {
@@ -23,4 +25,12 @@ function listOwnMemberships(executor: Executor, userId: string) {
 export async function getProfile(executor: Executor, userId: string) {
   const user = requireRow(await executor.select().from(users).where(eq(users.id, userId)), 'User');
   return { ...user, memberships: await listOwnMemberships(executor, userId) };
+}
+
+export async function updateProfile(
+  executor: Executor,
+  userId: string,
+  changes: z.infer<typeof profileChangesSchema>,
+) {
+  await executor.update(users).set(changes).where(eq(users.id, userId));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../lib/language.ts';
+import { textSchema } from '../../lib/schemas.ts';
 import { MEMBERSHIP_STATUSES, ROLES } from '../memberships/tables.ts';
 
 export const ownMembershipSchema = z
@@ -23,3 +24,20 @@ export const meSchema = z
     memberships: z.array(ownMembershipSchema),
   })
   .meta({ id: 'Me' });
+
+export const displayNameSchema = textSchema(60).min(2);
+
+export const profileChangesSchema = z
+  .object({ displayName: displayNameSchema, language: z.enum(LANGUAGES) })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'must change at least one field')
+  .meta({ id: 'ProfileChanges' });
+
+export const dataExportSchema = z
+  .object({
+    exportedAt: z.date(),
+    account: z.record(z.string(), z.unknown()),
+    /** The user's rows, by table name. */
+    records: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+  })
+  .meta({ id: 'DataExport' });

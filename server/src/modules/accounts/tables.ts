@@ -6,7 +6,7 @@ import { LANGUAGES } from '../../lib/language.ts';
 export const users = pgTable('users', {
   id: idColumn(),
   email: text().unique(),
-  /** Empty until the user enters it, and after the account is deleted. */
+  /** Empty until the user enters it. */
   displayName: text().notNull().default(''),
   avatarUrl: text(),
   language: text({ enum: LANGUAGES }).notNull().default('pl'),

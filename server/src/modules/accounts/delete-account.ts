@@ -1,0 +1,78 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Executor } from '../../database/client.ts';
+import { responses } from '../alarms/tables.ts';
+import { revokeSession } from '../auth/sessions.ts';
+import { sessions, signInCodes } from '../auth/tables.ts';
+import { listActiveUserIds } from '../memberships/active-membership.ts';
+import { assertNotLastAdmin, lockBrigade, lockUser } from '../memberships/invariants.ts';
+import { ENDED_MEMBERSHIP, updateMembership } from '../memberships/repository.ts';
+import { memberships } from '../memberships/tables.ts';
+import { notifications } from '../notifications/tables.ts';
+import { matchUserRows, PERSONAL_DATA_SOURCES } from './personal-data.ts';
+import { users } from './tables.ts';
+
+/** Polish, like the official documents in which a former member's name appears. */
+export const DELETED_USER_NAME = 'Konto usunięte';
+
+async function endAllMemberships(transaction: Executor, userId: string) {
+  const ownMemberships = await transaction
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, userId))
+    .orderBy(memberships.brigadeId);
+  for (const { id, brigadeId } of ownMemberships) {
+    await lockBrigade(transaction, brigadeId);
+    // A brigade's only member has nobody to name as a successor, and may still delete the account.
+    const memberUserIds = await listActiveUserIds(transaction, brigadeId);
+    if (memberUserIds.length > 1) await assertNotLastAdmin(transaction, userId, brigadeId);
+    await updateMembership(transaction, id, ENDED_MEMBERSHIP);
+    await deleteNotificationsAboutMember(transaction, brigadeId, id);
+  }
+}
+
+/** The titles of other users' notifications about a membership contain the member's name. */
+async function deleteNotificationsAboutMember(
+  transaction: Executor,
+  brigadeId: string,
+  membershipId: string,
+) {
+  const brigadeUserIds = transaction
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.brigadeId, brigadeId));
+  await transaction
+    .delete(notifications)
+    .where(
+      and(inArray(notifications.userId, brigadeUserIds), eq(notifications.refId, membershipId)),
+    );
+}
+
+async function revokeAllSessions(transaction: Executor, userId: string) {
+  const rows = await transaction.select().from(sessions).where(eq(sessions.userId, userId));
+  for (const session of rows) await revokeSession(transaction, session.id);
+}
+
+async function erasePersonalRows(transaction: Executor, userId: string) {
+  for (const source of PERSONAL_DATA_SOURCES) {
+    if (source.onAccountDeletion === 'keep') continue;
+    await transaction.delete(source.userColumns[0].table).where(matchUserRows(source, userId));
+  }
+  await transaction
+    .update(responses)
+    .set({ lat: null, lng: null })
+    .where(eq(responses.userId, userId));
+}
+
+export function deleteAccount(database: Executor, userId: string, now: Date) {
+  return database.transaction(async (transaction) => {
+    const { email } = await lockUser(transaction, userId);
+    await endAllMemberships(transaction, userId);
+    await revokeAllSessions(transaction, userId);
+    await erasePersonalRows(transaction, userId);
+    if (email) await transaction.delete(signInCodes).where(eq(signInCodes.email, email));
+    await transaction
+      .update(users)
+      .set({ email: null, displayName: DELETED_USER_NAME, avatarUrl: null, deletedAt: now })
+      .where(eq(users.id, userId));
+  });
+}

@@ -1,0 +1,37 @@
+import { eq, or } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { alarms, responses } from '../alarms/tables.ts';
+import { sessions } from '../auth/tables.ts';
+import { memberships } from '../memberships/tables.ts';
+import { notifications } from '../notifications/tables.ts';
+import { oidcIdentities } from '../oidc/tables.ts';
+
+export interface PersonalDataSource {
+  /** The columns of one table that reference `users`. */
+  userColumns: [PgColumn, ...PgColumn[]];
+  /** `keep` is for the brigade's history, which then refers to the anonymized account. */
+  onAccountDeletion: 'erase' | 'keep';
+  /** Columns that the export leaves out. */
+  secretColumns?: PgColumn[];
+}
+
+/** Drives the data export and the account deletion. A test fails when a table is missing. */
+export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
+  {
+    userColumns: [sessions.userId],
+    onAccountDeletion: 'erase',
+    secretColumns: [sessions.tokenHash],
+  },
+  { userColumns: [oidcIdentities.userId], onAccountDeletion: 'erase' },
+  { userColumns: [notifications.userId], onAccountDeletion: 'erase' },
+  { userColumns: [memberships.userId], onAccountDeletion: 'keep' },
+  {
+    userColumns: [alarms.createdBy, alarms.driverId, alarms.commanderId],
+    onAccountDeletion: 'keep',
+  },
+  { userColumns: [responses.userId], onAccountDeletion: 'keep' },
+];
+
+export function matchUserRows({ userColumns }: PersonalDataSource, userId: string) {
+  return or(...userColumns.map((column) => eq(column, userId)));
+}
