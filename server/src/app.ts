@@ -1,4 +1,4 @@
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { AppDependencies } from './dependencies.ts';
 import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
@@ -24,7 +24,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = createLogger(config.LOG_LEVEL, logDestination);
   const app = fastify({
     loggerInstance,
-    disableRequestLogging: config.LOG_LEVEL !== 'debug',
+    logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== 'debug' }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
