@@ -84,6 +84,98 @@ CREATE TABLE "brigades" (
 	CONSTRAINT "brigades_registryId_unique" UNIQUE("registry_id")
 );
 --> statement-breakpoint
+CREATE TABLE "data_versions" (
+	"name" text PRIMARY KEY NOT NULL,
+	"version" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "map_features" (
+	"id" text NOT NULL,
+	"kind" text NOT NULL,
+	"hydrant_type" text,
+	"hydrant_position" text,
+	"diameter_millimeters" integer,
+	"road_ref" text,
+	"distance_kilometers" double precision,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"location" geometry(Point,4326) GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "osm_addresses" (
+	"house_number" text NOT NULL,
+	"street" text,
+	"place" text,
+	"city" text,
+	"postcode" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"location" geometry(Point,4326) GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "osm_areas" (
+	"class" text NOT NULL,
+	"name" text,
+	"area" real NOT NULL,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "osm_boundaries" (
+	"admin_level" smallint NOT NULL,
+	"name" text NOT NULL,
+	"terc" text,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "osm_buildings" (
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "osm_localities" (
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"population" integer,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"location" geometry(Point,4326) GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "osm_railways" (
+	"class" text NOT NULL,
+	"is_bridge" boolean NOT NULL,
+	"is_tunnel" boolean NOT NULL,
+	"geom" geometry(LineString,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "osm_roads" (
+	"class" text NOT NULL,
+	"name" text,
+	"ref" text,
+	"network" text,
+	"is_link" boolean NOT NULL,
+	"is_one_way" boolean NOT NULL,
+	"is_bridge" boolean NOT NULL,
+	"is_tunnel" boolean NOT NULL,
+	"layer" smallint NOT NULL,
+	"geom" geometry(LineString,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "osm_stations" (
+	"osm_id" text NOT NULL,
+	"tags" jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"location" geometry(Point,4326) GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "osm_waterways" (
+	"class" text NOT NULL,
+	"name" text,
+	"is_tunnel" boolean NOT NULL,
+	"geom" geometry(LineString,3857) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -133,6 +225,16 @@ CREATE INDEX "alarms_brigade_id_created_at_index" ON "alarms" USING btree ("brig
 CREATE INDEX "responses_user_id_index" ON "responses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "map_features_location_index" ON "map_features" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "map_features_road_ref_index" ON "map_features" USING btree ("road_ref");--> statement-breakpoint
+CREATE INDEX "osm_addresses_location_index" ON "osm_addresses" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "osm_areas_geom_index" ON "osm_areas" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_boundaries_geom_index" ON "osm_boundaries" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_buildings_geom_index" ON "osm_buildings" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_localities_location_index" ON "osm_localities" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "osm_railways_geom_index" ON "osm_railways" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_roads_geom_index" ON "osm_roads" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_waterways_geom_index" ON "osm_waterways" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "memberships_brigade_id_index" ON "memberships" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("user_id");

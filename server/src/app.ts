@@ -3,6 +3,7 @@ import type { AppDependencies } from './dependencies.ts';
 import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
 import { modules } from './modules/index.ts';
+import { routerPlugin } from './modules/routing/router.ts';
 import { accessPlugin } from './plugins/access.ts';
 import { corsPlugin } from './plugins/cors.ts';
 import { databasePlugin } from './plugins/database.ts';
@@ -43,6 +44,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(rateLimitPlugin);
   await app.register(openApiPlugin);
   await app.register(healthPlugin);
+  await app.register(routerPlugin);
   await app.register(modules);
   return app;
 }

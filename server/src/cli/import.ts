@@ -1,0 +1,23 @@
+import path from 'node:path';
+import { Command } from 'commander';
+import { loadStorageConfig } from '../config.ts';
+import { runCommand } from '../lib/run-command.ts';
+import { TerminalProgress } from '../modules/imports/progress.ts';
+import { type Importer, runImport } from '../modules/imports/run-import.ts';
+import { isUrl } from '../modules/imports/source.ts';
+
+async function importSource(importer: Importer, source: string) {
+  // npm runs scripts in the package's directory and passes the caller's as INIT_CWD.
+  const location = isUrl(source) ? source : path.resolve(process.env.INIT_CWD ?? '', source);
+  const progress = new TerminalProgress();
+  try {
+    const summary = await runImport(importer, location, loadStorageConfig(), progress);
+    console.log(summary.format());
+  } finally {
+    progress.abort();
+  }
+}
+
+const program = new Command('import').description('Imports one source from a file or a URL.');
+
+await runCommand(() => program.parseAsync());
