@@ -1,0 +1,90 @@
+import { and, inArray, lte, sql } from 'drizzle-orm';
+import type { Executor } from '../../database/client.ts';
+import { type BoundingBox, isInBoundingBox } from '../../lib/bounding-box.ts';
+import type { Position } from '../../lib/schemas.ts';
+import { mapFeatures } from '../geodata/tables.ts';
+import { hydrantTypeSchema, type MapFeature, type NearbyHydrant } from './schemas.ts';
+
+export const MAX_FEATURE_COUNT = 5000;
+const METERS_PER_LATITUDE_DEGREE = 111_000;
+const STORED_KINDS = { hydrant: ['hydrant', 'suctionPoint'], kmPost: ['kmPost'] } as const;
+
+type MapFeatureRow = typeof mapFeatures.$inferSelect;
+
+function getLabel({ distanceKilometers, diameterMillimeters }: MapFeatureRow) {
+  if (distanceKilometers !== null) return String(distanceKilometers);
+  return diameterMillimeters === null ? null : `DN ${diameterMillimeters}`;
+}
+
+function toMapFeature(row: MapFeatureRow): MapFeature {
+  const hydrantType = row.kind === 'suctionPoint' ? row.kind : row.hydrantType;
+  return {
+    id: row.id,
+    kind: row.kind === 'kmPost' ? 'kmPost' : 'hydrant',
+    lat: row.lat,
+    lng: row.lng,
+    label: getLabel(row),
+    hydrantType: hydrantTypeSchema.safeParse(hydrantType).data ?? null,
+    diameterMm: row.diameterMillimeters,
+    roadRef: row.roadRef?.split(';')[0] ?? null,
+  };
+}
+
+function isKindInBox(kind: MapFeature['kind'], box: BoundingBox) {
+  return and(
+    inArray(mapFeatures.kind, STORED_KINDS[kind]),
+    isInBoundingBox(mapFeatures.location, box),
+  );
+}
+
+export async function listMapFeatures(
+  executor: Executor,
+  kind: MapFeature['kind'],
+  box: BoundingBox,
+) {
+  const rows = await executor
+    .select()
+    .from(mapFeatures)
+    .where(isKindInBox(kind, box))
+    .limit(MAX_FEATURE_COUNT + 1);
+  return {
+    items: rows.slice(0, MAX_FEATURE_COUNT).map(toMapFeature),
+    isTruncated: rows.length > MAX_FEATURE_COUNT,
+  };
+}
+
+function getSurroundingBox({ lat, lng }: Position, radiusMeters: number): BoundingBox {
+  const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
+  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  return {
+    minLng: lng - lngRadius,
+    minLat: lat - latRadius,
+    maxLng: lng + lngRadius,
+    maxLat: lat + latRadius,
+  };
+}
+
+/** Returns hydrants and suction points, the nearest first. */
+export async function listNearestHydrants(
+  executor: Executor,
+  position: Position,
+  { limit, maxDistanceMeters }: { limit: number; maxDistanceMeters: number },
+): Promise<NearbyHydrant[]> {
+  const distanceMeters = sql<number>`ST_Distance(
+    ${mapFeatures.location}::geography, ST_Point(${position.lng}, ${position.lat}, 4326)::geography)`;
+  const rows = await executor
+    .select({ feature: mapFeatures, distanceMeters })
+    .from(mapFeatures)
+    .where(
+      and(
+        isKindInBox('hydrant', getSurroundingBox(position, maxDistanceMeters)),
+        lte(distanceMeters, maxDistanceMeters),
+      ),
+    )
+    .orderBy(distanceMeters)
+    .limit(limit);
+  return rows.map((row) => ({
+    ...toMapFeature(row.feature),
+    distanceMeters: Math.round(row.distanceMeters),
+  }));
+}
