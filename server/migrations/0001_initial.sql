@@ -15,27 +15,59 @@ CREATE TABLE "alarms" (
 	"type" text NOT NULL,
 	"incident_class" text NOT NULL,
 	"address" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	"is_approximate" boolean DEFAULT false NOT NULL,
 	"is_test" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
+	"source" text DEFAULT 'app' NOT NULL,
+	"external_id" text,
+	"content_hash" text,
+	"idempotency_hash" text,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_alerted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"driver_id" uuid,
 	"commander_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "alarm_deliveries" (
+	"alarm_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "alarm_deliveries_alarm_id_user_id_pk" PRIMARY KEY("alarm_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "responses" (
 	"alarm_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"choice" text NOT NULL,
-	"eta_min" integer,
+	"first_responded_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"responded_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"device_responded_at" timestamp (3) with time zone,
+	"response_session_id" uuid,
+	"recorded_by" uuid,
+	"sharing_ends_at" timestamp (3) with time zone,
 	"lat" double precision,
 	"lng" double precision,
+	"position_at" timestamp (3) with time zone,
+	"position_session_id" uuid,
+	"road_duration_seconds" integer,
+	"routed_position_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "responses_alarm_id_user_id_pk" PRIMARY KEY("alarm_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alarm_timeline_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"alarm_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"user_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -209,20 +241,62 @@ CREATE TABLE "oidc_identities" (
 	CONSTRAINT "oidc_identities_issuer_subject_pk" PRIMARY KEY("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"can_ring" boolean DEFAULT true NOT NULL,
+	"allows_critical_alerts" boolean DEFAULT true NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "devices_sessionId_unique" UNIQUE("session_id"),
+	CONSTRAINT "devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "push_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_id" uuid,
+	"tag" text NOT NULL,
+	"title" text NOT NULL,
+	"message" text NOT NULL,
+	"data" jsonb NOT NULL,
+	"priority" integer NOT NULL,
+	"sent_device_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "push_jobs_tag_userId_unique" UNIQUE("tag","user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_commander_id_users_id_fk" FOREIGN KEY ("commander_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_deliveries" ADD CONSTRAINT "alarm_deliveries_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_deliveries" ADD CONSTRAINT "alarm_deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "responses" ADD CONSTRAINT "responses_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "oidc_identities" ADD CONSTRAINT "oidc_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alarms_brigade_id_created_at_index" ON "alarms" USING btree ("brigade_id","created_at");--> statement-breakpoint
+CREATE INDEX "alarms_active_index" ON "alarms" USING btree ("brigade_id") WHERE status = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "alarms_idempotency_hash_index" ON "alarms" USING btree ("idempotency_hash") WHERE idempotency_hash is not null;--> statement-breakpoint
 CREATE INDEX "responses_user_id_index" ON "responses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "responses_sharing_index" ON "responses" USING btree ("sharing_ends_at") WHERE sharing_ends_at is not null;--> statement-breakpoint
+CREATE INDEX "alarm_timeline_entries_alarm_id_index" ON "alarm_timeline_entries" USING btree ("alarm_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "map_features_location_index" ON "map_features" USING gist ("location");--> statement-breakpoint
@@ -237,4 +311,6 @@ CREATE INDEX "osm_roads_geom_index" ON "osm_roads" USING gist ("geom");--> state
 CREATE INDEX "osm_waterways_geom_index" ON "osm_waterways" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "memberships_brigade_id_index" ON "memberships" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
-CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("user_id");
+CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_jobs_due_at_index" ON "push_jobs" USING btree ("due_at");

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -6,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
@@ -15,7 +17,31 @@ import { brigades } from '../brigades/tables.ts';
 /** `C` is shown as "Ć" (ćwiczenia). */
 export const INCIDENT_CLASSES = ['P', 'MZ', 'AF', 'C', 'PZR'] as const;
 export const ALARM_STATUSES = ['active', 'closed'] as const;
+export const ALARM_SOURCES = ['app', 'intake'] as const;
 export const RESPONSE_CHOICES = ['5', '10', '15', 'later', 'no'] as const;
+export const DELIVERY_STATUSES = [
+  'pending',
+  'sent',
+  'delivered',
+  'failed',
+  'noDevice',
+  'unavailable',
+] as const;
+export const TIMELINE_ENTRY_KINDS = [
+  'edited',
+  'resent',
+  'driverAssigned',
+  'commanderAssigned',
+  'driverUnassigned',
+  'commanderUnassigned',
+  'closed',
+] as const;
+
+const alarmIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => alarms.id, { onDelete: 'cascade' });
+const userIdColumn = () => uuid().references(() => users.id);
 
 export const alarms = pgTable(
   'alarms',
@@ -27,37 +53,104 @@ export const alarms = pgTable(
     type: text().notNull(),
     /** The class as dispatched. The report holds the class as determined afterwards. */
     incidentClass: text({ enum: INCIDENT_CLASSES }).notNull(),
+    /** As typed or received. Geocoding never changes it. */
     address: text().notNull(),
+    description: text().notNull().default(''),
     lat: doublePrecision(),
     lng: doublePrecision(),
     isApproximate: boolean().notNull().default(false),
     isTest: boolean().notNull().default(false),
     status: text({ enum: ALARM_STATUSES }).notNull().default('active'),
-    createdBy: uuid()
-      .notNull()
-      .references(() => users.id),
+    source: text({ enum: ALARM_SOURCES }).notNull().default('app'),
+    /** The sender's identifier of an intake alarm. */
+    externalId: text(),
+    /** A hash of the content of an intake alarm's first request. */
+    contentHash: text(),
+    /** A hash of the Idempotency-Key header, the caller and the request body. */
+    idempotencyHash: text(),
+    createdBy: userIdColumn().notNull(),
     createdAt: createdAtColumn(),
+    lastAlertedAt: createdAtColumn(),
     closedAt: timestampColumn(),
-    driverId: uuid().references(() => users.id),
-    commanderId: uuid().references(() => users.id),
+    driverId: userIdColumn(),
+    commanderId: userIdColumn(),
   },
-  (table) => [index().on(table.brigadeId, table.createdAt)],
+  (table) => [
+    index().on(table.brigadeId, table.createdAt),
+    index('alarms_active_index')
+      .on(table.brigadeId)
+      .where(sql`status = 'active'`),
+    uniqueIndex()
+      .on(table.idempotencyHash)
+      .where(sql`idempotency_hash is not null`),
+  ],
 );
 
 export const responses = pgTable(
   'responses',
   {
-    alarmId: uuid()
-      .notNull()
-      .references(() => alarms.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    alarmId: alarmIdColumn(),
+    userId: userIdColumn().notNull(),
     choice: text({ enum: RESPONSE_CHOICES }).notNull(),
-    etaMin: integer(),
+    firstRespondedAt: createdAtColumn(),
+    /** When the current choice was tapped, on the server's clock. */
+    respondedAt: createdAtColumn(),
+    /** The same instant on the clock of the device that `responseSessionId` identifies. */
+    deviceRespondedAt: timestampColumn(),
+    responseSessionId: uuid(),
+    /** The commander who recorded the choice on the member's behalf. */
+    recordedBy: userIdColumn(),
+    /** Positions are accepted until this instant. Null while the member does not share. */
+    sharingEndsAt: timestampColumn(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    positionAt: timestampColumn(),
+    positionSessionId: uuid(),
+    roadDurationSeconds: integer(),
+    /** The `positionAt` of the position from which `roadDurationSeconds` was computed. */
+    routedPositionAt: timestampColumn(),
+    /** When the member reached the station. */
+    arrivedAt: timestampColumn(),
     updatedAt: createdAtColumn(),
   },
-  (table) => [primaryKey({ columns: [table.alarmId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.alarmId, table.userId] }),
+    index().on(table.userId),
+    index('responses_sharing_index')
+      .on(table.sharingEndsAt)
+      .where(sql`sharing_ends_at is not null`),
+  ],
 );
+
+/** What is known about each member's alarm push. */
+export const deliveries = pgTable(
+  'alarm_deliveries',
+  {
+    alarmId: alarmIdColumn(),
+    userId: userIdColumn().notNull(),
+    status: text({ enum: DELIVERY_STATUSES }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.alarmId, table.userId] })],
+);
+
+/** Commands during an alarm. The times of answers and arrivals are in `responses`. */
+export const timelineEntries = pgTable(
+  'alarm_timeline_entries',
+  {
+    id: idColumn(),
+    alarmId: alarmIdColumn(),
+    kind: text({ enum: TIMELINE_ENTRY_KINDS }).notNull(),
+    /** Null when the server or an intake request made the change. */
+    actorId: userIdColumn(),
+    /** The member who was assigned or unassigned. */
+    userId: userIdColumn(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.alarmId)],
+);
+
+export type AlarmRow = typeof alarms.$inferSelect;
+export type ResponseRow = typeof responses.$inferSelect;
+export type IncidentClass = AlarmRow['incidentClass'];
+export type ResponseChoice = ResponseRow['choice'];
+export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];

@@ -1,3 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import './schemas.ts';
 
 export const pushRoutes: FastifyPluginAsyncZod = async () => {};
