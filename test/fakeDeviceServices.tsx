@@ -5,6 +5,8 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import type { DevicePosition } from '@/services/device/location';
 import type { SecureStorage } from '@/services/device/secureStorage';
 
+import { createFakeTileStore, FakeMapView } from './fakeMap';
+
 export const FAKE_POSITION: DevicePosition = {
   lat: 51.12,
   lng: 18.91,
@@ -57,6 +59,7 @@ export function createFakeDeviceServices(): DeviceServices {
       watchPosition: jest.fn(() => jest.fn()),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
+    MapView: FakeMapView,
     screen: {
       keepAwake: jest.fn(() => jest.fn()),
       lockPortrait: jest.fn(),
@@ -64,5 +67,6 @@ export function createFakeDeviceServices(): DeviceServices {
     },
     secureStorage: createFakeSecureStorage(),
     speech: { hasVoice: jest.fn().mockResolvedValue(true), speak: jest.fn(), stop: jest.fn() },
+    tileStore: createFakeTileStore(),
   };
 }

@@ -9,6 +9,8 @@ import { browserLocation } from './browserLocation';
 import { browserScreen } from './browserScreen';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSpeech } from './browserSpeech';
+import { browserTileStore } from './map/browserTileStore';
+import { LeafletMapView } from './map/LeafletMapView';
 
 const doNothing = () => undefined;
 
@@ -19,7 +21,9 @@ export const browserServices: DeviceServices = {
   haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
   links: browserLinks,
   location: browserLocation,
+  MapView: LeafletMapView,
   screen: browserScreen,
   secureStorage: browserSecureStorage,
   speech: browserSpeech,
+  tileStore: browserTileStore,
 };

@@ -5,9 +5,11 @@ import type { FileService } from './files';
 import type { HapticsService } from './haptics';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
+import type { MapViewProps } from './mapView';
 import type { ScreenService } from './screen';
 import type { SecureStorage } from './secureStorage';
 import type { SpeechService } from './speech';
+import type { TileStore } from './tileStore';
 
 /** Everything that differs between a phone and a browser. The entry point supplies it. */
 export interface DeviceServices {
@@ -17,7 +19,9 @@ export interface DeviceServices {
   haptics: HapticsService;
   links: LinkService;
   location: LocationService;
+  MapView: ComponentType<MapViewProps>;
   screen: ScreenService;
   secureStorage: SecureStorage;
   speech: SpeechService;
+  tileStore: TileStore;
 }

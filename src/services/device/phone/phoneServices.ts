@@ -1,6 +1,8 @@
 import { getBuildNumber, getVersion } from 'react-native-device-info';
 
 import type { DeviceServices } from '../deviceServices';
+import { PhoneMapView } from './map/PhoneMapView';
+import { phoneTileStore } from './map/phoneTileStore';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { phoneFiles } from './phoneFiles';
 import { phoneHaptics } from './phoneHaptics';
@@ -17,7 +19,9 @@ export const phoneServices: DeviceServices = {
   haptics: phoneHaptics,
   links: phoneLinks,
   location: phoneLocation,
+  MapView: PhoneMapView,
   screen: phoneScreen,
   secureStorage: phoneSecureStorage,
   speech: phoneSpeech,
+  tileStore: phoneTileStore,
 };

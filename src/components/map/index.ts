@@ -1,0 +1,6 @@
+export { AddressSearch } from './AddressSearch';
+export { AppMap, type AppMapHandle } from './AppMap';
+export { MapBanner } from './MapBanner';
+export { MarkerGraphic } from './MarkerGraphic';
+export { createInitialsAppearance, getStationIcon, MARKER_Z_INDEXES } from './markers';
+export { PositionPicker } from './PositionPicker';

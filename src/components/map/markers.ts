@@ -1,0 +1,49 @@
+import type { TFunction } from 'i18next';
+
+import { MARKER_COLORS, type MarkerIconName } from '@/constants/markerIcons';
+import type { ApiSchema } from '@/models/api';
+import type { MarkerAppearance } from '@/services/device/mapView';
+import type { MapFeature } from '@/services/mapService';
+
+export const MARKER_Z_INDEXES = {
+  feature: 0,
+  station: 1,
+  responder: 2,
+  destination: 3,
+  ownPosition: 4,
+};
+
+export function getStationIcon({
+  kind,
+  inRescueSystem,
+}: Pick<ApiSchema<'BrigadeSummary'>, 'kind' | 'inRescueSystem'>): MarkerIconName {
+  if (kind === 'PSP') return 'stateStation';
+  return inRescueSystem ? 'rescueSystemStation' : 'station';
+}
+
+export function createInitialsAppearance(displayName: string): MarkerAppearance {
+  const initials = displayName
+    .trim()
+    .split(/\s+/, 2)
+    .map((word) => word.charAt(0));
+  const text = initials.join('').toUpperCase();
+  return { badge: { text, color: MARKER_COLORS.accent, shape: 'circle', size: 34 } };
+}
+
+export function createKmPostAppearance(text: string): MarkerAppearance {
+  return { badge: { text, color: MARKER_COLORS.kmPost, shape: 'tag', size: 24 } };
+}
+
+export function getFeatureAppearance(feature: MapFeature): MarkerAppearance {
+  if (feature.kind === 'kmPost') return createKmPostAppearance(feature.label ?? 'km');
+  return { icon: feature.hydrantType === 'suctionPoint' ? 'suctionPoint' : 'hydrant' };
+}
+
+export function getFeatureName(feature: MapFeature, t: TFunction): string {
+  if (feature.kind === 'kmPost') {
+    return t('map.feature.kmPost', { kilometre: feature.label ?? '' }).trim();
+  }
+  return t(
+    feature.hydrantType === 'suctionPoint' ? 'map.feature.suctionPoint' : 'map.feature.hydrant',
+  );
+}
