@@ -92,6 +92,16 @@ CREATE TABLE "sign_in_codes" (
 	"locked_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"caption" text,
+	"featured_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "photos_mediaId_unique" UNIQUE("media_id")
+);
+--> statement-breakpoint
 CREATE TABLE "brigades" (
 	"id" uuid PRIMARY KEY DEFAULT (left(gen_random_uuid()::text, 13) || '-8000-8000-000000000000')::uuid NOT NULL,
 	"registry_id" text NOT NULL,
@@ -114,6 +124,27 @@ CREATE TABLE "brigades" (
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "brigades_registryId_unique" UNIQUE("registry_id")
+);
+--> statement-breakpoint
+CREATE TABLE "medical_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"reminded_stage" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"date" date NOT NULL,
+	"valid_until" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"reminded_stage" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"type" text NOT NULL,
+	"valid_until" date,
+	"document_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "data_versions" (
@@ -208,6 +239,26 @@ CREATE TABLE "osm_waterways" (
 	"geom" geometry(LineString,3857) NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "function_marks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"color" text NOT NULL,
+	"required_qual_types" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "function_marks_brigadeId_label_unique" UNIQUE("brigade_id","label")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -270,6 +321,18 @@ CREATE TABLE "push_jobs" (
 	CONSTRAINT "push_jobs_tag_userId_unique" UNIQUE("tag","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"callsign" text NOT NULL,
+	"seats" integer NOT NULL,
+	"licence_category" text DEFAULT 'C' NOT NULL,
+	"photo_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +346,15 @@ ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_alar
 ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_checks" ADD CONSTRAINT "medical_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_checks" ADD CONSTRAINT "medical_checks_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_document_id_media_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "function_marks" ADD CONSTRAINT "function_marks_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +363,8 @@ ALTER TABLE "oidc_identities" ADD CONSTRAINT "oidc_identities_user_id_users_id_f
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alarms_brigade_id_created_at_index" ON "alarms" USING btree ("brigade_id","created_at");--> statement-breakpoint
 CREATE INDEX "alarms_active_index" ON "alarms" USING btree ("brigade_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "alarms_idempotency_hash_index" ON "alarms" USING btree ("idempotency_hash") WHERE idempotency_hash is not null;--> statement-breakpoint
@@ -298,7 +372,15 @@ CREATE INDEX "responses_user_id_index" ON "responses" USING btree ("user_id");--
 CREATE INDEX "responses_sharing_index" ON "responses" USING btree ("sharing_ends_at") WHERE sharing_ends_at is not null;--> statement-breakpoint
 CREATE INDEX "alarm_timeline_entries_alarm_id_index" ON "alarm_timeline_entries" USING btree ("alarm_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_brigade_id_index" ON "photos" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "medical_checks_brigade_id_user_id_index" ON "medical_checks" USING btree ("brigade_id","user_id");--> statement-breakpoint
+CREATE INDEX "medical_checks_user_id_index" ON "medical_checks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "medical_checks_valid_until_index" ON "medical_checks" USING btree ("valid_until");--> statement-breakpoint
+CREATE INDEX "qualifications_brigade_id_user_id_index" ON "qualifications" USING btree ("brigade_id","user_id");--> statement-breakpoint
+CREATE INDEX "qualifications_user_id_index" ON "qualifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "qualifications_valid_until_index" ON "qualifications" USING btree ("valid_until");--> statement-breakpoint
+CREATE INDEX "qualifications_document_id_index" ON "qualifications" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "map_features_location_index" ON "map_features" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "map_features_road_ref_index" ON "map_features" USING btree ("road_ref");--> statement-breakpoint
 CREATE INDEX "osm_addresses_location_index" ON "osm_addresses" USING gist ("location");--> statement-breakpoint
@@ -309,8 +391,11 @@ CREATE INDEX "osm_localities_location_index" ON "osm_localities" USING gist ("lo
 CREATE INDEX "osm_railways_geom_index" ON "osm_railways" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_roads_geom_index" ON "osm_roads" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_waterways_geom_index" ON "osm_waterways" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "media_owner_id_created_at_index" ON "media" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "memberships_brigade_id_index" ON "memberships" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "push_jobs_due_at_index" ON "push_jobs" USING btree ("due_at");
+CREATE INDEX "push_jobs_due_at_index" ON "push_jobs" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "vehicles_brigade_id_index" ON "vehicles" USING btree ("brigade_id");--> statement-breakpoint
+CREATE INDEX "vehicles_photo_id_index" ON "vehicles" USING btree ("photo_id");

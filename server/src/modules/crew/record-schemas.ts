@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { brigadeParamsSchema, textSchema } from '../../lib/schemas.ts';
+import { MEDIA_MIME_TYPES } from '../media/tables.ts';
+import { EXPIRY_STATUSES } from './expiry.ts';
+import { normalizeType } from './qualification-types.ts';
+
+export const memberParamsSchema = brigadeParamsSchema.extend({ membershipId: z.uuid() });
+export const qualificationParamsSchema = memberParamsSchema.extend({ qualificationId: z.uuid() });
+export const medicalCheckParamsSchema = memberParamsSchema.extend({ checkId: z.uuid() });
+export const createdRecordSchema = z.object({ id: z.uuid() });
+
+export const localizedTextSchema = z
+  .object({ pl: z.string(), en: z.string() })
+  .meta({ id: 'LocalizedText' });
+
+export const typeInputSchema = textSchema(60).min(1).overwrite(normalizeType);
+export const expiryStatusSchema = z.enum(EXPIRY_STATUSES).meta({ id: 'ExpiryStatus' });
+
+const dateInputSchema = z.iso
+  .date()
+  .refine((date) => date >= '1950' && date < '2100', 'must be between 1950 and 2099');
+
+const expiryShape = {
+  status: expiryStatusSchema,
+  remainingDays: z.int().nullable().describe('0 on the last valid day; null without an expiry'),
+};
+
+export const qualificationTypeSchema = z
+  .object({ type: z.string(), name: localizedTextSchema, validityYears: z.int().nullable() })
+  .meta({ id: 'QualificationType' });
+
+export const qualificationSchema = z
+  .object({
+    id: z.uuid(),
+    type: z.string(),
+    name: localizedTextSchema,
+    validUntil: z.string().nullable(),
+    ...expiryShape,
+    document: z
+      .object({ id: z.uuid(), mimeType: z.enum(MEDIA_MIME_TYPES) })
+      .nullable()
+      .describe('Also null if the viewer may not read it'),
+  })
+  .meta({ id: 'Qualification' });
+
+export const qualificationFieldsSchema = z
+  .object({
+    type: typeInputSchema,
+    validUntil: dateInputSchema.nullable().default(null),
+    documentId: z.uuid().nullable().default(null),
+  })
+  .meta({ id: 'QualificationFields' });
+export type QualificationFields = z.infer<typeof qualificationFieldsSchema>;
+
+export const medicalCheckSchema = z
+  .object({
+    id: z.uuid(),
+    date: z.string(),
+    validUntil: z.string(),
+    ...expiryShape,
+    isCurrent: z.boolean().describe('False if a later examination replaces it'),
+  })
+  .meta({ id: 'MedicalCheck' });
+
+export const medicalCheckFieldsSchema = z
+  .object({ date: dateInputSchema, validUntil: dateInputSchema })
+  .refine((check) => check.validUntil >= check.date, 'validUntil must not be before date')
+  .meta({ id: 'MedicalCheckFields' });
+export type MedicalCheckFields = z.infer<typeof medicalCheckFieldsSchema>;
