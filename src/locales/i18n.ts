@@ -17,7 +17,7 @@ declare module 'i18next' {
 
 export type Language = 'pl' | 'en';
 
-function resolveLanguage(setting: Settings['language']): Language {
+export function resolveLanguage(setting: Settings['language']): Language {
   if (setting !== 'system') return setting;
   return getLocales()[0]?.languageCode === 'pl' ? 'pl' : 'en';
 }

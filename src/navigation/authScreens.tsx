@@ -1,6 +1,8 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { PendingScreen } from './PendingScreen';
+import { JoinScreen } from '@/screens/auth/join/JoinScreen';
+import { SignInScreen } from '@/screens/auth/sign-in/SignInScreen';
+
 import { Stack } from './stack';
 
 export type AuthParamList = {
@@ -15,7 +17,7 @@ export const authPaths: PathConfigMap<AuthParamList> = {
 
 export const authScreens = (
   <Stack.Group>
-    <Stack.Screen name="SignIn" component={PendingScreen} />
-    <Stack.Screen name="Join" component={PendingScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="Join" component={JoinScreen} />
   </Stack.Group>
 );

@@ -17,6 +17,8 @@ interface ScreenProps {
   /** Pass `false` when the content scrolls by itself, as a list does. */
   scroll?: boolean;
   padded?: boolean;
+  /** Limits the content to the width of a short form on a large screen. */
+  narrow?: boolean;
   offlineBanner?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -28,6 +30,7 @@ export function Screen({
   footer,
   scroll = true,
   padded = true,
+  narrow,
   offlineBanner = true,
   onRefresh,
   children,
@@ -42,7 +45,7 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
-  const contentStyle = [styles.column, styles.content, padded && styles.padded];
+  const contentStyle = [styles.column, styles.content, padded && styles.padded, narrow && styles.narrow];
   const bannerView = banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null;
 
   return (
@@ -78,6 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  narrow: { maxWidth: sizes.sheetMaxWidth },
   banner: { marginBottom: spacing.md },
   content: { gap: spacing.lg },
   padded: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },

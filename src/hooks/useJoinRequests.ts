@@ -1,0 +1,28 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useSaveMutation } from '@/hooks/useSaveMutation';
+import { decideJoinRequest, fetchJoinRequests, type JoinDecision } from '@/services/membershipService';
+
+export const joinRequestKeys = {
+  list: (brigadeId: string) => ['brigades', brigadeId, 'joinRequests'] as const,
+};
+
+export function useJoinRequests(brigadeId: string, { enabled = true } = {}) {
+  return useQuery({
+    queryKey: joinRequestKeys.list(brigadeId),
+    queryFn: () => fetchJoinRequests(brigadeId),
+    staleTime: 0,
+    enabled,
+  });
+}
+
+export function useDecideJoinRequest(brigadeId: string, membershipId: string) {
+  const queryClient = useQueryClient();
+  const refreshRequests = () => queryClient.invalidateQueries({ queryKey: joinRequestKeys.list(brigadeId) });
+  return useSaveMutation({
+    mutationFn: (decision: JoinDecision) => decideJoinRequest(brigadeId, membershipId, decision),
+    invalidates: [['brigades', brigadeId]],
+    // Another admin may have answered the request, or the applicant may have withdrawn it.
+    onError: () => void refreshRequests(),
+  });
+}

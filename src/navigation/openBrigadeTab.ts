@@ -1,0 +1,21 @@
+import { updateSettings } from '@/services/local/settingsStore';
+
+import { navigationRef } from './navigationRef';
+import type { RootParamList } from './types';
+
+/** The tabs show the selected brigade, so it is switched first. */
+export function openBrigadeTab(brigadeId: string, tab: RootParamList['Tabs']): void {
+  updateSettings({ selectedBrigadeId: brigadeId });
+  navigationRef.navigate('Tabs', tab, { pop: true });
+}
+
+export function openUnitTab(brigadeId: string): void {
+  openBrigadeTab(brigadeId, { screen: 'UnitTab', params: { screen: 'Unit', pop: true } });
+}
+
+export function openMemberPage(brigadeId: string, membershipId: string): void {
+  openBrigadeTab(brigadeId, {
+    screen: 'UnitTab',
+    params: { screen: 'Member', params: { membershipId }, initial: false },
+  });
+}

@@ -1,0 +1,47 @@
+import type { ApiSchema } from '@/models/api';
+
+import { navigationRef } from './navigationRef';
+import { openBrigadeTab, openMemberPage, openUnitTab } from './openBrigadeTab';
+
+type Notification = ApiSchema<'Notification'>;
+
+/** A push does not carry `isAlarmActive`; its alarm then counts as active. */
+export type NotificationSubject = Pick<Notification, 'kind' | 'refId' | 'brigadeId'> &
+  Partial<Pick<Notification, 'isAlarmActive'>>;
+
+function openIncident({ brigadeId, refId }: NotificationSubject): void {
+  openBrigadeTab(brigadeId, {
+    screen: 'IncidentsTab',
+    params: { screen: 'Incident', params: { alarmId: refId }, initial: false },
+  });
+}
+
+function openAlarm(subject: NotificationSubject, screen: 'Alarm' | 'LiveAlarm'): void {
+  if (subject.isAlarmActive === false) openIncident(subject);
+  else navigationRef.navigate(screen, { alarmId: subject.refId });
+}
+
+function openBoardItem({ brigadeId, refId }: NotificationSubject): void {
+  openBrigadeTab(brigadeId, {
+    screen: 'BoardTab',
+    params: { screen: 'BoardItem', params: { itemId: refId }, initial: false },
+  });
+}
+
+const OPENERS: Record<Notification['kind'], (subject: NotificationSubject) => void> = {
+  alarm: (subject) => openAlarm(subject, 'Alarm'),
+  assignmentDropped: (subject) => openAlarm(subject, 'LiveAlarm'),
+  alarmClosed: openIncident,
+  boardItem: openBoardItem,
+  boardReminder: openBoardItem,
+  joinRequested: ({ brigadeId }) =>
+    openBrigadeTab(brigadeId, { screen: 'UnitTab', params: { screen: 'JoinRequests', initial: false } }),
+  joinApproved: ({ brigadeId }) => openUnitTab(brigadeId),
+  joinDeclined: ({ brigadeId }) => navigationRef.navigate('Join', { brigadeId }),
+  membershipRemoved: ({ brigadeId }) => navigationRef.navigate('BrigadeCard', { brigadeId }),
+  expiryReminder: ({ brigadeId, refId }) => openMemberPage(brigadeId, refId),
+};
+
+export function openNotificationSubject(subject: NotificationSubject): void {
+  OPENERS[subject.kind](subject);
+}

@@ -1,0 +1,59 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OwnMembershipRow } from '@/components/OwnMembershipRow';
+import { EmptyState, QueryView, Row, RowGroup, SearchField } from '@/components/ui';
+import type { ApiSchema } from '@/models/api';
+import { useAppNavigation } from '@/navigation/types';
+
+import { MIN_QUERY_LENGTH, useBrigadeSearch } from './useBrigadeSearch';
+
+const MAX_QUERY_LENGTH = 200;
+
+export function BrigadeChooser({ memberships }: { memberships: ApiSchema<'OwnMembership'>[] }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const requests = memberships.filter(({ status }) => status !== 'active');
+  const isSearching = text.trim().length >= MIN_QUERY_LENGTH;
+
+  return (
+    <>
+      <SearchField value={text} onChangeText={setText} placeholder={t('auth.join.search')} maxLength={MAX_QUERY_LENGTH} />
+      {isSearching && <BrigadeResults text={text.trim()} />}
+      {!isSearching && requests.length > 0 && (
+        <RowGroup title={t('auth.join.ownRequests')}>
+          {requests.map((membership) => (
+            <OwnMembershipRow key={membership.id} membership={membership} />
+          ))}
+        </RowGroup>
+      )}
+      {!isSearching && <EmptyState icon={faWarehouse} title={t('auth.join.chooseTitle')} message={t('auth.join.chooseMessage')} />}
+    </>
+  );
+}
+
+function BrigadeResults({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <QueryView
+      query={useBrigadeSearch(text)}
+      isEmpty={(results) => results.length === 0}
+      empty={<EmptyState icon={faMagnifyingGlass} tone="neutral" title={t('auth.join.noResultsTitle')} message={t('auth.join.noResultsMessage')} />}
+    >
+      {(results) => (
+        <RowGroup variant="plain">
+          {results.map(
+            ({ brigadeId, label, detail }) =>
+              brigadeId && (
+                <Row key={brigadeId} icon={faWarehouse} title={label} subtitle={detail} onPress={() => navigation.push('Join', { brigadeId })} />
+              ),
+          )}
+        </RowGroup>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,33 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
+import { useSubmitJoinRequest } from '@/hooks/useJoinStatus';
+
+const MAX_NOTE_LENGTH = 500;
+
+export function JoinForm({ brigadeId }: { brigadeId: string }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '' } });
+  const submission = useSubmitJoinRequest(brigadeId);
+  useUnsavedChangesGuard(formState.isDirty);
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="note"
+        label={t('auth.join.note')}
+        placeholder={t('auth.join.notePlaceholder')}
+        hint={t('auth.join.noteHint')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+      <SubmitButton
+        label={t('auth.join.submit')}
+        loading={submission.isPending}
+        onPress={handleSubmit(({ note }) => submission.mutate(note))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { ProfileForm } from '@/components/ProfileForm';
+import { QueryView, Screen, showToast, StackHeader } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/types';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { t } = useTranslation();
+
+  function handleSaved() {
+    showToast({ message: t('ui.saved'), tone: 'success' });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('menu.account.editProfile')} />} offlineBanner={false} narrow>
+      <QueryView query={useMe()}>{(me) => <ProfileForm me={me} submitLabel={t('ui.save')} onSaved={handleSaved} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faCheckDouble } from '@fortawesome/free-solid-svg-icons/faCheckDouble';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { Divider, EmptyState, IconButton, ListFooter, QueryView, Screen, StackHeader, useRefreshControl } from '@/components/ui';
+import { useMarkAllNotificationsRead, useNotifications, useUnreadNotificationCount } from '@/hooks/useNotifications';
+
+import { NotificationRow } from './NotificationRow';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const query = useNotifications();
+  const unreadCount = useUnreadNotificationCount();
+  const markAllRead = useMarkAllNotificationsRead();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+  }
+
+  const markAllButton = unreadCount > 0 && (
+    <IconButton icon={faCheckDouble} label={t('menu.notifications.markAllRead')} onPress={() => markAllRead.mutate()} />
+  );
+  return (
+    <Screen header={<StackHeader title={t('menu.notifications.title')} actions={markAllButton} />} scroll={false}>
+      <QueryView
+        query={query}
+        isEmpty={(notifications) => notifications.length === 0}
+        empty={<EmptyState icon={faBell} title={t('menu.notifications.emptyTitle')} message={t('menu.notifications.emptyMessage')} />}
+      >
+        {(notifications) => (
+          <FlashList
+            data={notifications}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <NotificationRow notification={item} />}
+            ItemSeparatorComponent={Divider}
+            ListFooterComponent={<ListFooter query={query} />}
+            onEndReached={loadNextPage}
+            refreshControl={refreshControl}
+            maintainVisibleContentPosition={{ disabled: true }}
+            showsVerticalScrollIndicator={false}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Avatar, Button, Card, confirmAction, showToast, Stack } from '@/components/ui';
+import { resolveApiUrl } from '@/constants/config';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useDecideJoinRequest } from '@/hooks/useJoinRequests';
+import type { ApiSchema } from '@/models/api';
+import type { JoinDecision } from '@/services/membershipService';
+
+interface JoinRequestCardProps {
+  brigadeId: string;
+  request: ApiSchema<'JoinRequest'>;
+}
+
+export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
+  const { displayName: name, avatarUrl } = request;
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormat();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables } = useDecideJoinRequest(brigadeId, request.membershipId);
+
+  function sendDecision(decision: JoinDecision) {
+    const message = t(`auth.requests.${decision}Done`, { name });
+    mutate(decision, { onSuccess: () => showToast({ message, tone: 'success' }) });
+  }
+
+  async function confirmDecline() {
+    const isConfirmed = await confirmAction({
+      title: t('auth.requests.declineTitle'),
+      message: t('auth.requests.declineMessage', { name }),
+      confirmLabel: t('auth.requests.declineConfirm'),
+      destructive: true,
+    });
+    if (isConfirmed) sendDecision('decline');
+  }
+
+  const getButtonProps = (decision: JoinDecision) => ({
+    label: t(`auth.requests.${decision}`),
+    accessibleLabel: `${t(`auth.requests.${decision}`)}: ${name}`,
+    loading: isPending && variables === decision,
+    disabled: !isOnline || isPending,
+    fill: true,
+  });
+
+  return (
+    <Card>
+      <Stack direction="row">
+        <Avatar name={name} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={48} />
+        <Stack fill gap="none">
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText variant="meta" color="textSecondary">
+            {request.email ?? t('auth.requests.noEmail')}
+          </AppText>
+        </Stack>
+      </Stack>
+      {request.note !== '' && <AppText>{request.note}</AppText>}
+      <AppText variant="caption" color="textSecondary">
+        {formatDateTime(request.requestedAt)}
+      </AppText>
+      <Stack direction="row" gap="sm" align="stretch">
+        <Button {...getButtonProps('decline')} variant="tonal" onPress={confirmDecline} />
+        <Button {...getButtonProps('approve')} onPress={() => sendDecision('approve')} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, OfflineEditNotice, QueryView, Screen, StackHeader } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useJoinRequests } from '@/hooks/useJoinRequests';
+
+import { JoinRequestCard } from './JoinRequestCard';
+
+export function JoinRequestsScreen() {
+  const { t } = useTranslation();
+  const { brigadeId } = useActiveMembership();
+  const query = useJoinRequests(brigadeId);
+
+  return (
+    <Screen header={<StackHeader title={t('auth.requests.title')} />} offlineBanner={false} onRefresh={query.refetch}>
+      <OfflineEditNotice />
+      <QueryView
+        query={query}
+        isEmpty={(requests) => requests.length === 0}
+        empty={
+          <EmptyState icon={faUserPlus} title={t('auth.requests.emptyTitle')} message={t('auth.requests.emptyMessage')} />
+        }
+      >
+        {(requests) =>
+          requests.map((request) => (
+            <JoinRequestCard key={request.membershipId} brigadeId={brigadeId} request={request} />
+          ))
+        }
+      </QueryView>
+    </Screen>
+  );
+}
