@@ -2,6 +2,8 @@ import { eq, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { alarms, responses } from '../alarms/tables.ts';
 import { sessions } from '../auth/tables.ts';
+import { medicalChecks, qualifications } from '../crew/tables.ts';
+import { media } from '../media/tables.ts';
 import { memberships } from '../memberships/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { oidcIdentities } from '../oidc/tables.ts';
@@ -24,6 +26,10 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   },
   { userColumns: [oidcIdentities.userId], onAccountDeletion: 'erase' },
   { userColumns: [notifications.userId], onAccountDeletion: 'erase' },
+  { userColumns: [qualifications.userId], onAccountDeletion: 'erase' },
+  { userColumns: [medicalChecks.userId], onAccountDeletion: 'erase' },
+  // Brigade photos outlive their uploader. The orphan clean-up deletes the other files.
+  { userColumns: [media.ownerId], onAccountDeletion: 'keep' },
   { userColumns: [memberships.userId], onAccountDeletion: 'keep' },
   {
     userColumns: [alarms.createdBy, alarms.driverId, alarms.commanderId],
