@@ -195,6 +195,10 @@ CREATE TABLE "osm_buildings" (
 	"geom" geometry(Geometry,3857) NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "osm_coastlines" (
+	"geom" geometry(LineString,3857) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "osm_localities" (
 	"kind" text NOT NULL,
 	"name" text NOT NULL,
@@ -387,6 +391,7 @@ CREATE INDEX "osm_addresses_location_index" ON "osm_addresses" USING gist ("loca
 CREATE INDEX "osm_areas_geom_index" ON "osm_areas" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_boundaries_geom_index" ON "osm_boundaries" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_buildings_geom_index" ON "osm_buildings" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "osm_coastlines_geom_index" ON "osm_coastlines" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_localities_location_index" ON "osm_localities" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "osm_railways_geom_index" ON "osm_railways" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_roads_geom_index" ON "osm_roads" USING gist ("geom");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { runCommand } from '../lib/run-command.ts';
 import { TerminalProgress } from '../modules/imports/progress.ts';
 import { type Importer, runImport } from '../modules/imports/run-import.ts';
 import { isUrl } from '../modules/imports/source.ts';
+import { importOsm, type OsmImportOptions } from '../modules/osm/import-osm.ts';
 
 async function importSource(importer: Importer, source: string) {
   // npm runs scripts in the package's directory and passes the caller's as INIT_CWD.
@@ -19,5 +20,13 @@ async function importSource(importer: Importer, source: string) {
 }
 
 const program = new Command('import').description('Imports one source from a file or a URL.');
+
+program
+  .command('osm <source>')
+  .description('OpenStreetMap extract (.osm.pbf): the map, stations and the routing graph')
+  .option('--allow-smaller', 'accept an extract with less than half of the current roads')
+  .action((source: string, options: OsmImportOptions) =>
+    importSource((context) => importOsm(context, options), source),
+  );
 
 await runCommand(() => program.parseAsync());

@@ -80,6 +80,11 @@ export const osmWaterways = pgTable(
   (table) => [index().using('gist', table.geom)],
 );
 
+/** The land is on the left of each line. */
+export const osmCoastlines = pgTable('osm_coastlines', { geom: lineColumn() }, (table) => [
+  index().using('gist', table.geom),
+]);
+
 export const osmRailways = pgTable(
   'osm_railways',
   {

@@ -1,19 +1,53 @@
+import { existsSync } from 'node:fs';
 import fastifyPlugin from 'fastify-plugin';
-import type { Position } from '../../lib/schemas.ts';
+import type { Executor } from '../../database/client.ts';
+import { listenerReconnectedEvent } from '../../plugins/events.ts';
+import { getDataVersion, mapDataImportedEvent } from '../geodata/data-versions.ts';
 import { RoutingError } from './errors.ts';
-import type { Route, VehicleKind } from './schemas.ts';
+import { getGraphDirectory } from './graph-directory.ts';
+import { RoutingProcess } from './routing-process.ts';
+import type { RouteRequest } from './valhalla-query.ts';
 
-export interface RouteRequest {
-  from: Position;
-  to: Position;
-  vehicle: VehicleKind;
-  heading?: number;
-}
+/** Routes on the graph of the latest import. Requests reject with a RoutingError. */
+export class Router {
+  private process?: RoutingProcess;
+  private isClosed = false;
 
-/** Both methods reject with a RoutingError. */
-export interface Router {
-  getRoute(request: RouteRequest): Promise<Route>;
-  getDurationSeconds(request: RouteRequest): Promise<number>;
+  constructor(
+    private readonly database: Executor,
+    private readonly dataDirectory: string,
+  ) {}
+
+  async getRoute(request: RouteRequest) {
+    return (await this.requireProcess()).call('getRoute', request);
+  }
+
+  async getDurationSeconds(request: RouteRequest) {
+    return (await this.requireProcess()).call('getDurationSeconds', request);
+  }
+
+  /** Starts a process on the current graph unless one runs. Returns undefined without a graph. */
+  async loadGraph() {
+    const version = await getDataVersion(this.database, 'routingGraph');
+    const graphDirectory = version && getGraphDirectory(this.dataDirectory, version);
+    if (this.isClosed || !graphDirectory || !existsSync(graphDirectory)) return undefined;
+    if (!this.process?.isRunning || this.process.graphDirectory !== graphDirectory) {
+      this.process?.stopWhenIdle();
+      this.process = new RoutingProcess(graphDirectory);
+    }
+    return this.process;
+  }
+
+  close() {
+    this.isClosed = true;
+    this.process?.stop();
+  }
+
+  private async requireProcess() {
+    const process = this.process?.isRunning ? this.process : await this.loadGraph();
+    if (!process) throw new RoutingError('ROUTING_UNAVAILABLE');
+    return process;
+  }
 }
 
 declare module 'fastify' {
@@ -23,6 +57,13 @@ declare module 'fastify' {
 }
 
 export const routerPlugin = fastifyPlugin(async (app) => {
-  const reject = () => Promise.reject(new RoutingError('ROUTING_UNAVAILABLE'));
-  app.decorate('router', { getRoute: reject, getDurationSeconds: reject });
+  const router = new Router(app.database, app.config.DATA_DIRECTORY);
+  app.decorate('router', router);
+  app.healthChecks.set('routing', async () => Boolean(await router.loadGraph()));
+  app.events.subscribe(mapDataImportedEvent, () => router.loadGraph());
+  app.events.subscribe(listenerReconnectedEvent, () => router.loadGraph());
+  app.addHook('onListen', async () => {
+    await router.loadGraph();
+  });
+  app.addHook('onClose', async () => router.close());
 });

@@ -1,0 +1,124 @@
+import { type FileHandle, open } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
+import { parse } from 'osm-pbf-parser-node';
+import { PbfReader } from 'pbf';
+import { OperatorError } from '../../../lib/errors.ts';
+import type { OsmElement } from '../elements.ts';
+
+// The format: https://wiki.openstreetmap.org/wiki/PBF_Format. The parser's own stream throws
+// uncatchable errors on a damaged file and cannot seek, so it only decodes blocks here.
+
+const LENGTH_PREFIX_BYTES = 4;
+const MAX_HEADER_BYTES = 64 * 1024;
+const inflateAsync = promisify(inflate);
+
+export interface BlockLocation {
+  offset: number;
+  byteCount: number;
+}
+
+async function readBytes(file: FileHandle, { offset, byteCount }: BlockLocation) {
+  const { buffer, bytesRead } = await file.read(
+    Buffer.allocUnsafe(byteCount),
+    0,
+    byteCount,
+    offset,
+  );
+  return buffer.subarray(0, bytesRead);
+}
+
+function decodeBlobHeader(bytes: Buffer) {
+  return new PbfReader(bytes).readFields(
+    (field, header, reader) => {
+      if (field === 1) header.type = reader.readString();
+      if (field === 3) header.byteCount = reader.readVarint();
+    },
+    { type: '', byteCount: 0 },
+  );
+}
+
+async function decompressBlob(bytes: Buffer) {
+  const reader = new PbfReader(bytes);
+  const { raw, zlib } = reader.readFields<{ raw?: Uint8Array; zlib?: Uint8Array }>(
+    (field, blob) => {
+      if (field === 1) blob.raw = reader.readBytes();
+      if (field === 3) blob.zlib = reader.readBytes();
+    },
+    {},
+  );
+  if (raw) return Buffer.from(raw);
+  if (zlib) return inflateAsync(zlib, { chunkSize: 1024 * 1024 });
+  throw new Error('the compression is not zlib');
+}
+
+/** Reads only the block headers, so a truncated file is refused within seconds. */
+async function locateDataBlocks(file: FileHandle) {
+  const { size } = await file.stat();
+  const signature = await readBytes(file, { offset: 0, byteCount: 32 });
+  if (!signature.includes('OSMHeader')) {
+    throw new OperatorError('The file is not an OpenStreetMap extract in the .osm.pbf format.');
+  }
+  const truncationError = new OperatorError(
+    `The file is truncated: it ends inside a block, after ${size} bytes. Download it again.`,
+  );
+  const blocks: BlockLocation[] = [];
+  for (let offset = 0; offset < size;) {
+    const headerOffset = offset + LENGTH_PREFIX_BYTES;
+    if (headerOffset > size) throw truncationError;
+    const prefix = await readBytes(file, { offset, byteCount: LENGTH_PREFIX_BYTES });
+    const headerBytes = prefix.readUInt32BE();
+    if (headerBytes === 0 || headerBytes > MAX_HEADER_BYTES) {
+      throw new OperatorError(`The file is damaged at byte ${offset}. Download it again.`);
+    }
+    if (headerOffset + headerBytes > size) throw truncationError;
+    const header = decodeBlobHeader(
+      await readBytes(file, { offset: headerOffset, byteCount: headerBytes }),
+    );
+    const block = { offset: headerOffset + headerBytes, byteCount: header.byteCount };
+    offset = block.offset + block.byteCount;
+    if (offset > size) throw truncationError;
+    if (header.type === 'OSMData') blocks.push(block);
+  }
+  return blocks;
+}
+
+export class OsmFile {
+  private constructor(
+    private readonly file: FileHandle,
+    readonly blocks: BlockLocation[],
+  ) {}
+
+  static async open(filePath: string) {
+    const file = await open(filePath);
+    try {
+      return new OsmFile(file, await locateDataBlocks(file));
+    } catch (error) {
+      await file.close();
+      throw error;
+    }
+  }
+
+  async readBlock(block: BlockLocation) {
+    const bytes = await readBytes(this.file, block);
+    try {
+      return parse(await decompressBlob(bytes), {}) as OsmElement[];
+    } catch (error) {
+      throw new OperatorError(`The file is damaged at byte ${block.offset} (${String(error)}).`);
+    }
+  }
+
+  /** Relations end a sorted file, so this reads backwards and skips nearly all of it. */
+  async *readRelations() {
+    for (const block of this.blocks.toReversed()) {
+      const elements = await this.readBlock(block);
+      const relations = elements.filter((element) => element.type === 'relation');
+      yield* relations;
+      if (relations.length < elements.length) return;
+    }
+  }
+
+  close() {
+    return this.file.close();
+  }
+}
