@@ -1,6 +1,7 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AvatarEditor } from '@/components/AvatarEditor';
 import { SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import type { ApiSchema } from '@/models/api';
@@ -16,7 +17,10 @@ interface ProfileFormProps {
 
 export function ProfileForm({ me, submitLabel, onSaved }: ProfileFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName: me.displayName } });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { displayName: me.displayName },
+  });
+  const displayName = useWatch({ control, name: 'displayName' });
   const profileUpdate = useUpdateProfile();
   const allowLeave = useUnsavedChangesGuard(formState.isDirty);
 
@@ -31,11 +35,15 @@ export function ProfileForm({ me, submitLabel, onSaved }: ProfileFormProps) {
 
   return (
     <>
+      <AvatarEditor name={displayName} avatarUrl={me.avatarUrl} />
       <TextField
         control={control}
         name="displayName"
         label={t('auth.profile.name')}
-        rules={{ validate: (name) => name.trim().length >= MIN_NAME_LENGTH || t('auth.profile.nameInvalid') }}
+        rules={{
+          validate: (name) =>
+            name.trim().length >= MIN_NAME_LENGTH || t('auth.profile.nameInvalid'),
+        }}
         maxLength={MAX_NAME_LENGTH}
         autoComplete="name"
         autoCapitalize="words"

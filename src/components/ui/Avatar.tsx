@@ -1,9 +1,11 @@
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface AvatarProps {
   name: string;
@@ -29,9 +31,13 @@ export function Avatar({ name, imageUrl, size = 44 }: AvatarProps) {
 
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
-      <AppText weight="bold" allowFontScaling={false} style={{ fontSize, lineHeight: size }}>
-        {getInitials(name)}
-      </AppText>
+      {name.trim() === '' ? (
+        <Icon icon={faUser} size={fontSize} color="textSecondary" />
+      ) : (
+        <AppText weight="bold" allowFontScaling={false} style={{ fontSize, lineHeight: size }}>
+          {getInitials(name)}
+        </AppText>
+      )}
       {imageUrl ? (
         <Image
           source={imageUrl}

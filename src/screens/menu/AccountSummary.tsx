@@ -16,7 +16,13 @@ export function AccountSummary() {
         emphasized
         title={me?.displayName || t('menu.account.title')}
         subtitle={t('menu.account.summary')}
-        leading={me?.displayName ? <Avatar name={me.displayName} imageUrl={me.avatarUrl && resolveApiUrl(me.avatarUrl)} size={52} /> : null}
+        leading={
+          <Avatar
+            name={me?.displayName ?? ''}
+            imageUrl={me?.avatarUrl && resolveApiUrl(me.avatarUrl)}
+            size={52}
+          />
+        }
         onPress={() => navigation.navigate('Account')}
       />
     </RowGroup>

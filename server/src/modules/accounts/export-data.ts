@@ -1,7 +1,25 @@
-import { eq, getTableColumns, getTableName } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, inArray } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { alarms } from '../alarms/tables.ts';
+import { memberships } from '../memberships/tables.ts';
 import { matchUserRows, PERSONAL_DATA_SOURCES, type PersonalDataSource } from './personal-data.ts';
 import { users } from './tables.ts';
+
+/** History is indexed by brigade or alarm, not by author, so it is reached through memberships. */
+function matchOwnBrigades(executor: Executor, table: PgTable, userId: string) {
+  const { brigadeId, alarmId } = getTableColumns(table);
+  const brigadeIds = executor
+    .select({ id: memberships.brigadeId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const alarmIds = executor
+    .select({ id: alarms.id })
+    .from(alarms)
+    .where(inArray(alarms.brigadeId, brigadeIds));
+  if (brigadeId) return inArray(brigadeId, brigadeIds);
+  return alarmId && inArray(alarmId, alarmIds);
+}
 
 function selectUserRows(executor: Executor, source: PersonalDataSource, userId: string) {
   const { table } = source.userColumns[0];
@@ -11,7 +29,7 @@ function selectUserRows(executor: Executor, source: PersonalDataSource, userId: 
   return executor
     .select(Object.fromEntries(exportedColumns))
     .from(table)
-    .where(matchUserRows(source, userId));
+    .where(and(matchUserRows(source, userId), matchOwnBrigades(executor, table, userId)));
 }
 
 export async function exportUserData(executor: Executor, userId: string, exportedAt: Date) {

@@ -1,12 +1,13 @@
 import { eq, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { alarms, responses } from '../alarms/tables.ts';
+import { alarms, deliveries, responses, timelineEntries } from '../alarms/tables.ts';
 import { sessions } from '../auth/tables.ts';
 import { medicalChecks, qualifications } from '../crew/tables.ts';
 import { media } from '../media/tables.ts';
 import { memberships } from '../memberships/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { oidcIdentities } from '../oidc/tables.ts';
+import { devices, pushJobs } from '../push/tables.ts';
 
 export interface PersonalDataSource {
   /** The columns of one table that reference `users`. */
@@ -19,6 +20,7 @@ export interface PersonalDataSource {
 
 /** Drives the data export and the account deletion. A test fails when a table is missing. */
 export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
+  { userColumns: [devices.userId], onAccountDeletion: 'erase', secretColumns: [devices.token] },
   {
     userColumns: [sessions.userId],
     onAccountDeletion: 'erase',
@@ -26,16 +28,20 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   },
   { userColumns: [oidcIdentities.userId], onAccountDeletion: 'erase' },
   { userColumns: [notifications.userId], onAccountDeletion: 'erase' },
+  { userColumns: [pushJobs.userId], onAccountDeletion: 'erase' },
   { userColumns: [qualifications.userId], onAccountDeletion: 'erase' },
   { userColumns: [medicalChecks.userId], onAccountDeletion: 'erase' },
-  // Brigade photos outlive their uploader. The orphan clean-up deletes the other files.
+  // A brigade's photos outlive the account. The media clean-up deletes the avatar and documents.
   { userColumns: [media.ownerId], onAccountDeletion: 'keep' },
   { userColumns: [memberships.userId], onAccountDeletion: 'keep' },
   {
     userColumns: [alarms.createdBy, alarms.driverId, alarms.commanderId],
     onAccountDeletion: 'keep',
+    secretColumns: [alarms.contentHash, alarms.idempotencyHash],
   },
-  { userColumns: [responses.userId], onAccountDeletion: 'keep' },
+  { userColumns: [responses.userId, responses.recordedBy], onAccountDeletion: 'keep' },
+  { userColumns: [deliveries.userId], onAccountDeletion: 'keep' },
+  { userColumns: [timelineEntries.actorId, timelineEntries.userId], onAccountDeletion: 'keep' },
 ];
 
 export function matchUserRows({ userColumns }: PersonalDataSource, userId: string) {

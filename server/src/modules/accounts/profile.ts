@@ -2,6 +2,8 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { brigades } from '../brigades/tables.ts';
+import { requireOwnMedia } from '../media/media.ts';
+import { getThumbnailUrl } from '../media/urls.ts';
 import { memberships } from '../memberships/tables.ts';
 import type { profileChangesSchema } from './schemas.ts';
 import { users } from './tables.ts';
@@ -30,7 +32,14 @@ export async function getProfile(executor: Executor, userId: string) {
 export async function updateProfile(
   executor: Executor,
   userId: string,
-  changes: z.infer<typeof profileChangesSchema>,
+  { avatarMediaId, ...changes }: z.infer<typeof profileChangesSchema>,
 ) {
-  await executor.update(users).set(changes).where(eq(users.id, userId));
+  if (avatarMediaId)
+    await requireOwnMedia(executor, { mediaId: avatarMediaId, userId, kind: 'photo' });
+  // Null clears the column and undefined leaves it unchanged.
+  const avatarUrl = avatarMediaId && getThumbnailUrl(avatarMediaId);
+  await executor
+    .update(users)
+    .set({ ...changes, avatarUrl })
+    .where(eq(users.id, userId));
 }

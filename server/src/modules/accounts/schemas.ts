@@ -28,7 +28,12 @@ export const meSchema = z
 export const displayNameSchema = textSchema(60).min(2);
 
 export const profileChangesSchema = z
-  .object({ displayName: displayNameSchema, language: z.enum(LANGUAGES) })
+  .object({
+    displayName: displayNameSchema,
+    language: z.enum(LANGUAGES),
+    /** A photo that the user has uploaded. Null removes the avatar. */
+    avatarMediaId: z.uuid().nullable(),
+  })
   .partial()
   .refine((changes) => Object.keys(changes).length > 0, 'must change at least one field')
   .meta({ id: 'ProfileChanges' });

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { OwnMembershipRow } from '@/components/OwnMembershipRow';
 import { EmptyState, QueryView, Row, RowGroup, SearchField } from '@/components/ui';
+import { isSearchable, useSearch } from '@/hooks/useSearch';
 import type { ApiSchema } from '@/models/api';
 import { useAppNavigation } from '@/navigation/types';
-
-import { MIN_QUERY_LENGTH, useBrigadeSearch } from './useBrigadeSearch';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -16,12 +15,17 @@ export function BrigadeChooser({ memberships }: { memberships: ApiSchema<'OwnMem
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const requests = memberships.filter(({ status }) => status !== 'active');
-  const isSearching = text.trim().length >= MIN_QUERY_LENGTH;
+  const isSearching = isSearchable(text);
 
   return (
     <>
-      <SearchField value={text} onChangeText={setText} placeholder={t('auth.join.search')} maxLength={MAX_QUERY_LENGTH} />
-      {isSearching && <BrigadeResults text={text.trim()} />}
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        placeholder={t('auth.join.search')}
+        maxLength={MAX_QUERY_LENGTH}
+      />
+      {isSearching && <BrigadeResults text={text} />}
       {!isSearching && requests.length > 0 && (
         <RowGroup title={t('auth.join.ownRequests')}>
           {requests.map((membership) => (
@@ -29,7 +33,13 @@ export function BrigadeChooser({ memberships }: { memberships: ApiSchema<'OwnMem
           ))}
         </RowGroup>
       )}
-      {!isSearching && <EmptyState icon={faWarehouse} title={t('auth.join.chooseTitle')} message={t('auth.join.chooseMessage')} />}
+      {!isSearching && (
+        <EmptyState
+          icon={faWarehouse}
+          title={t('auth.join.chooseTitle')}
+          message={t('auth.join.chooseMessage')}
+        />
+      )}
     </>
   );
 }
@@ -40,16 +50,29 @@ function BrigadeResults({ text }: { text: string }) {
 
   return (
     <QueryView
-      query={useBrigadeSearch(text)}
+      query={useSearch({ text, kinds: ['brigade'] }).query}
       isEmpty={(results) => results.length === 0}
-      empty={<EmptyState icon={faMagnifyingGlass} tone="neutral" title={t('auth.join.noResultsTitle')} message={t('auth.join.noResultsMessage')} />}
+      empty={
+        <EmptyState
+          icon={faMagnifyingGlass}
+          tone="neutral"
+          title={t('auth.join.noResultsTitle')}
+          message={t('auth.join.noResultsMessage')}
+        />
+      }
     >
       {(results) => (
         <RowGroup variant="plain">
           {results.map(
             ({ brigadeId, label, detail }) =>
               brigadeId && (
-                <Row key={brigadeId} icon={faWarehouse} title={label} subtitle={detail} onPress={() => navigation.push('Join', { brigadeId })} />
+                <Row
+                  key={brigadeId}
+                  icon={faWarehouse}
+                  title={label}
+                  subtitle={detail}
+                  onPress={() => navigation.push('Join', { brigadeId })}
+                />
               ),
           )}
         </RowGroup>

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { callApi, createBrigade } from '../support/api';
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+import {
+  captureScreen,
+  forceError,
+  forceOffline,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
+
+const LONG_BRIGADE_NAME = 'OSP Wólka Sobieszyńska-Kolonia Druga';
+
+const pressButton = (page: Page, key: string) =>
+  page
+    .getByRole('button', { name: translate(key) })
+    .last()
+    .click();
+
+async function requestCode(page: Page) {
+  const email = `anna.wojcik.${randomUUID().slice(0, 4)}@zastep.test`;
+  await page.getByLabel(translate('auth.signIn.email')).fill(email);
+  await pressButton(page, 'auth.signIn.sendCode');
+  return email;
+}
+
+test('sign-in e-mail', async ({ openApp }) => {
+  const config = { publicUrl: API_URL, identityProviderName: 'Konto OSP' };
+  const page = await openApp({
+    path: '/app/sign-in',
+    prepare: (page) => forceResponse(page, '/config', config),
+  });
+  await captureScreen(page, 'sign-in');
+  await page.route(`${API_URL}/auth/request`, (route) => route.abort());
+  await requestCode(page);
+  await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('sign-in code and profile', async ({ openApp }) => {
+  const page = await openApp({ path: '/app/sign-in' });
+  const email = await requestCode(page);
+  const codeInput = page.getByLabel(translate('auth.signIn.code'));
+  await codeInput.fill('482');
+  await captureScreen(page, 'code');
+  await codeInput.fill('000000');
+  await captureScreen(page, 'code-wrong');
+  const { code } = await callApi<{ code: string }>(null, 'GET', `/dev/last-code?email=${email}`);
+  await codeInput.fill(code);
+  await page.getByText(translate('auth.profile.title')).waitFor();
+  await captureScreen(page, 'profile');
+});
+
+test('sign-in lock-out', async ({ openApp }) => {
+  const page = await openApp({ path: '/app/sign-in' });
+  await forceResponse(page, '/auth/verify', { code: 'ADDRESS_LOCKED', message: 'Forced.' }, 429);
+  await requestCode(page);
+  await page.getByLabel(translate('auth.signIn.code')).fill('123456');
+  await captureScreen(page, 'code-locked');
+});
+
+test('join', async ({ openApp }) => {
+  const { newcomer } = await createBrigade({ name: LONG_BRIGADE_NAME });
+  const page = await openApp({ user: newcomer, path: '/app/join' });
+  await captureScreen(page, 'join-choose');
+  await page.getByRole('searchbox').fill('Wólka');
+  await captureScreen(page, 'join-results');
+});
+
+test('join request', async ({ openApp }) => {
+  const { newcomer, brigade } = await createBrigade({ name: LONG_BRIGADE_NAME });
+  const page = await openApp({ user: newcomer, path: `/app/join?brigadeId=${brigade.id}` });
+  await captureScreen(page, 'join-form');
+  await page
+    .getByLabel(translate('auth.join.note'))
+    .fill('W jednostce od 2019 r., kierowca kat. C');
+  await pressButton(page, 'auth.join.submit');
+  await captureScreen(page, 'join-pending');
+  await pressButton(page, 'auth.join.withdraw');
+  await captureScreen(page, 'join-withdraw');
+});
+
+test('join without an admin', async ({ openApp }) => {
+  const { newcomer, brigade } = await createBrigade();
+  const status = {
+    brigade: { ...brigade, gmina: 'Działoszyn', county: 'pajęczański' },
+    hasAdmin: false,
+    request: null,
+  };
+  const page = await openApp({
+    user: newcomer,
+    path: `/app/join?brigadeId=${brigade.id}`,
+    prepare: (page) => forceResponse(page, '/brigades/*/join-request', status),
+  });
+  await captureScreen(page, 'join-no-admin');
+  await forceOffline(page);
+  await captureScreen(page, 'join-offline');
+});
+
+test('join requests', async ({ openApp }) => {
+  const { admin, newcomer, brigade } = await createBrigade();
+  const options = { user: admin, path: '/app/unit/join-requests' };
+  await captureScreen(await openApp(options), 'requests-empty');
+
+  await callApi(newcomer, 'PATCH', '/me', {
+    displayName: 'Aleksandra Brzęczyszczykiewicz-Wiśniewska',
+  });
+  await callApi(newcomer, 'PUT', `/brigades/${brigade.id}/join-request`, {
+    note: 'Mam kurs podstawowy i KPP. Mieszkam 400 m od remizy.',
+  });
+  const page = await openApp(options);
+  await captureScreen(page, 'requests');
+  await forceError(page, '/brigades/*/join-requests/*/approve');
+  await pressButton(page, 'auth.requests.approve');
+  await captureScreen(page, 'requests-failed');
+});

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { createBrigade, signInAs } from '../support/api';
+import { test } from '../support/fixtures';
+import {
+  captureScreen,
+  forceError,
+  forceLoading,
+  forceOffline,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
+
+const HOUR_MS = 3_600_000;
+const NOTIFICATIONS = [
+  ['alarm', 'Pożar sadzy w kominie: Posmykowizna 12'],
+  ['boardItem', 'Zebranie sprawozdawcze'],
+  ['joinRequested', 'Aleksandra Brzęczyszczykiewicz-Wiśniewska prosi o dołączenie'],
+  ['expiryReminder', 'Badanie lekarskie wygasa za 30 dni'],
+  ['alarmClosed', 'Alarm zakończony: Wypadek drogowy'],
+  ['joinApproved', 'Twoja prośba została przyjęta'],
+].map(([kind, title], index) => ({
+  id: String(index),
+  kind,
+  title,
+  read: index > 1,
+  createdAt: new Date(Date.now() - index * 30 * HOUR_MS),
+  brigadeName: 'OSP Trębaczew',
+}));
+
+async function forceNotifications(page: Page) {
+  await forceResponse(page, '/notifications', { items: NOTIFICATIONS, nextCursor: null });
+  await forceResponse(page, '/notifications/unread-count', { unreadCount: 2 });
+}
+
+test('visitor', async ({ openApp }) => {
+  await captureScreen(await openApp({ path: '/app/menu' }), 'visitor');
+});
+
+test('member', async ({ openApp }) => {
+  const page = await openApp({
+    user: await signInAs('member'),
+    path: '/app/menu',
+    prepare: forceNotifications,
+  });
+  await captureScreen(page, 'menu');
+  await page.getByText(translate('menu.version', { version: '' })).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'menu-end');
+  await page.getByText(translate('menu.language.title')).click();
+  await captureScreen(page, 'language');
+});
+
+test('notifications', async ({ openApp }) => {
+  const options = { user: (await createBrigade()).member, path: '/app/menu/notifications' };
+  await captureScreen(await openApp({ ...options, prepare: forceNotifications }), 'notifications');
+  await captureScreen(await openApp(options), 'notifications-empty');
+
+  const failedPage = await openApp({
+    ...options,
+    prepare: (page) => forceError(page, '/notifications'),
+  });
+  await failedPage.getByText(translate('ui.retry')).waitFor();
+  await captureScreen(failedPage, 'notifications-error');
+
+  const loadingPage = await openApp({
+    ...options,
+    prepare: (page) => forceLoading(page, '/notifications'),
+  });
+  await captureScreen(loadingPage, 'notifications-loading');
+  await forceOffline(loadingPage);
+  await captureScreen(loadingPage, 'notifications-offline');
+});
+
+test('account', async ({ openApp }) => {
+  const user = await signInAs('admin');
+  const page = await openApp({ user, path: '/app/menu/account' });
+  await captureScreen(page, 'account');
+  await page.getByText(translate('menu.account.delete')).click();
+  await captureScreen(page, 'account-delete');
+  await captureScreen(await openApp({ user, path: '/app/menu/account/profile' }), 'profile');
+});
+
+for (const name of ['layers', 'privacy', 'credits']) {
+  test(name, async ({ openApp }) => {
+    await captureScreen(await openApp({ path: `/app/menu/${name}` }), name);
+  });
+}
