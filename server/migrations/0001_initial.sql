@@ -123,6 +123,7 @@ CREATE TABLE "brigades" (
 	"minimum_crew_count" integer DEFAULT 4 NOT NULL,
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"search_prefixes" text[] GENERATED ALWAYS AS (list_prefixes(split_words(name) || split_words(kind || ' Straż Pożarna') || split_words(official_name) || split_words(locality) || split_words(gmina))) STORED,
 	CONSTRAINT "brigades_registryId_unique" UNIQUE("registry_id")
 );
 --> statement-breakpoint
@@ -325,6 +326,60 @@ CREATE TABLE "push_jobs" (
 	CONSTRAINT "push_jobs_tag_userId_unique" UNIQUE("tag","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "brigade_sources" (
+	"source_id" text PRIMARY KEY NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"is_approximate" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ksrg_listings" (
+	"brigade_id" uuid PRIMARY KEY NOT NULL,
+	"area_key" text NOT NULL,
+	"is_listed" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "register_addresses" (
+	"id" text PRIMARY KEY NOT NULL,
+	"locality" text NOT NULL,
+	"street" text,
+	"house_number" text NOT NULL,
+	"postcode" text,
+	"gmina" text,
+	"county" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_house_numbers" (
+	"place_id" integer NOT NULL,
+	"ordinal" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"house_number" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_places" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"locality_id" integer NOT NULL,
+	"name" text NOT NULL,
+	"locality" text,
+	"gmina" text,
+	"county" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"importance" real NOT NULL,
+	"extent" geometry(Geometry,4326) NOT NULL,
+	"name_words" text[] NOT NULL,
+	"parent_words" text[] NOT NULL,
+	"name_prefixes" text[] NOT NULL,
+	"prefixes" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_vocabulary" (
+	"prefix" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brigade_id" uuid NOT NULL,
@@ -367,6 +422,8 @@ ALTER TABLE "oidc_identities" ADD CONSTRAINT "oidc_identities_user_id_users_id_f
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brigade_sources" ADD CONSTRAINT "brigade_sources_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ksrg_listings" ADD CONSTRAINT "ksrg_listings_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alarms_brigade_id_created_at_index" ON "alarms" USING btree ("brigade_id","created_at");--> statement-breakpoint
@@ -378,6 +435,7 @@ CREATE INDEX "alarm_timeline_entries_alarm_id_index" ON "alarm_timeline_entries"
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_brigade_id_index" ON "photos" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "brigades_search_prefixes_index" ON "brigades" USING gin ("search_prefixes");--> statement-breakpoint
 CREATE INDEX "medical_checks_brigade_id_user_id_index" ON "medical_checks" USING btree ("brigade_id","user_id");--> statement-breakpoint
 CREATE INDEX "medical_checks_user_id_index" ON "medical_checks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "medical_checks_valid_until_index" ON "medical_checks" USING btree ("valid_until");--> statement-breakpoint
@@ -386,7 +444,7 @@ CREATE INDEX "qualifications_user_id_index" ON "qualifications" USING btree ("us
 CREATE INDEX "qualifications_valid_until_index" ON "qualifications" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "qualifications_document_id_index" ON "qualifications" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "map_features_location_index" ON "map_features" USING gist ("location");--> statement-breakpoint
-CREATE INDEX "map_features_road_ref_index" ON "map_features" USING btree ("road_ref");--> statement-breakpoint
+CREATE INDEX "map_features_chainage_index" ON "map_features" USING btree (split_part("road_ref", chr(59), 1),"distance_kilometers");--> statement-breakpoint
 CREATE INDEX "osm_addresses_location_index" ON "osm_addresses" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "osm_areas_geom_index" ON "osm_areas" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_boundaries_geom_index" ON "osm_boundaries" USING gist ("geom");--> statement-breakpoint
@@ -402,5 +460,11 @@ CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING b
 CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_jobs_due_at_index" ON "push_jobs" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "brigade_sources_brigade_id_index" ON "brigade_sources" USING btree ("brigade_id");--> statement-breakpoint
+CREATE INDEX "search_house_numbers_place_id_ordinal_index" ON "search_house_numbers" USING btree ("place_id","ordinal");--> statement-breakpoint
+CREATE INDEX "search_places_prefixes_name_prefixes_index" ON "search_places" USING gin ("prefixes","name_prefixes");--> statement-breakpoint
+CREATE INDEX "search_places_extent_index" ON "search_places" USING gist ("extent");--> statement-breakpoint
+CREATE INDEX "search_places_name_words_index" ON "search_places" USING btree ("name_words");--> statement-breakpoint
+CREATE INDEX "search_places_locality_id_index" ON "search_places" USING btree ("locality_id");--> statement-breakpoint
 CREATE INDEX "vehicles_brigade_id_index" ON "vehicles" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "vehicles_photo_id_index" ON "vehicles" USING btree ("photo_id");

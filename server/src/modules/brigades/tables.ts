@@ -40,6 +40,11 @@ export const brigades = pgTable(
       .notNull()
       .default(sql`'{}'`),
     updatedAt: createdAtColumn(),
+    searchPrefixes: text()
+      .array()
+      .generatedAlwaysAs(
+        sql`list_prefixes(split_words(name) || split_words(kind || ' Straż Pożarna') || split_words(official_name) || split_words(locality) || split_words(gmina))`,
+      ),
   },
-  (table) => [index().using('gist', table.location)],
+  (table) => [index().using('gist', table.location), index().using('gin', table.searchPrefixes)],
 );

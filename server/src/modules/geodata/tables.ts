@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -158,7 +159,14 @@ export const mapFeatures = pgTable(
     distanceKilometers: doublePrecision(),
     ...pointColumns(),
   },
-  (table) => [index().using('gist', table.location), index().on(table.roadRef)],
+  (table) => [
+    index().using('gist', table.location),
+    // drizzle-kit cannot parse a literal semicolon in an index expression.
+    index('map_features_chainage_index').on(
+      sql`split_part(${table.roadRef}, chr(59), 1)`,
+      table.distanceKilometers,
+    ),
+  ],
 );
 
 /** One row for each kind of data that instances cache. An import assigns a new version. */

@@ -1,13 +1,10 @@
 import path from 'node:path';
-import type { Executor } from '../../database/client.ts';
 import { OperatorError } from '../../lib/errors.ts';
 import { publishMapData } from '../geodata/data-versions.ts';
-import { osmStations } from '../geodata/tables.ts';
 import type { ImportContext } from '../imports/run-import.ts';
-import { upsertStations } from '../registers/stations/upsert-stations.ts';
+import { importOsmRegisters } from '../registers/import-osm-registers.ts';
 import { buildGraph } from '../routing/build-graph.ts';
 import { installGraph } from '../routing/graph-directory.ts';
-import { rebuildSearchIndex } from '../search/rebuild-index.ts';
 import { loadExtract } from './load-extract.ts';
 import { prepareTables } from './prepare-tables.ts';
 import {
@@ -42,19 +39,6 @@ async function buildIndexesAndGraph(context: ImportContext, roadFilePath: string
   return graphDirectory;
 }
 
-async function importStations(transaction: Executor, { summary }: ImportContext) {
-  const stations = await transaction.select().from(osmStations);
-  const report = await upsertStations(
-    transaction,
-    stations.map(({ osmId, tags, lat, lng }) => ({ sourceId: `osm:${osmId}`, tags, lat, lng })),
-  );
-  const counts = summary.getCounts('brigades');
-  counts.added = report.addedCount;
-  counts.updated = report.updatedCount;
-  counts.unchanged = report.unchangedCount;
-  for (const { reason, row } of report.skipped) counts.skipped.add(reason, row);
-}
-
 /** Replaces the map, the data derived from it and the routing graph in one transaction. */
 export async function importOsm(context: ImportContext, options: OsmImportOptions = {}) {
   const { config, database, workDirectory } = context;
@@ -66,9 +50,7 @@ export async function importOsm(context: ImportContext, options: OsmImportOption
     const graphDirectory = await buildIndexesAndGraph(context, roadFilePath);
     await database.transaction(async (transaction) => {
       await selectStagingTables(transaction);
-      context.progress.startStage('Updating brigades and search');
-      await importStations(transaction, context);
-      await rebuildSearchIndex(transaction);
+      await importOsmRegisters(transaction, context);
       await installGraph(transaction, config.DATA_DIRECTORY, graphDirectory);
       await publishMapData(transaction);
       await publishStagingTables(transaction);

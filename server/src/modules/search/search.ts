@@ -1,0 +1,56 @@
+import type { Database, Executor } from '../../database/client.ts';
+import { toCoordinatesResult } from './coordinates.ts';
+import { withIndexScans } from './index-scans.ts';
+import { FIRST_NAMES, TITLES } from './query/optional-words.ts';
+import { parseAddressQuery } from './query/parse-address.ts';
+import { parseCoordinates } from './query/parse-coordinates.ts';
+import { parseRoadQuery } from './query/parse-road-position.ts';
+import { searchRoadPositions } from './road-positions.ts';
+import type { SearchKind, SearchQuery, SearchResult } from './schemas.ts';
+import { searchBrigades } from './search-brigades.ts';
+import { searchPlaces } from './search-places.ts';
+import { correctSpelling } from './spelling.ts';
+
+const MIN_LETTER_COUNT = 2;
+const PATRON_WORDS = new Set([...TITLES, ...FIRST_NAMES]);
+
+const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
+
+/** Yields the words as typed, then without a patron's titles and first names, then corrected. */
+async function* generateSpellings(executor: Executor, words: string[]) {
+  yield words.map((word) => [word]);
+  const requiredWords = words.filter((word) => word.length > 1 && !PATRON_WORDS.has(word));
+  if (requiredWords.length === 0) return;
+  if (requiredWords.length < words.length) yield requiredWords.map((word) => [word]);
+  const correctedSpellings = await correctSpelling(executor, requiredWords);
+  if (correctedSpellings) yield correctedSpellings;
+}
+
+async function searchNames(executor: Executor, request: SearchQuery) {
+  const { words, ...query } = parseAddressQuery(request.q);
+  if (words.join('').length < MIN_LETTER_COUNT) return [];
+  for await (const spellings of generateSpellings(executor, words)) {
+    const spelledQuery = { ...query, spellings };
+    const matches = [
+      ...(await searchPlaces(executor, spelledQuery, request.near)),
+      ...(await searchBrigades(executor, spelledQuery, request.near)),
+    ].filter(({ result }) => isRequested(request, result.kind));
+    if (matches.length > 0) {
+      return matches.sort((left, right) => right.score - left.score).map(({ result }) => result);
+    }
+  }
+  return [];
+}
+
+async function listResults(executor: Executor, request: SearchQuery): Promise<SearchResult[]> {
+  const position = isRequested(request, 'coordinates') && parseCoordinates(request.q);
+  if (position) return [await toCoordinatesResult(executor, position)];
+  const road = isRequested(request, 'roadPosition') && parseRoadQuery(request.q);
+  const roadPositions = road ? await searchRoadPositions(executor, road, request.near) : [];
+  return roadPositions.length > 0 ? roadPositions : searchNames(executor, request);
+}
+
+export async function search(database: Database, request: SearchQuery) {
+  const results = await withIndexScans(database, (executor) => listResults(executor, request));
+  return results.slice(0, request.limit);
+}
