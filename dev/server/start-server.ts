@@ -6,6 +6,7 @@ import { FakePushGateway } from '../push-fake/fake-push-gateway.ts';
 import type { DevSettings } from '../settings.ts';
 import { createDatabaseIfAbsent, getDatabaseUrl } from './databases.ts';
 import { FakeMailer } from './fake-mailer.ts';
+import { FakeOrthophotoSource } from './orthophoto/fake-orthophoto-source.ts';
 import { registerAccountRoutes } from './routes/accounts.ts';
 import { seedDatabase } from './seed/index.ts';
 
@@ -30,7 +31,12 @@ export async function startDevServer(settings: DevSettings) {
 
   const mailer = new FakeMailer();
   const pushGateway = new FakePushGateway();
-  const app = await buildApp({ config, clock: systemClock, mailer, pushGateway });
+  const orthophotoSource = new FakeOrthophotoSource(
+    config,
+    settings.environment.ORTHOPHOTO_DIRECTORY,
+  );
+  const app = await buildApp({ config, clock: systemClock, mailer, pushGateway, orthophotoSource });
+  app.addHook('onClose', () => orthophotoSource.stop());
   registerAccountRoutes(app, mailer);
   await app.ready();
   await seedDatabase(app, settings.regionFile);

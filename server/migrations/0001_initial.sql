@@ -380,6 +380,32 @@ CREATE TABLE "search_vocabulary" (
 	"prefix" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "boundary_lines" (
+	"admin_level" smallint NOT NULL,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "coast_areas" (
+	"is_water" boolean NOT NULL,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "generalized_areas" (
+	"zoom" smallint NOT NULL,
+	"class" text NOT NULL,
+	"name" text,
+	"area" real NOT NULL,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "generalized_lines" (
+	"zoom" smallint NOT NULL,
+	"class" text NOT NULL,
+	"name" text,
+	"ref" text,
+	"geom" geometry(Geometry,3857) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brigade_id" uuid NOT NULL,
@@ -466,5 +492,13 @@ CREATE INDEX "search_places_prefixes_name_prefixes_index" ON "search_places" USI
 CREATE INDEX "search_places_extent_index" ON "search_places" USING gist ("extent");--> statement-breakpoint
 CREATE INDEX "search_places_name_words_index" ON "search_places" USING btree ("name_words");--> statement-breakpoint
 CREATE INDEX "search_places_locality_id_index" ON "search_places" USING btree ("locality_id");--> statement-breakpoint
+CREATE INDEX "boundary_lines_geom_index" ON "boundary_lines" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "coast_areas_geom_index" ON "coast_areas" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "generalized_areas_zoom_7_index" ON "generalized_areas" USING gist ("geom") WHERE zoom = 7;--> statement-breakpoint
+CREATE INDEX "generalized_areas_zoom_9_index" ON "generalized_areas" USING gist ("geom") WHERE zoom = 9;--> statement-breakpoint
+CREATE INDEX "generalized_areas_zoom_11_index" ON "generalized_areas" USING gist ("geom") WHERE zoom = 11;--> statement-breakpoint
+CREATE INDEX "generalized_lines_zoom_7_index" ON "generalized_lines" USING gist ("geom") WHERE zoom = 7;--> statement-breakpoint
+CREATE INDEX "generalized_lines_zoom_9_index" ON "generalized_lines" USING gist ("geom") WHERE zoom = 9;--> statement-breakpoint
+CREATE INDEX "generalized_lines_zoom_11_index" ON "generalized_lines" USING gist ("geom") WHERE zoom = 11;--> statement-breakpoint
 CREATE INDEX "vehicles_brigade_id_index" ON "vehicles" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "vehicles_photo_id_index" ON "vehicles" USING btree ("photo_id");

@@ -21,7 +21,7 @@ export type App = FastifyInstance;
 
 /** Opens no connection and starts no process, so the OpenAPI file needs no database. */
 export async function buildApp(dependencies: AppDependencies): Promise<App> {
-  const { config, clock, mailer, pushGateway, logDestination } = dependencies;
+  const { config, clock, mailer, pushGateway, orthophotoSource, logDestination } = dependencies;
   const loggerInstance: FastifyBaseLogger = createLogger(config.LOG_LEVEL, logDestination);
   const app = fastify({
     loggerInstance,
@@ -34,6 +34,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   app.decorate('clock', clock);
   app.decorate('mailer', mailer);
   app.decorate('pushGateway', pushGateway);
+  app.decorate('orthophotoSource', orthophotoSource);
 
   await app.register(errorsPlugin);
   await app.register(corsPlugin);

@@ -10,6 +10,7 @@ const databaseConfigSchema = z.object({
 
 const storageConfigSchema = databaseConfigSchema.extend({
   DATA_DIRECTORY: z.string().transform((directory) => path.resolve(directory)),
+  TILE_CACHE_MEGABYTES: z.coerce.number().positive().optional(),
 });
 
 const configSchema = storageConfigSchema

@@ -3,12 +3,14 @@ import type { Config } from './config.ts';
 import type { Clock } from './lib/time.ts';
 import type { Mailer } from './modules/auth/mailer.ts';
 import type { PushGateway } from './modules/push/push-gateway.ts';
+import type { OrthophotoSource } from './modules/tiles/orthophoto/orthophoto-source.ts';
 
 export interface AppDependencies {
   config: Config;
   clock: Clock;
   mailer: Mailer;
   pushGateway: PushGateway;
+  orthophotoSource: OrthophotoSource;
   /** Defaults to standard output. */
   logDestination?: DestinationStream;
 }
@@ -19,5 +21,6 @@ declare module 'fastify' {
     clock: Clock;
     mailer: Mailer;
     pushGateway: PushGateway;
+    orthophotoSource: OrthophotoSource;
   }
 }

@@ -6,6 +6,7 @@ import { TerminalProgress } from '../modules/imports/progress.ts';
 import { type Importer, runImport } from '../modules/imports/run-import.ts';
 import { isUrl } from '../modules/imports/source.ts';
 import { importOsm, type OsmImportOptions } from '../modules/osm/import-osm.ts';
+import { prerenderTiles } from '../modules/tiles/prerender-tiles.ts';
 
 async function importSource(importer: Importer, source: string) {
   // npm runs scripts in the package's directory and passes the caller's as INIT_CWD.
@@ -26,7 +27,10 @@ program
   .description('OpenStreetMap extract (.osm.pbf): the map, stations and the routing graph')
   .option('--allow-smaller', 'accept an extract with less than half of the current roads')
   .action((source: string, options: OsmImportOptions) =>
-    importSource((context) => importOsm(context, options), source),
+    importSource(async (context) => {
+      await importOsm(context, options);
+      await prerenderTiles(context);
+    }, source),
   );
 
 await runCommand(() => program.parseAsync());

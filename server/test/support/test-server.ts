@@ -35,7 +35,15 @@ export class TestServer {
     if (!environment?.DATABASE_URL) this.storage = await createTestStorage();
     const config = loadConfig({ ...TEST_ENVIRONMENT, ...this.storage?.config, ...environment });
     const { clock, mailer, pushGateway } = this;
-    this.app = await buildApp({ config, clock, mailer, pushGateway, ...dependencies });
+    const orthophotoSource = { fetchTile: async () => undefined };
+    this.app = await buildApp({
+      config,
+      clock,
+      mailer,
+      pushGateway,
+      orthophotoSource,
+      ...dependencies,
+    });
     this.url = await startApp(this.app);
     return this;
   }

@@ -31,5 +31,3 @@ export async function buildPinsDownload(executor: Executor) {
     etag: `W/"${createHash('sha256').update(body).digest('base64url')}"`,
   };
 }
-
-export type PinsDownload = Awaited<ReturnType<typeof buildPinsDownload>>;

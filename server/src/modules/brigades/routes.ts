@@ -1,31 +1,20 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { boundingBoxSchema, isInBoundingBox } from '../../lib/bounding-box.ts';
+import { createCachedValue } from '../../lib/cached-value.ts';
 import { listSchema, noContentSchema } from '../../lib/schemas.ts';
 import { listenerReconnectedEvent } from '../../plugins/events.ts';
 import { brigadesChangedEvent } from './events.ts';
-import { buildPinsDownload, type PinsDownload, selectBrigadeSummaries } from './pins.ts';
+import { buildPinsDownload, selectBrigadeSummaries } from './pins.ts';
 import { brigadePinsSchema, brigadeSummarySchema } from './schemas.ts';
 import { brigades } from './tables.ts';
 
 const MAX_BRIGADE_COUNT = 20_000;
 
 export const brigadeRoutes: FastifyPluginAsyncZod = async (app) => {
-  let cachedPins: Promise<PinsDownload> | undefined;
-  const clearPins = () => {
-    cachedPins = undefined;
-  };
-  app.events.subscribe(brigadesChangedEvent, clearPins);
-  app.events.subscribe(listenerReconnectedEvent, clearPins);
-
-  /** Concurrent requests share one build, and a failed build is not cached. */
-  function getPins() {
-    cachedPins ??= buildPinsDownload(app.mapDatabase).catch((error: unknown) => {
-      clearPins();
-      throw error;
-    });
-    return cachedPins;
-  }
+  const pins = createCachedValue(() => buildPinsDownload(app.mapDatabase));
+  app.events.subscribe(brigadesChangedEvent, pins.clear);
+  app.events.subscribe(listenerReconnectedEvent, pins.clear);
 
   app.get(
     '/brigades',
@@ -51,7 +40,7 @@ export const brigadeRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: { response: { 200: brigadePinsSchema, 304: noContentSchema } },
     },
     async (request, reply) => {
-      const { body, gzipBody, etag } = await getPins();
+      const { body, gzipBody, etag } = await pins.get();
       reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();
       reply.type('application/json');

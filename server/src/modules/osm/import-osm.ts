@@ -5,6 +5,7 @@ import type { ImportContext } from '../imports/run-import.ts';
 import { importOsmRegisters } from '../registers/import-osm-registers.ts';
 import { buildGraph } from '../routing/build-graph.ts';
 import { installGraph } from '../routing/graph-directory.ts';
+import { generalizeMapData } from '../tiles/generalization/generalize-map-data.ts';
 import { loadExtract } from './load-extract.ts';
 import { prepareTables } from './prepare-tables.ts';
 import {
@@ -51,6 +52,8 @@ export async function importOsm(context: ImportContext, options: OsmImportOption
     await database.transaction(async (transaction) => {
       await selectStagingTables(transaction);
       await importOsmRegisters(transaction, context);
+      context.progress.startStage('Generalising the map');
+      await generalizeMapData(transaction);
       await installGraph(transaction, config.DATA_DIRECTORY, graphDirectory);
       await publishMapData(transaction);
       await publishStagingTables(transaction);

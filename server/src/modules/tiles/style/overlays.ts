@@ -1,0 +1,68 @@
+import type { StyleLayer, Symbolizer } from '../rendering/map-style.ts';
+import type { LabelPalette } from './palettes.ts';
+import { IS_LOCATION_IN_BOX, selectLabelLines, selectLines } from './queries.ts';
+import { listVisibleRoads } from './road-classes.ts';
+import { FONTS, getAssetPath, interpolate, printName } from './symbolizers.ts';
+
+export const MIN_HOUSE_NUMBER_ZOOM = 17;
+export const MIN_ROAD_NUMBER_ZOOM = 7;
+
+/** A number's form gives its network: A4, S7 and 42 are national, 780 voivodeship, 3503E county. */
+const SHIELDS = [
+  { network: 'national', pattern: '^[AS][0-9]', minZoom: 7, textColor: '#ffffff' },
+  { network: 'national', pattern: '^[0-9][0-9]?[a-z]?$', minZoom: 8, textColor: '#ffffff' },
+  { network: 'voivodeship', pattern: '^[0-9]{3}$', minZoom: 10, textColor: '#11181c' },
+  { network: 'county', pattern: '^[0-9]{4}', minZoom: 12, textColor: '#11181c' },
+];
+
+export function buildHouseNumberLayer(palette: LabelPalette, zoom: number): StyleLayer {
+  const query = `select house_number as name, ST_Transform(location, 3857) as geom
+    from osm_addresses where ${IS_LOCATION_IN_BOX} order by lat, lng`;
+  const label = printName(palette.houseNumber, palette.halo, {
+    size: interpolate(zoom, { 17: 10, 19: 13 }),
+    'halo-radius': 1.2,
+    'repeat-distance': 24,
+    margin: 1,
+  });
+  return { source: { query }, rules: [{ symbolizers: [label] }] };
+}
+
+function drawShield({ network, textColor }: (typeof SHIELDS)[number]): Symbolizer {
+  return {
+    type: 'Shield',
+    textColumn: 'name',
+    attributes: {
+      file: getAssetPath(`shield-${network}.svg`),
+      'face-name': FONTS.semiBold,
+      size: 10.5,
+      fill: textColor,
+      placement: 'line',
+      spacing: 240,
+      'repeat-distance': 170,
+      margin: 4,
+      'avoid-edges': true,
+    },
+  };
+}
+
+export function buildRoadNumberLayer(zoom: number): StyleLayer {
+  const shields = SHIELDS.filter(({ minZoom }) => zoom >= minZoom);
+  const getRank = (index: number) => shields.length - index;
+  const rankCases = shields.map(
+    ({ pattern }, index) => `when number ~ '${pattern}' then ${getRank(index)}`,
+  );
+  const lines = selectLines(
+    'osm_roads',
+    listVisibleRoads(zoom).map(({ name }) => name),
+    zoom,
+  );
+  const numberedRoads = `select number as name, case ${rankCases.join(' ')} else 0 end as rank, geom
+    from ${lines}, string_to_table(ref, ';') as number where not is_link`;
+  return {
+    source: { query: selectLabelLines(numberedRoads, zoom, 40) },
+    rules: shields.map((shield, index) => ({
+      filter: `[rank] = ${getRank(index)}`,
+      symbolizers: [drawShield(shield)],
+    })),
+  };
+}
