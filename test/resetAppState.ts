@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { configureApp } from '@/constants/config';
+import { useFavoritesStore } from '@/services/local/favoritesStore';
+import { useSavedAreaStore } from '@/services/local/savedAreaStore';
 import { clearSession } from '@/services/local/sessionStore';
 import { useSettingsStore } from '@/services/local/settingsStore';
 
@@ -9,6 +11,8 @@ beforeEach(async () => {
   configureApp({ apiUrl: 'https://zastep.test' });
   clearSession();
   useSettingsStore.setState(useSettingsStore.getInitialState());
+  useFavoritesStore.setState(useFavoritesStore.getInitialState());
+  useSavedAreaStore.setState(useSavedAreaStore.getInitialState());
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

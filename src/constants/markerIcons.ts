@@ -21,6 +21,9 @@ const CIRCLE = 'M50 8a42 42 0 1 1 0 84a42 42 0 1 1 0-84Z';
 const SHIELD = 'M50 6c12 7 24 10 38 11v29c0 23-15 39-38 48C27 85 12 69 12 46V17c14-1 26-4 38-11Z';
 const SQUARE = 'M28 10h44q18 0 18 18v44q0 18-18 18H28q-18 0-18-18V28q0-18 18-18Z';
 const ARROW = '<path fill="#fff" d="M50 24l20 48-20-11-20 11Z"/>';
+const HALO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
+  <path d="${CIRCLE}" fill="#2F8DFF" fill-opacity="0.25" stroke="#2F8DFF" stroke-width="4"/>
+</svg>`;
 
 function drawGlyph({ icon }: IconDefinition, glyphSize: number, centerY = 50): string {
   const [width, height, , , path] = icon;
@@ -49,6 +52,7 @@ export const MARKER_ICONS = {
   incident: defineIcon(44, CIRCLE, MARKER_COLORS.fire, drawGlyph(faFire, 46)),
   place: defineIcon(44, CIRCLE, MARKER_COLORS.accent, drawGlyph(faLocationDot, 46)),
   ownPosition: defineIcon(24, CIRCLE, '#0B8FBC'),
+  selection: { size: 60, svg: HALO_SVG },
   vehicle: defineIcon(52, CIRCLE, MARKER_COLORS.accent, ARROW),
 };
 

@@ -5,6 +5,10 @@ import type { TileStore } from '@/services/device/tileStore';
 const STALE_TIME_MS = 60 * 60 * 1000;
 const GC_TIME_MS = 10 * 60 * 1000;
 
+export function getStoredQueryKey(path: string) {
+  return ['public', 'stored', path] as const;
+}
+
 async function readStoredData<Data>(tileStore: TileStore, path: string): Promise<Data | null> {
   try {
     const text = await tileStore.readText(path);
@@ -25,7 +29,7 @@ export function createStoredQueryOptions<Data>(
   fetchData: () => Promise<Data>,
 ) {
   return queryOptions({
-    queryKey: ['public', 'stored', path],
+    queryKey: getStoredQueryKey(path),
     networkMode: 'offlineFirst',
     staleTime: STALE_TIME_MS,
     gcTime: GC_TIME_MS,

@@ -5,6 +5,8 @@ import { FONT_ASSETS } from '@/constants/theme';
 import { startConnectivityTracking } from '@/services/connectivity';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { setVersionHeader } from '@/services/httpClient';
+import { useFavoritesStore } from '@/services/local/favoritesStore';
+import { useSavedAreaStore } from '@/services/local/savedAreaStore';
 import { restoreSession } from '@/services/local/sessionStore';
 import { useSettingsStore } from '@/services/local/settingsStore';
 
@@ -13,6 +15,8 @@ async function restoreLocalState(services: DeviceServices): Promise<void> {
   await Promise.allSettled([
     restoreSession(services.secureStorage),
     useSettingsStore.persist.rehydrate(),
+    useFavoritesStore.persist.rehydrate(),
+    useSavedAreaStore.persist.rehydrate(),
   ]);
 }
 

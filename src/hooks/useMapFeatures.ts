@@ -25,6 +25,7 @@ function combineCells(cells: UseQueryResult<MapFeature[]>[]) {
   return {
     cellFeatures: cells.flatMap((cell) => cell.data ?? []),
     isLoaded: cells.length > 0 && cells.every((cell) => cell.data !== undefined),
+    isPaused: cells.some((cell) => cell.isPaused && cell.data === undefined),
     hasFailed: failedCells.length > 0,
     retry: () => failedCells.forEach((cell) => void cell.refetch()),
   };

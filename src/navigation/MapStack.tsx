@@ -1,10 +1,12 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { PendingScreen } from './PendingScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+
 import { Stack, stackDefaults } from './stack';
 
 export type MapParamList = {
-  Map: undefined;
+  /** The point to show, in decimal degrees. Strings, because they are also the link's query. */
+  Map: { lat: string; lng: string } | undefined;
 };
 
 export const mapPaths: PathConfigMap<MapParamList> = {
@@ -14,7 +16,7 @@ export const mapPaths: PathConfigMap<MapParamList> = {
 export function MapStack() {
   return (
     <Stack.Navigator {...stackDefaults}>
-      <Stack.Screen name="Map" component={PendingScreen} />
+      <Stack.Screen name="Map" component={MapScreen} />
     </Stack.Navigator>
   );
 }

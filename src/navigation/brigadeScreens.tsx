@@ -1,6 +1,7 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { PendingScreen } from './PendingScreen';
+import { BrigadeCardScreen } from '@/screens/map/brigade/BrigadeCardScreen';
+
 import { Stack } from './stack';
 
 export type BrigadeParamList = {
@@ -13,6 +14,6 @@ export const brigadePaths: PathConfigMap<BrigadeParamList> = {
 
 export const brigadeScreens = (
   <Stack.Group>
-    <Stack.Screen name="BrigadeCard" component={PendingScreen} />
+    <Stack.Screen name="BrigadeCard" component={BrigadeCardScreen} />
   </Stack.Group>
 );

@@ -9,6 +9,8 @@ export type MapFeatureKind = MapFeature['kind'];
 /** Features are requested by the cells of a fixed grid, so no request is centred on the user. */
 export const FEATURE_CELL_ZOOMS: Record<MapFeatureKind, number> = { hydrant: 13, kmPost: 10 };
 
+/** The key of the pins in the `TileStore`: one cell that covers the world. */
+export const BRIGADE_PINS_PATH = 'brigades/0/0/0';
 const PINS_TIMEOUT_MS = 60_000;
 
 export async function fetchMapFeatures(kind: MapFeatureKind, cell: Tile): Promise<MapFeature[]> {

@@ -36,6 +36,8 @@ export interface AppMapProps {
   markers?: MapMarker[];
   polylines?: MapPolyline[];
   ownPosition?: Coordinates | null;
+  /** Drawn with a halo. */
+  selectedFeature?: MapFeature | null;
   isInteractive?: boolean;
   onRegionChange?: (region: MapRegion) => void;
   onUserGesture?: () => void;
@@ -55,6 +57,7 @@ export function AppMap({
   markers = [],
   polylines = [],
   ownPosition,
+  selectedFeature,
   isInteractive = true,
   onFeaturePress,
   ...props
@@ -82,6 +85,16 @@ export function AppMap({
     zIndex: MARKER_Z_INDEXES.feature,
     onPress: onFeaturePress && (() => onFeaturePress(feature)),
   }));
+  if (selectedFeature) {
+    layerMarkers.push({
+      id: 'selectedFeature',
+      icon: 'selection',
+      lat: selectedFeature.lat,
+      lng: selectedFeature.lng,
+      label: t('map.feature.selected'),
+      zIndex: MARKER_Z_INDEXES.selection,
+    });
+  }
   if (ownPosition) {
     layerMarkers.push({
       id: 'ownPosition',

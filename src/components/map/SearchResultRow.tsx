@@ -20,13 +20,12 @@ const KIND_ICONS = {
   coordinates: faCrosshairs,
 };
 
-export function SearchResultRow({
-  result,
-  onPress,
-}: {
-  result: SearchResult;
+interface SearchResultRowProps {
+  result: Pick<SearchResult, 'kind' | 'label' | 'detail' | 'approximate'>;
   onPress?: () => void;
-}) {
+}
+
+export function SearchResultRow({ result, onPress }: SearchResultRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const tone = useTheme().tones[result.kind === 'brigade' ? 'danger' : 'accent'];

@@ -6,11 +6,12 @@ import type { MarkerAppearance } from '@/services/device/mapView';
 import type { MapFeature } from '@/services/mapService';
 
 export const MARKER_Z_INDEXES = {
-  feature: 0,
-  station: 1,
-  responder: 2,
-  destination: 3,
-  ownPosition: 4,
+  selection: 0,
+  feature: 1,
+  station: 2,
+  responder: 3,
+  destination: 4,
+  ownPosition: 5,
 };
 
 export function getStationIcon({

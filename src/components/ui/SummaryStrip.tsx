@@ -9,10 +9,12 @@ const MIN_ITEM_WIDTH = 80;
 const REGULAR_ITEM_WIDTH = 110;
 
 interface SummaryStripProps {
-  items: { value: string | number; label: string }[];
+  items: { value: string | number | null; label: string }[];
+  /** Shown, dimmed, in place of a null value. */
+  unknownLabel?: string;
 }
 
-export function SummaryStrip({ items }: SummaryStripProps) {
+export function SummaryStrip({ items, unknownLabel = '—' }: SummaryStripProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const itemWidth = (width - 2 * spacing.page) / items.length / fontScale;
@@ -30,9 +32,15 @@ export function SummaryStrip({ items }: SummaryStripProps) {
             !isStacked && index > 0 && styles.separated,
           ]}
         >
-          <AppText variant="section" align="center">
-            {value}
-          </AppText>
+          {value === null ? (
+            <AppText variant="meta" color="textSecondary" align="center" style={styles.unknown}>
+              {unknownLabel}
+            </AppText>
+          ) : (
+            <AppText variant="section" align="center">
+              {value}
+            </AppText>
+          )}
           <AppText
             variant={itemWidth < REGULAR_ITEM_WIDTH ? 'caption' : 'meta'}
             color="textSecondary"
@@ -56,6 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   column: { gap: spacing.md },
   item: { paddingHorizontal: spacing.xs },
+  unknown: { paddingVertical: 3.5 },
   rowItem: { flex: 1 },
   separated: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

@@ -11,5 +11,6 @@ export const MARKER_IMAGES: Record<MarkerIconName, ImageRequireSource> = {
   incident: require('../../../../../assets/markers/incident.png'),
   place: require('../../../../../assets/markers/place.png'),
   ownPosition: require('../../../../../assets/markers/ownPosition.png'),
+  selection: require('../../../../../assets/markers/selection.png'),
   vehicle: require('../../../../../assets/markers/vehicle.png'),
 };

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { LayerChips } from './layers/LayerChips';
+import type { MapLayersState } from './layers/useMapLayers';
+import { PANEL_WIDTH, useIsWideLayout } from './mapLayout';
+
+const SEARCH_FIELD_BOTTOM = spacing.lg + sizes.control;
+/** Centres the chips on the search field beside them. */
+const WIDE_TOP = 12;
+
+/** The layer chips and status lines: below the search field, or beside it on a wide window. */
+export function MapHeader({ layers, children }: { layers: MapLayersState; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+
+  return (
+    <View style={[styles.header, isWide ? styles.wide : styles.narrow, { marginTop: insets.top }]}>
+      <LayerChips layers={layers} />
+      <View style={styles.status}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', right: 0, pointerEvents: 'box-none' },
+  narrow: { top: SEARCH_FIELD_BOTTOM, left: 0 },
+  wide: { top: WIDE_TOP, left: PANEL_WIDTH - spacing.lg },
+  status: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+});

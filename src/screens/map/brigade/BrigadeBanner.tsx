@@ -1,0 +1,68 @@
+import { faStar as faStarOutline } from '@fortawesome/free-regular-svg-icons/faStar';
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getStationIcon, MapBanner } from '@/components/map';
+import { FloatingButton } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
+import type { BrigadeCard } from '@/services/brigadeCardService';
+import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+import { toggleFavorite, useFavoritesStore } from '@/services/local/favoritesStore';
+
+import { useIsWideLayout } from '../mapLayout';
+import { PhotoCarousel } from './PhotoCarousel';
+
+const HEIGHT = 220;
+const WIDE_HEIGHT = 340;
+
+function FavoriteButton({ brigade }: { brigade: BrigadeCard }) {
+  const { t } = useTranslation();
+  const { haptics } = useDeviceServices();
+  const isFavorite = useFavoritesStore(({ favorites }) =>
+    favorites.some(({ id }) => id === brigade.id),
+  );
+
+  return (
+    <FloatingButton
+      icon={isFavorite ? faStar : faStarOutline}
+      color={isFavorite ? 'favorite' : 'text'}
+      label={t('brigade.favorite')}
+      selected={isFavorite}
+      onPress={() => {
+        haptics.playSelection();
+        toggleFavorite(brigade);
+      }}
+    />
+  );
+}
+
+/** The brigade's photos or, without any, a map of its station. */
+export function BrigadeBanner({ brigade }: { brigade: BrigadeCard }) {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const height = isWide ? WIDE_HEIGHT : HEIGHT;
+  const { id, name, lat, lng, photos } = brigade;
+
+  return (
+    <View style={isWide && styles.inset}>
+      {photos.length > 0 ? (
+        <PhotoCarousel photos={photos} height={height} />
+      ) : (
+        <MapBanner
+          label={t('brigade.stationMap')}
+          height={height}
+          markers={[{ id, lat, lng, label: name, icon: getStationIcon(brigade) }]}
+        />
+      )}
+      <View style={styles.favorite}>
+        <FavoriteButton brigade={brigade} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: spacing.page, borderRadius: radii.card, overflow: 'hidden' },
+  favorite: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

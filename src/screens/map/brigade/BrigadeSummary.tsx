@@ -1,0 +1,58 @@
+import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
+import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
+import { faShield } from '@fortawesome/free-solid-svg-icons/faShield';
+import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Chip, Stack, SummaryStrip } from '@/components/ui';
+import { useBrigadeRoles } from '@/hooks/useActiveMembership';
+import type { BrigadeCard } from '@/services/brigadeCardService';
+
+function RescueSystemChip({ inRescueSystem }: Pick<BrigadeCard, 'inRescueSystem'>) {
+  const { t } = useTranslation();
+  if (inRescueSystem === null)
+    return <Chip icon={faCircleQuestion} label={t('brigade.rescueSystem.unknown')} />;
+  if (!inRescueSystem) return <Chip icon={faShield} label={t('brigade.rescueSystem.outside')} />;
+  return <Chip icon={faShieldHalved} tone="success" label={t('brigade.rescueSystem.inside')} />;
+}
+
+export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
+  const { t } = useTranslation();
+  const { isMember } = useBrigadeRoles(brigade.id);
+  const { name, kind, gmina, county } = brigade;
+  const area = [gmina && `gm. ${gmina}`, county && county !== gmina && `pow. ${county}`];
+
+  // No register lists vehicles, so an empty list means unknown, not zero.
+  const facts = [
+    { label: t('brigade.foundedYear'), value: brigade.foundedYear },
+    { label: t('brigade.crew'), value: brigade.crewCount },
+    { label: t('brigade.vehicles'), value: brigade.vehicles.length || null },
+  ];
+
+  return (
+    <>
+      <Stack gap="xxs">
+        <AppText variant="title" role="heading">
+          {name}
+        </AppText>
+        {area.some(Boolean) && (
+          <AppText variant="meta" color="textSecondary">
+            {area.filter(Boolean).join(', ')}
+          </AppText>
+        )}
+      </Stack>
+      <Stack direction="row" gap="sm" wrap>
+        <Chip
+          icon={kind === 'PSP' ? faStar : faHeart}
+          tone="accent"
+          label={t(`brigade.kind.${kind}`)}
+        />
+        <RescueSystemChip inRescueSystem={brigade.inRescueSystem} />
+        {isMember && <Chip icon={faUserCheck} label={t('brigade.ownBrigade')} />}
+      </Stack>
+      <SummaryStrip items={facts} unknownLabel={t('brigade.unknown')} />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { MapTarget } from '@/models/mapCamera';
+import type { MapParamList } from '@/navigation/MapStack';
+
+import { DETAIL_ZOOM } from './mapLayout';
+
+const MAX_MERCATOR_LAT = 85;
+
+/** Returns null unless the route's params, which may come from a typed link, are a position. */
+export function parseLinkedTarget(params: MapParamList['Map']): MapTarget | null {
+  const lat = Number.parseFloat(params?.lat ?? '');
+  const lng = Number.parseFloat(params?.lng ?? '');
+  const isValid = Math.abs(lat) <= MAX_MERCATOR_LAT && Math.abs(lng) <= 180;
+  return isValid ? { lat, lng, zoom: DETAIL_ZOOM } : null;
+}

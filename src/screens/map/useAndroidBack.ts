@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
