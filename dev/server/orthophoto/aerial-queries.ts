@@ -1,8 +1,13 @@
-import { getUnitsPerPoint } from '../../../server/src/modules/tiles/coordinates.ts';
-import { formatList } from '../../../server/src/modules/tiles/style/queries.ts';
+import { getUnitsPerPoint, TILE_POINTS } from '../../../server/src/modules/tiles/coordinates.ts';
+import { formatList, getMetatileBox } from '../../../server/src/modules/tiles/style/queries.ts';
 
 const FIELD_ROTATION_RADIANS = 0.35;
 const STRIPS_PER_BLOCK = 8;
+
+/** The fake renders single tiles, which are half as wide as a metatile. */
+export function getTileBox(zoom: number) {
+  return getMetatileBox(zoom, 24 - TILE_POINTS / 2);
+}
 
 /** An SQL expression for a repeatable pseudo-random number from 0 to 1. */
 export function hashToFraction(...expressions: string[]) {
@@ -26,7 +31,7 @@ export function selectFieldStrips(zoom: number, colors: string[]) {
   const getEdge = (index: string) =>
     `least(1, greatest(0, (${index} + 0.8 * (${hashToFraction('i', 'j', index)} - 1)) / ${STRIPS_PER_BLOCK - 1}))`;
   const cells = selectGridCells(
-    `ST_Rotate(!unbuffered_bbox!, ${-FIELD_ROTATION_RADIANS})`,
+    `ST_Rotate(${getTileBox(zoom)}, ${-FIELD_ROTATION_RADIANS})`,
     blockSize,
   );
   return `
@@ -40,10 +45,10 @@ export function selectFieldStrips(zoom: number, colors: string[]) {
 }
 
 /** A tree in every grid cell of a forest, and in some cells of gardens and parks. */
-export function selectTrees(spacing: number, colors: string[], hasGardenTrees: boolean) {
-  const cellSize = Math.round(spacing);
-  const visibleBox = `ST_Intersection(ST_Envelope(geom), ST_Expand(!unbuffered_bbox!, ${cellSize}))`;
-  const gardenDensity = hasGardenTrees ? 0.1 : 0;
+export function selectTrees(zoom: number, spacingPoints: number, colors: string[]) {
+  const cellSize = Math.round(spacingPoints * getUnitsPerPoint(zoom));
+  const visibleBox = `ST_Intersection(ST_Envelope(geom), ${getTileBox(zoom)})`;
+  const gardenDensity = zoom >= 15 ? 0.1 : 0;
   return `
     with wooded_areas as materialized (
       select geom, case when class in ('forest', 'scrub', 'orchard') then 1 else ${gardenDensity} end as density

@@ -5,7 +5,13 @@ import type {
   Symbolizer,
 } from '../../../server/src/modules/tiles/rendering/map-style.ts';
 import { fillPolygon, strokeLine } from '../../../server/src/modules/tiles/style/symbolizers.ts';
-import { hashToFraction, pickColor, selectFieldStrips, selectTrees } from './aerial-queries.ts';
+import {
+  getTileBox,
+  hashToFraction,
+  pickColor,
+  selectFieldStrips,
+  selectTrees,
+} from './aerial-queries.ts';
 
 /** Units of EPSG:3857 in one metre, at the latitude of Poland. */
 const UNITS_PER_METER = 1.6;
@@ -80,7 +86,7 @@ function buildBuildingLayers(zoom: number, meter: number) {
         order by round(ST_Length(side.geom)), ST_Y(ST_EndPoint(side.geom)) - ST_Y(ST_StartPoint(side.geom))
         limit 1
       ) as shift
-    where geom && !unbuffered_bbox! and ${zoom >= 16}`;
+    where geom && ${getTileBox(zoom)} and ${zoom >= 16}`;
   return [
     buildLayer(shadows, fillPolygon(SHADOW_COLOR, { 'fill-opacity': 0.55 })),
     buildLayer(roofs, fillPolygon('[color]'), strokeLine('#00000040', 0.3 * meter)),
@@ -101,7 +107,7 @@ export function buildAerialStyle(zoom: number, grainFilePath: string): MapStyle 
     layers: [
       ...buildGroundLayers(zoom, meter),
       buildLayer(
-        selectTrees((crown * getUnitsPerPoint(zoom)) / 1.1, TREE_COLORS, zoom >= 15),
+        selectTrees(zoom, crown / 1.25, TREE_COLORS),
         drawCircle(SHADOW_COLOR, crown, 0.5, crown / 5),
         drawCircle('[color]', crown, 1, 0),
         drawCircle('#8fa866', crown / 2, 0.16, -crown / 8),

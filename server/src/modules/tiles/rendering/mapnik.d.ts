@@ -20,7 +20,8 @@ declare module '@mapnik/mapnik' {
     interface ImageView {
       isSolidSync(): boolean;
       getPixel(x: number, y: number): number;
-      encodeSync(format: string): Buffer;
+      /** Its synchronous variant encodes the whole image instead of the view. */
+      encode(format: string, callback: Callback<Buffer>): void;
     }
 
     class Image {

@@ -68,11 +68,12 @@ export async function renderMetatile(request: RenderRequest): Promise<RenderedIm
   const image = new mapnik.Image(metatilePixels, metatilePixels);
   await promisify(map.render.bind(map))(image, { scale });
 
-  return listTiles(metatile).map(({ x, y }) => {
+  const encodedTiles = listTiles(metatile).map(async ({ x, y }) => {
     const left = (x - metatile.x) * tilePixels;
     const top = (y - metatile.y) * tilePixels;
     const view = image.view(left, top, tilePixels, tilePixels);
     const isTransparent = view.isSolidSync() && view.getPixel(0, 0) === 0;
-    return isTransparent ? null : view.encodeSync(format);
+    return isTransparent ? null : promisify(view.encode.bind(view))(format);
   });
+  return Promise.all(encodedTiles);
 }

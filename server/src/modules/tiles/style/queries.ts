@@ -1,7 +1,14 @@
-import { getUnitsPerPoint } from '../coordinates.ts';
+import { getUnitsPerPoint, METATILE_SIDE, TILE_POINTS } from '../coordinates.ts';
 import { GENERALIZED_ZOOMS } from '../tables.ts';
 
-// Mapnik replaces !unbuffered_bbox! with the metatile's extent, and !bbox! with a larger one.
+/** Wide lines that pass just outside a metatile still reach into it. */
+const DRAWING_MARGIN_POINTS = 20;
+
+/** Mapnik's own !bbox! has the same centre, but includes the wide buffer that point labels need. */
+export function getMetatileBox(zoom: number, marginPoints = DRAWING_MARGIN_POINTS) {
+  const radiusPoints = (METATILE_SIDE * TILE_POINTS) / 2 + marginPoints;
+  return `ST_Expand(ST_Centroid(!bbox!), ${(radiusPoints * getUnitsPerPoint(zoom)).toFixed(2)})`;
+}
 
 /** Mapnik first plans each query with an infinite box. The subquery defers its transformation. */
 export const IS_LOCATION_IN_BOX = 'location && ST_Transform((select !bbox!), 4326)';
@@ -20,7 +27,7 @@ export function selectLines(
   classes: readonly string[],
   zoom: number,
 ) {
-  const condition = `geom && !bbox! and class in (${formatList(classes)})`;
+  const condition = `geom && ${getMetatileBox(zoom)} and class in (${formatList(classes)})`;
   const generalizedZoom = getGeneralizedZoom(zoom);
   if (!generalizedZoom) return `(select * from ${table} where ${condition}) as lines`;
   return `(
@@ -32,7 +39,7 @@ export function selectLines(
 /** A relation of the areas that cover at least `minSquarePoints` of the screen. */
 export function selectAreas(zoom: number, minSquarePoints: number) {
   const minArea = Math.round(minSquarePoints * getUnitsPerPoint(zoom) ** 2);
-  const condition = `geom && !bbox! and area >= ${minArea}`;
+  const condition = `geom && ${getMetatileBox(zoom)} and area >= ${minArea}`;
   const generalizedZoom = getGeneralizedZoom(zoom);
   if (!generalizedZoom) return `(select * from osm_areas where ${condition}) as areas`;
   return `(select * from generalized_areas where zoom = ${generalizedZoom} and ${condition}) as areas`;
@@ -49,7 +56,7 @@ export function selectLabelLines(linesQuery: string, zoom: number, minLengthPoin
     from (
       select name, max(rank) as rank, ST_LineMerge(ST_Collect(geom)) as geom
       from (${linesQuery}) as named_lines group by name
-    ) as merged_lines, ST_Dump(ST_ClipByBox2D(merged_lines.geom, !unbuffered_bbox!)) as part
+    ) as merged_lines, ST_Dump(ST_ClipByBox2D(merged_lines.geom, ${getMetatileBox(zoom, 0)})) as part
     where ST_Length(part.geom) >= ${Math.round(minLengthPoints * unitsPerPoint)}
     order by rank desc, ST_Length(part.geom) desc, name`;
 }

@@ -1,7 +1,7 @@
 import type { AREA_CLASSES } from '../../geodata/classes.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
-import { selectAreas, selectLines } from './queries.ts';
+import { getMetatileBox, selectAreas, selectLines } from './queries.ts';
 import { fillPolygon, interpolate, strokeLine } from './symbolizers.ts';
 
 const MAX_FOREIGN_SHADING_ZOOM = 9;
@@ -51,7 +51,7 @@ export function buildLandLayers(palette: Palette, zoom: number): StyleLayer[] {
   };
   const landCover: StyleLayer = {
     source: {
-      query: `select class, ST_ClipByBox2D(geom, !bbox!) as geom from ${selectAreas(zoom, 2)}
+      query: `select class, ST_ClipByBox2D(geom, ${getMetatileBox(zoom)}) as geom from ${selectAreas(zoom, 2)}
         where class <> 'water' order by area desc`,
     },
     rules: Object.entries(getLandColors(palette)).map(([landClass, color]) => ({
@@ -65,7 +65,7 @@ export function buildLandLayers(palette: Palette, zoom: number): StyleLayer[] {
 export function buildWaterLayers(palette: Palette, zoom: number): StyleLayer[] {
   const waterAreas: StyleLayer = {
     source: {
-      query: `select ST_ClipByBox2D(geom, !bbox!) as geom from ${selectAreas(zoom, 1)}
+      query: `select ST_ClipByBox2D(geom, ${getMetatileBox(zoom)}) as geom from ${selectAreas(zoom, 1)}
         where class = 'water'`,
     },
     rules: [{ symbolizers: [fillPolygon(palette.water)] }],
@@ -94,6 +94,6 @@ export function buildBuildingLayers(palette: Palette, zoom: number): StyleLayer[
     const width = interpolate(zoom, { 16: 0.5, 19: 0.9 });
     symbolizers.push(strokeLine(palette.buildingOutline, width, { 'stroke-linejoin': 'miter' }));
   }
-  const query = 'select geom from osm_buildings where geom && !unbuffered_bbox!';
+  const query = `select geom from osm_buildings where geom && ${getMetatileBox(zoom, 1)}`;
   return [{ source: { query }, rules: [{ symbolizers }] }];
 }
