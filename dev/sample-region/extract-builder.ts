@@ -7,9 +7,21 @@ const METERS_PER_DEGREE = 111_320;
 /** Metres east and north of the origin. */
 export type Vector = readonly [x: number, y: number];
 
+const getMetersPerLngDegree = ({ lat }: Position) =>
+  METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+
 export function toPosition(origin: Position, [x, y]: Vector): Position {
-  const metersPerLngDegree = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  return { lat: origin.lat + y / METERS_PER_DEGREE, lng: origin.lng + x / metersPerLngDegree };
+  return {
+    lat: origin.lat + y / METERS_PER_DEGREE,
+    lng: origin.lng + x / getMetersPerLngDegree(origin),
+  };
+}
+
+export function toVector(origin: Position, { lat, lng }: Position): Vector {
+  return [
+    (lng - origin.lng) * getMetersPerLngDegree(origin),
+    (lat - origin.lat) * METERS_PER_DEGREE,
+  ];
 }
 
 /** Builds an .osm.pbf file in metres. Ways that pass through the same point share its node. */
