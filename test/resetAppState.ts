@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { useOverlayStore } from '@/components/ui/overlay/overlayStore';
 import { configureApp } from '@/constants/config';
 import { useFavoritesStore } from '@/services/local/favoritesStore';
 import { useSavedAreaStore } from '@/services/local/savedAreaStore';
@@ -13,6 +14,7 @@ beforeEach(async () => {
   useSettingsStore.setState(useSettingsStore.getInitialState());
   useFavoritesStore.setState(useFavoritesStore.getInitialState());
   useSavedAreaStore.setState(useSavedAreaStore.getInitialState());
+  useOverlayStore.setState(useOverlayStore.getInitialState());
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

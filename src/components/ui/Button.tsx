@@ -55,7 +55,7 @@ export function Button({
       aria-checked={selected}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[
         styles.button,
         styles[variant],

@@ -19,7 +19,7 @@ export function Card({ children, variant = 'outlined', onPress, label, style }: 
 
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable label={label} onPress={() => onPress()} style={cardStyle}>
+    <Touchable label={label} onPress={() => void onPress()} style={cardStyle}>
       {children}
     </Touchable>
   );

@@ -32,7 +32,7 @@ export function IconButton({
       role={selected === undefined ? 'button' : 'switch'}
       aria-checked={selected}
       label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={disabled}
       style={[
         styles.button,

@@ -61,7 +61,7 @@ export function Notice({ tone = 'info', title, message, icon, action, children }
         </View>
       </View>
       {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable label={action.label} onPress={() => void action.onPress()} style={styles.action}>
           <AppText variant="meta" weight="bold" tint={text}>
             {action.label}
           </AppText>

@@ -35,7 +35,7 @@ export function PageTitle({ title, actions, onPress, pressLabel = title }: PageT
   return (
     <View style={styles.header}>
       {onPress ? (
-        <Touchable label={pressLabel} onPress={() => onPress()} style={styles.title}>
+        <Touchable label={pressLabel} onPress={() => void onPress()} style={styles.title}>
           {heading}
           <Icon icon={faChevronDown} color="accent" />
         </Touchable>

@@ -87,7 +87,7 @@ export function Row({
       aria-checked={checked}
       label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.row, disabled && styles.disabled]}
     >
       {content}

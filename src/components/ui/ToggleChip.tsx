@@ -35,7 +35,7 @@ export function ToggleChip({
       label={label}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.chip, floating && styles.floating, selected && styles.selected]}>

@@ -26,7 +26,13 @@ export { OfflineBanner } from './OfflineBanner';
 export { OfflineEditNotice } from './OfflineEditNotice';
 export { OfflineState } from './OfflineState';
 export { OverlayHost } from './overlay/OverlayHost';
-export { confirmAction, showActionMenu, showToast, type MenuAction } from './overlay/overlayStore';
+export {
+  confirmAction,
+  dismissSheets,
+  showActionMenu,
+  showToast,
+  type MenuAction,
+} from './overlay/overlayStore';
 export { Sheet } from './overlay/Sheet';
 export { PageTitle } from './PageTitle';
 export { ProgressBar } from './ProgressBar';

@@ -1,10 +1,11 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { createStyles, radii, sizes, spacing, useTheme } from '@/constants/theme';
 
 import { AppText } from '../AppText';
+import { subscribeToDismissal } from './overlayStore';
 
 export interface SheetProps {
   visible: boolean;
@@ -26,10 +27,15 @@ export function SheetFrame({
   const { t } = useTranslation();
   const sheetRef = useRef<ActionSheetRef>(null);
 
+  const hideSheet = useCallback(() => {
+    if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+  }, []);
+
   useEffect(() => {
     if (visible) sheetRef.current?.show();
-    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
-  }, [visible]);
+    else hideSheet();
+  }, [visible, hideSheet]);
+  useEffect(() => subscribeToDismissal(hideSheet), [hideSheet]);
 
   return (
     <ActionSheet

@@ -79,6 +79,18 @@ export function hideToast(): void {
   useOverlayStore.setState({ toast: null });
 }
 
+const dismissListeners = new Set<() => void>();
+
+/** Closes every open sheet. Sheets are modals, so they would cover an incoming alarm. */
+export function dismissSheets(): void {
+  dismissListeners.forEach((listener) => listener());
+}
+
+export function subscribeToDismissal(listener: () => void): () => void {
+  dismissListeners.add(listener);
+  return () => void dismissListeners.delete(listener);
+}
+
 /** Returns the function that unregisters the host. */
 export function registerHost(hostId: string): () => void {
   useOverlayStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
