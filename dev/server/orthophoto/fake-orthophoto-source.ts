@@ -20,7 +20,7 @@ function buildGrainSvg() {
   const spots = Array.from({ length: GRAIN_SPOT_COUNT }, (_, index) => {
     const [x, y, size = 0] = createHash('sha256').update(String(index)).digest();
     const fill = index % 2 ? '#fff' : '#000';
-    return `<circle cx="${x}" cy="${y}" r="${0.7 + (size / 140) ** 3}" fill="${fill}" opacity="0.035"/>`;
+    return `<circle cx="${x}" cy="${y}" r="${0.7 + (size / 140) ** 3}" fill="${fill}" fill-opacity="0.035"/>`;
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">${spots.join('')}</svg>`;
 }

@@ -6,6 +6,8 @@ declare module '@mapnik/mapnik' {
     function register_default_input_plugins(): void;
     function register_fonts(directory: string, options: { recurse: boolean }): boolean;
 
+    const Logger: { NONE: number; setSeverity(severity: number): void };
+
     class Datasource {
       constructor(parameters: Record<string, string | number>);
       describe(): object;

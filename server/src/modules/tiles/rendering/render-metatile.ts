@@ -22,22 +22,31 @@ const WORLD_EXTENT = getExtent({ z: 0, x: 0, y: 0, side: 1 }).join(',');
 const fontPackagePath = createRequire(import.meta.url).resolve('@expo-google-fonts/inter');
 mapnik.register_fonts(path.dirname(fontPackagePath), { recurse: true });
 mapnik.register_default_input_plugins();
+// Failures reach the server as errors. Mapnik's own log could quote coordinates.
+mapnik.Logger.setSeverity(mapnik.Logger.NONE);
 
 const outlineDatasources = new LRUCache<OutlineName, mapnik.Datasource>({
   max: 2,
   memoMethod: (name) => new mapnik.Datasource({ type: 'geojson', inline: loadOutline(name) }),
 });
 
-/** The PostGIS connection settings come from the PG* environment variables. */
+/** Creating one reconnects to the database, with the settings of the PG* environment variables. */
+const queryDatasources = new LRUCache<string, mapnik.Datasource>({
+  max: 1000,
+  memoMethod: (query) =>
+    new mapnik.Datasource({
+      type: 'postgis',
+      table: `(${query}) as features`,
+      geometry_field: 'geom',
+      srid: 3857,
+      extent: WORLD_EXTENT,
+    }),
+});
+
 function getDatasource(source: StyleLayer['source']) {
-  if ('outline' in source) return outlineDatasources.memo(source.outline);
-  return new mapnik.Datasource({
-    type: 'postgis',
-    table: `(${source.query}) as features`,
-    geometry_field: 'geom',
-    srid: 3857,
-    extent: WORLD_EXTENT,
-  });
+  return 'outline' in source
+    ? outlineDatasources.memo(source.outline)
+    : queryDatasources.memo(source.query);
 }
 
 function createMap(style: MapStyle) {

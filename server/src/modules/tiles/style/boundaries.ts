@@ -1,7 +1,7 @@
 import { ADMIN_LEVELS } from '../../geodata/classes.ts';
-import { getUnitsPerPoint } from '../coordinates.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
+import { getTolerance } from './queries.ts';
 import { interpolate, strokeLine } from './symbolizers.ts';
 
 /** Above this zoom the built-in borders are visibly inexact, and imported ones replace them. */
@@ -19,10 +19,9 @@ export function buildBoundaryLayers(palette: Palette, zoom: number): StyleLayer[
   const layers: StyleLayer[] = [];
   const boundaries = BOUNDARIES.filter(({ minZoom }) => zoom >= minZoom);
   if (boundaries.length > 0) {
-    const tolerance = (getUnitsPerPoint(zoom) / 2).toFixed(2);
     layers.push({
       source: {
-        query: `select admin_level, ST_Simplify(geom, ${tolerance}, true) as geom from boundary_lines
+        query: `select admin_level, ST_Simplify(geom, ${getTolerance(zoom)}, true) as geom from boundary_lines
           where geom && !bbox! and admin_level in (${boundaries.map(({ level }) => level).join()})
           order by admin_level desc`,
       },

@@ -13,6 +13,11 @@ export function getMetatileBox(zoom: number, marginPoints = DRAWING_MARGIN_POINT
 /** Mapnik first plans each query with an infinite box. The subquery defers its transformation. */
 export const IS_LOCATION_IN_BOX = 'location && ST_Transform((select !bbox!), 4326)';
 
+/** The distance by which a line can be simplified without a visible change. */
+export function getTolerance(zoom: number) {
+  return (getUnitsPerPoint(zoom) / 4).toFixed(3);
+}
+
 export function formatList(values: readonly string[]) {
   return values.map((value) => `'${value}'`).join(', ');
 }

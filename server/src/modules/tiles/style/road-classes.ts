@@ -5,7 +5,7 @@ import type { ZoomStops } from './symbolizers.ts';
 
 export interface RoadClass {
   name: (typeof ROAD_CLASSES)[number];
-  color: 'minor' | 'secondary' | 'primary' | 'motorway';
+  color: 'minor' | 'tertiary' | 'secondary' | 'primary' | 'motorway';
   minZoom: number;
   minLabelZoom: number;
   widths: ZoomStops;
@@ -24,7 +24,7 @@ export const PAVED_ROADS: RoadClass[] = [
   { name: 'pedestrian', color: 'minor', minZoom: 14, minLabelZoom: 16, widths: SERVICE_WIDTHS },
   { name: 'residential', color: 'minor', minZoom: 12, minLabelZoom: 15, widths: STREET_WIDTHS },
   { name: 'unclassified', color: 'minor', minZoom: 12, minLabelZoom: 15, widths: STREET_WIDTHS },
-  { name: 'tertiary', color: 'minor', minZoom: 10, minLabelZoom: 14, widths: TERTIARY_WIDTHS },
+  { name: 'tertiary', color: 'tertiary', minZoom: 10, minLabelZoom: 14, widths: TERTIARY_WIDTHS },
   { name: 'secondary', color: 'secondary', minZoom: 9, minLabelZoom: 14, widths: SECONDARY_WIDTHS },
   { name: 'primary', color: 'primary', minZoom: 7, minLabelZoom: 14, widths: PRIMARY_WIDTHS },
   { name: 'trunk', color: 'motorway', minZoom: 5, minLabelZoom: 14, widths: MOTORWAY_WIDTHS },

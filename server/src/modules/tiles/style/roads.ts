@@ -1,6 +1,6 @@
 import type { Rule, StyleLayer, Symbolizer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
-import { selectLines } from './queries.ts';
+import { getTolerance, selectLines } from './queries.ts';
 import { getRoadColors, listVisibleRoads, ROAD_RANK, type RoadClass } from './road-classes.ts';
 import { getAssetPath, interpolate, strokeDashedLine, strokeLine } from './symbolizers.ts';
 
@@ -9,16 +9,23 @@ const MIN_TRACK_ZOOM = 13;
 const MIN_PATH_ZOOM = 15;
 const MIN_BRIDGE_ZOOM = 14;
 const MIN_ARROW_ZOOM = 17;
+/** Round caps and joins take time, and are not visible on thin lines. */
+const MIN_ROUND_CAP_ZOOM = 13;
 const BUTT_CAP = { 'stroke-linecap': 'butt' };
 
-function selectRoads(zoom: number, condition: string, order = `${ROAD_RANK}`) {
-  const lines = selectLines(
+function selectVisibleRoads(zoom: number) {
+  return selectLines(
     'osm_roads',
     listVisibleRoads(zoom).map(({ name }) => name),
     zoom,
   );
-  return `select class, is_link, is_tunnel, geom from ${lines}
-    where ${condition} order by not is_link, ${order}`;
+}
+
+/** One feature for each class, which Mapnik draws much faster than thousands of short lines. */
+function selectRoadsByClass(zoom: number, condition: string) {
+  return `select class, is_link, ST_Collect(ST_Simplify(geom, ${getTolerance(zoom)}, true)) as geom
+    from ${selectVisibleRoads(zoom)} where ${condition}
+    group by class, is_link order by not is_link, ${ROAD_RANK}`;
 }
 
 /** One rule for each visible class, and a narrower one for its links. */
@@ -34,7 +41,7 @@ function buildRoadRules(zoom: number, draw: (road: RoadClass, width: number) => 
 }
 
 function getCasedWidth(width: number, zoom: number) {
-  return width + interpolate(zoom, { 8: 0.5, 14: 1, 18: 1.8 });
+  return width + interpolate(zoom, { 8: 0.5, 13: 1.1, 18: 1.8 });
 }
 
 function buildUnpavedLayers(palette: Palette, zoom: number): StyleLayer[] {
@@ -65,16 +72,17 @@ function buildUnpavedLayers(palette: Palette, zoom: number): StyleLayer[] {
 /** Roads at ground level, with tunnels faded. Below MIN_BRIDGE_ZOOM this includes bridges. */
 export function buildRoadLayers(palette: Palette, zoom: number): StyleLayer[] {
   if (listVisibleRoads(zoom).length === 0) return [];
+  const lineEnds = zoom < MIN_ROUND_CAP_ZOOM ? { ...BUTT_CAP, 'stroke-linejoin': 'bevel' } : {};
   const casings: StyleLayer = {
-    source: { query: selectRoads(zoom, 'true') },
+    source: { query: selectRoadsByClass(zoom, 'true') },
     rules: buildRoadRules(zoom, (road, width) => [
-      strokeLine(getRoadColors(palette, road).casing, getCasedWidth(width, zoom)),
+      strokeLine(getRoadColors(palette, road).casing, getCasedWidth(width, zoom), lineEnds),
     ]),
   };
   const fills: StyleLayer = {
-    source: { query: selectRoads(zoom, 'not is_tunnel') },
+    source: { query: selectRoadsByClass(zoom, 'not is_tunnel') },
     rules: buildRoadRules(zoom, (road, width) => [
-      strokeLine(getRoadColors(palette, road).fill, width),
+      strokeLine(getRoadColors(palette, road).fill, width, lineEnds),
     ]),
   };
   return [...buildUnpavedLayers(palette, zoom), casings, fills];
@@ -84,7 +92,10 @@ export function buildBridgeLayers(palette: Palette, zoom: number): StyleLayer[] 
   if (zoom < MIN_BRIDGE_ZOOM) return [];
   return [
     {
-      source: { query: selectRoads(zoom, 'is_bridge', `layer, ${ROAD_RANK}`) },
+      source: {
+        query: `select class, is_link, geom from ${selectVisibleRoads(zoom)}
+          where is_bridge order by layer, ${ROAD_RANK}`,
+      },
       rules: buildRoadRules(zoom, (road, width) => [
         strokeLine(palette.bridgeCasing, getCasedWidth(width, zoom) + 0.4, BUTT_CAP),
         strokeLine(getRoadColors(palette, road).fill, width),
@@ -104,7 +115,10 @@ export function buildOneWayLayers(palette: Palette, zoom: number): StyleLayer[] 
   };
   return [
     {
-      source: { query: selectRoads(zoom, `is_one_way and not is_tunnel and class <> 'service'`) },
+      source: {
+        query: `select geom from ${selectVisibleRoads(zoom)}
+          where is_one_way and not is_tunnel and class <> 'service'`,
+      },
       rules: [{ symbolizers: [{ type: 'Markers', attributes }] }],
     },
   ];
@@ -114,8 +128,10 @@ export function buildOneWayLayers(palette: Palette, zoom: number): StyleLayer[] 
 export function buildImageryRoadLayers(zoom: number): StyleLayer[] {
   if (listVisibleRoads(zoom).length === 0) return [];
   const rules = buildRoadRules(zoom, (road, width) => {
-    const color = road.color === 'minor' ? '#ffffff70' : '#ffd980b0';
+    const color = ['minor', 'tertiary'].includes(road.color) ? '#ffffff70' : '#ffd980b0';
     return [strokeLine(color, Math.min(width, Math.sqrt(width) * 0.8), BUTT_CAP)];
   });
-  return [{ source: { query: selectRoads(zoom, `not is_tunnel and class <> 'service'`) }, rules }];
+  return [
+    { source: { query: selectRoadsByClass(zoom, `not is_tunnel and class <> 'service'`) }, rules },
+  ];
 }
