@@ -8,6 +8,7 @@ import { createDatabaseIfAbsent, getDatabaseUrl } from './databases.ts';
 import { FakeMailer } from './fake-mailer.ts';
 import { FakeOrthophotoSource } from './orthophoto/fake-orthophoto-source.ts';
 import { registerAccountRoutes } from './routes/accounts.ts';
+import { registerBoardRoutes } from './routes/board.ts';
 import { seedDatabase } from './seed/index.ts';
 
 /** Starts the production app with fakes for everything outside this machine. */
@@ -38,6 +39,7 @@ export async function startDevServer(settings: DevSettings) {
   const app = await buildApp({ config, clock: systemClock, mailer, pushGateway, orthophotoSource });
   app.addHook('onClose', () => orthophotoSource.stop());
   registerAccountRoutes(app, mailer);
+  registerBoardRoutes(app);
   await app.ready();
   await seedDatabase(app, settings.regionFile);
   await startApp(app);

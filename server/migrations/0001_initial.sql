@@ -92,6 +92,35 @@ CREATE TABLE "sign_in_codes" (
 	"locked_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "board_answers" (
+	"item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	"first_answered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "board_answers_item_id_user_id_pk" PRIMARY KEY("item_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "board_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"event_at" timestamp (3) with time zone,
+	"mandatory" boolean DEFAULT false NOT NULL,
+	"deadline" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	CONSTRAINT "calendar_feeds_membershipId_unique" UNIQUE("membership_id")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brigade_id" uuid NOT NULL,
@@ -242,6 +271,30 @@ CREATE TABLE "osm_waterways" (
 	"name" text,
 	"is_tunnel" boolean NOT NULL,
 	"geom" geometry(LineString,3857) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_rates" (
+	"brigade_id" uuid PRIMARY KEY NOT NULL,
+	"hourly_rate_grosze" integer NOT NULL,
+	"training_hourly_rate_grosze" integer
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"alarm_id" uuid PRIMARY KEY NOT NULL,
+	"is_manual" boolean DEFAULT false NOT NULL,
+	"type" text NOT NULL,
+	"incident_class" text NOT NULL,
+	"address" text NOT NULL,
+	"control_room_number" text DEFAULT '' NOT NULL,
+	"departed_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"vehicle_ids" uuid[] NOT NULL,
+	"crew_ids" uuid[] NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"author_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "function_marks" (
@@ -431,6 +484,11 @@ ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_alar
 ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarm_timeline_entries" ADD CONSTRAINT "alarm_timeline_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_answers" ADD CONSTRAINT "board_answers_item_id_board_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."board_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_answers" ADD CONSTRAINT "board_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_items" ADD CONSTRAINT "board_items_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_items" ADD CONSTRAINT "board_items_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medical_checks" ADD CONSTRAINT "medical_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +496,9 @@ ALTER TABLE "medical_checks" ADD CONSTRAINT "medical_checks_brigade_id_brigades_
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_document_id_media_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_rates" ADD CONSTRAINT "pay_rates_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "function_marks" ADD CONSTRAINT "function_marks_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -459,6 +520,10 @@ CREATE INDEX "responses_user_id_index" ON "responses" USING btree ("user_id");--
 CREATE INDEX "responses_sharing_index" ON "responses" USING btree ("sharing_ends_at") WHERE sharing_ends_at is not null;--> statement-breakpoint
 CREATE INDEX "alarm_timeline_entries_alarm_id_index" ON "alarm_timeline_entries" USING btree ("alarm_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "board_answers_user_id_index" ON "board_answers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "board_items_brigade_id_created_at_index" ON "board_items" USING btree ("brigade_id","created_at");--> statement-breakpoint
+CREATE INDEX "board_items_brigade_id_event_at_index" ON "board_items" USING btree ("brigade_id","event_at") WHERE "board_items"."event_at" is not null;--> statement-breakpoint
+CREATE INDEX "board_items_brigade_id_deadline_index" ON "board_items" USING btree ("brigade_id","deadline") WHERE "board_items"."deadline" is not null;--> statement-breakpoint
 CREATE INDEX "photos_brigade_id_index" ON "photos" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "brigades_search_prefixes_index" ON "brigades" USING gin ("search_prefixes");--> statement-breakpoint

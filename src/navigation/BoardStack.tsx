@@ -1,26 +1,35 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
 import { MembershipGate } from '@/components/MembershipGate';
+import { BoardItemFormScreen } from '@/screens/board/BoardItemFormScreen';
+import { BoardItemScreen } from '@/screens/board/BoardItemScreen';
+import { BoardScreen } from '@/screens/board/BoardScreen';
+import { CalendarFeedScreen } from '@/screens/board/CalendarFeedScreen';
 
-import { PendingScreen } from './PendingScreen';
 import { Stack, stackDefaults } from './stack';
 
 export type BoardParamList = {
   Board: undefined;
   BoardItem: { itemId: string };
+  BoardItemForm: { itemId?: string } | undefined;
+  CalendarFeed: undefined;
 };
 
 export const boardPaths: PathConfigMap<BoardParamList> = {
   Board: 'board',
   BoardItem: 'board/:itemId',
+  BoardItemForm: 'board/edit',
+  CalendarFeed: 'board/subscribe',
 };
 
 export function BoardStack() {
   return (
     <MembershipGate>
       <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Board" component={PendingScreen} />
-        <Stack.Screen name="BoardItem" component={PendingScreen} />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="BoardItem" component={BoardItemScreen} />
+        <Stack.Screen name="BoardItemForm" component={BoardItemFormScreen} />
+        <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
       </Stack.Navigator>
     </MembershipGate>
   );

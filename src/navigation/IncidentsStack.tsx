@@ -1,26 +1,40 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
 import { MembershipGate } from '@/components/MembershipGate';
+import { IncidentScreen } from '@/screens/incidents/details/IncidentScreen';
+import { IncidentsScreen } from '@/screens/incidents/history/IncidentsScreen';
+import { PayStatementScreen } from '@/screens/incidents/pay/PayStatementScreen';
+import { ReportScreen } from '@/screens/incidents/report/ReportScreen';
+import { StatisticsScreen } from '@/screens/incidents/statistics/StatisticsScreen';
 
-import { PendingScreen } from './PendingScreen';
 import { Stack, stackDefaults } from './stack';
 
 export type IncidentsParamList = {
   Incidents: undefined;
   Incident: { alarmId: string };
+  /** Without `alarmId`, records a trip that had no alarm in the app. */
+  Report: { alarmId?: string } | undefined;
+  Statistics: undefined;
+  PayStatement: undefined;
 };
 
 export const incidentsPaths: PathConfigMap<IncidentsParamList> = {
   Incidents: 'incidents',
   Incident: 'incidents/:alarmId',
+  Report: 'incidents/report',
+  Statistics: 'incidents/statistics',
+  PayStatement: 'incidents/pay',
 };
 
 export function IncidentsStack() {
   return (
     <MembershipGate>
       <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Incidents" component={PendingScreen} />
-        <Stack.Screen name="Incident" component={PendingScreen} />
+        <Stack.Screen name="Incidents" component={IncidentsScreen} />
+        <Stack.Screen name="Incident" component={IncidentScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="PayStatement" component={PayStatementScreen} />
       </Stack.Navigator>
     </MembershipGate>
   );

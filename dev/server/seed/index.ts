@@ -1,4 +1,5 @@
 import type { App } from '../../../server/src/app.ts';
+import { seedBoard } from './board.ts';
 import { seedPeople } from './people.ts';
 import { seedRegion } from './region.ts';
 
@@ -7,6 +8,7 @@ export async function seedDatabase(app: App, regionFile?: string) {
   const steps = {
     region: () => seedRegion(app, regionFile),
     people: () => seedPeople(app),
+    board: () => seedBoard(app),
   };
   const pool = app.database.$client;
   await pool.query('create table if not exists dev_seed_steps (name text primary key)');

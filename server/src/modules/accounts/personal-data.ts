@@ -2,6 +2,8 @@ import { eq, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { alarms, deliveries, responses, timelineEntries } from '../alarms/tables.ts';
 import { sessions } from '../auth/tables.ts';
+import { boardAnswers, boardItems } from '../board/tables.ts';
+import { reports } from '../incidents/tables.ts';
 import { medicalChecks, qualifications } from '../crew/tables.ts';
 import { media } from '../media/tables.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -42,6 +44,9 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   { userColumns: [responses.userId, responses.recordedBy], onAccountDeletion: 'keep' },
   { userColumns: [deliveries.userId], onAccountDeletion: 'keep' },
   { userColumns: [timelineEntries.actorId, timelineEntries.userId], onAccountDeletion: 'keep' },
+  { userColumns: [reports.authorId], onAccountDeletion: 'keep' },
+  { userColumns: [boardItems.createdBy], onAccountDeletion: 'keep' },
+  { userColumns: [boardAnswers.userId], onAccountDeletion: 'erase' },
 ];
 
 export function matchUserRows({ userColumns }: PersonalDataSource, userId: string) {

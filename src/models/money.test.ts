@@ -1,0 +1,12 @@
+import { parseGrosze } from './money';
+
+it.each([
+  ['25', 2500],
+  ['19,99', 1999],
+  [' 25.5 zł', 2550],
+  ['1.234', null],
+  ['-5', null],
+  ['', null],
+])('parses %j as %j', (text, expected) => {
+  expect(parseGrosze(text)).toBe(expected);
+});

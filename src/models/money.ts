@@ -1,0 +1,11 @@
+const AMOUNT_PATTERN = /^(\d+(?:[.,]\d{1,2})?)\s*(?:zł|pln)?$/i;
+
+/** Reads an amount in złoty as people type it ("25", "25,50 zł"). Returns null for anything else. */
+export function parseGrosze(text: string) {
+  const amount = AMOUNT_PATTERN.exec(text.trim())?.[1];
+  return amount ? Math.round(Number(amount.replace(',', '.')) * 100) : null;
+}
+
+export function formatGrosze(grosze: number | null) {
+  return grosze === null ? '' : (grosze / 100).toFixed(2).replace('.', ',');
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { ApiSchema } from '@/models/api';
+import { useAppNavigation } from '@/navigation/types';
+
+import { AnswerButtons } from './AnswerButtons';
+import { BoardItemChips } from './BoardItemChips';
+
+export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatPattern, formatDate } = useDateFormat();
+  const expectsAnswer = Boolean(item.deadline ?? item.eventAt);
+  const subtitle = item.eventAt
+    ? formatPattern(item.eventAt, 'EEE, d MMM, HH:mm')
+    : `${item.authorName} · ${formatDate(item.createdAt)}`;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={`${item.title}, ${subtitle}`}
+        onPress={() => navigation.navigate('BoardItem', { itemId: item.id })}
+        style={styles.summary}
+      >
+        <BoardItemChips item={item} />
+        <AppText variant="rowTitle" weight="bold">
+          {item.title}
+        </AppText>
+        <AppText variant="meta" color="textSecondary">
+          {subtitle}
+        </AppText>
+        {item.body ? <AppText numberOfLines={3}>{item.body}</AppText> : null}
+      </Touchable>
+      {expectsAnswer && (
+        <>
+          <AnswerButtons item={item} />
+          <AppText variant="meta" color="textSecondary">
+            {t('board.answered', { answered: item.answeredCount, total: item.memberCount })}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginBottom: spacing.md },
+  summary: { gap: spacing.xs },
+});

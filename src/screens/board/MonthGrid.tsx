@@ -1,0 +1,81 @@
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, IconButton } from '@/components/ui';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { getMonthOfDay, listMonthWeeks, shiftMonth } from '@/models/calendarMonth';
+
+import { DayCell } from './DayCell';
+
+interface MonthGridProps {
+  month: string;
+  today: string;
+  markedDays: string[];
+  selectedDay: string | null;
+  onSelectDay(day: string): void;
+  onChangeMonth(month: string): void;
+}
+
+export function MonthGrid(props: MonthGridProps) {
+  const { month, today, markedDays, selectedDay, onSelectDay, onChangeMonth } = props;
+  const { t } = useTranslation();
+  const { formatMonth, formatPattern } = useDateFormat();
+  const weeks = listMonthWeeks(month);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <IconButton
+          icon={faChevronLeft}
+          label={t('board.calendar.previousMonth')}
+          onPress={() => onChangeMonth(shiftMonth(month, -1))}
+        />
+        <AppText variant="rowTitle" role="heading" align="center" style={styles.cell}>
+          {formatMonth(`${month}-01`)}
+        </AppText>
+        <IconButton
+          icon={faChevronRight}
+          label={t('board.calendar.nextMonth')}
+          onPress={() => onChangeMonth(shiftMonth(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0]?.map((day) => (
+          <AppText
+            key={day}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.cell}
+          >
+            {formatPattern(day, 'EEEEEE')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((days) => (
+        <View key={days[0]} style={styles.row}>
+          {days.map((day) => (
+            <View key={day} style={styles.cell}>
+              {getMonthOfDay(day) === month && (
+                <DayCell
+                  day={day}
+                  isToday={day === today}
+                  isSelected={day === selectedDay}
+                  entryCount={markedDays.filter((markedDay) => markedDay === day).length}
+                  onPress={() => onSelectDay(day)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { PersonRow } from '@/components/PersonRow';
+import { AppText, Chip, RowGroup, Section } from '@/components/ui';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { ApiSchema } from '@/models/api';
+
+const CHOICE_TONES = {
+  5: 'success',
+  10: 'success',
+  15: 'success',
+  later: 'neutral',
+  no: 'danger',
+} as const;
+
+export function IncidentResponses({ responses }: Pick<ApiSchema<'Incident'>, 'responses'>) {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormat();
+
+  return (
+    <Section title={t('incidents.details.responses')}>
+      {responses.length === 0 ? (
+        <AppText color="textSecondary">{t('incidents.details.noResponses')}</AppText>
+      ) : (
+        <RowGroup variant="plain">
+          {responses.map(({ id, choice, respondedAt, ...person }) => (
+            <PersonRow
+              key={id}
+              person={person}
+              subtitle={formatTime(respondedAt)}
+              trailing={
+                <Chip tone={CHOICE_TONES[choice]} label={t(`incidents.choices.${choice}`)} />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
+import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
+import { useTranslation } from 'react-i18next';
+
+import { PersonRow } from '@/components/PersonRow';
+import { AppText, Button, Row, RowGroup, Section } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useShareConfirmationForm } from '@/hooks/usePaperwork';
+import type { ApiSchema } from '@/models/api';
+import { useAppNavigation } from '@/navigation/types';
+
+export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { isCommander } = useActiveMembership();
+  const { formatDateTime } = useDateFormat();
+  const shareForm = useShareConfirmationForm(incident);
+  const { report } = incident;
+
+  function describeDuties(userId: string) {
+    const duties = [
+      userId === incident.commanderId && t('incidents.details.commander'),
+      userId === incident.driverId && t('incidents.details.driver'),
+    ];
+    return duties.filter(Boolean).join(', ');
+  }
+
+  if (!report) {
+    if (!isCommander || incident.isTest) return null;
+    return (
+      <Button
+        icon={faPen}
+        label={t('incidents.report.write')}
+        onPress={() => navigation.navigate('Report', { alarmId: incident.id })}
+      />
+    );
+  }
+
+  return (
+    <Section title={t('incidents.report.title')}>
+      {report.description ? <AppText selectable>{report.description}</AppText> : null}
+      <RowGroup footer={`${report.authorName} · ${formatDateTime(report.updatedAt)}`}>
+        <Row
+          icon={faHashtag}
+          title={report.controlRoomNumber || '—'}
+          subtitle={t('incidents.report.controlRoomNumber')}
+        />
+        {report.vehicles.map((vehicle) => (
+          <Row key={vehicle.id} icon={faTruck} title={vehicle.name} subtitle={vehicle.callsign} />
+        ))}
+        {report.crew.map((person) => (
+          <PersonRow key={person.id} person={person} subtitle={describeDuties(person.id)} />
+        ))}
+      </RowGroup>
+      <Button
+        variant="tonal"
+        icon={faFilePdf}
+        label={t('incidents.details.confirmationForm')}
+        loading={shareForm.isPending}
+        onPress={() => shareForm.mutate()}
+      />
+    </Section>
+  );
+}

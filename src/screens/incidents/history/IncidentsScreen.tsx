@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PageTitle, Screen } from '@/components/ui';
+import { EMPTY_FILTER } from '@/models/incidents';
+
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { IncidentList } from './IncidentList';
+import { IncidentsActions } from './IncidentsActions';
+
+export function IncidentsScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const actions = <IncidentsActions filter={filter} onChangeFilter={setFilter} />;
+
+  return (
+    <Screen scroll={false} header={<PageTitle title={t('incidents.title')} actions={actions} />}>
+      <ActiveFilterChips filter={filter} onChange={setFilter} />
+      <IncidentList filter={filter} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card, Icon, Stack } from '@/components/ui';
+import { useMonthlyCounts } from '@/hooks/useIncidents';
+import { getLastTwelveMonths, sumCounts } from '@/models/incidents';
+import { useAppNavigation } from '@/navigation/types';
+
+import { MonthlyChart } from '../statistics/MonthlyChart';
+
+const CHART_HEIGHT = 80;
+
+/** Until the counts load, and if they fail, the card is a plain link to Statistics. */
+export function YearSummaryCard() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [period] = useState(() => getLastTwelveMonths(Date.now()));
+  const { data: months } = useMonthlyCounts(period);
+  const count = sumCounts(months?.flatMap(({ counts }) => Object.values(counts)) ?? []);
+  const title = t('incidents.statistics.title');
+
+  return (
+    <Card label={title} onPress={() => navigation.navigate('Statistics')}>
+      <Stack direction="row" align="center" gap="sm">
+        {months && <AppText variant="title">{count}</AppText>}
+        <AppText color={months ? 'textSecondary' : 'text'} style={styles.caption}>
+          {months ? t('incidents.statistics.inTwelveMonths', { count }) : title}
+        </AppText>
+        <Icon icon={faChevronRight} size={14} color="textSecondary" />
+      </Stack>
+      {months && count > 0 && <MonthlyChart months={months} height={CHART_HEIGHT} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { flex: 1 } });

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { AppText } from '@/components/ui';
+import { createStyles, spacing } from '@/constants/theme';
+import { sumCounts } from '@/models/incidents';
+
+const BAR_WIDTH_RATIO = 0.66;
+const BAR_RADIUS = 3;
+/** Room above the tallest column for its total. */
+const TOTAL_LABEL_HEIGHT = 18;
+
+export interface Column {
+  label: string;
+  segments: { value: number; color: string }[];
+}
+
+interface ColumnChartProps {
+  columns: Column[];
+  height: number;
+  /** Replaces the picture for screen readers. */
+  description: string;
+  showsTotals?: boolean;
+}
+
+const getTotal = (column: Column) => sumCounts(column.segments.map(({ value }) => value));
+
+export function ColumnChart({ columns, height, description, showsTotals }: ColumnChartProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const columnWidth = width / columns.length;
+  const gap = columnWidth * (1 - BAR_WIDTH_RATIO);
+  const maxTotal = Math.max(1, ...columns.map(getTotal));
+  const stackData = columns.map((column) => ({
+    stacks: column.segments,
+    topLabelComponent: () =>
+      showsTotals && getTotal(column) > 0 ? (
+        <AppText
+          variant="caption"
+          tabular
+          allowFontScaling={false}
+          align="center"
+          style={{ width: columnWidth }}
+        >
+          {getTotal(column)}
+        </AppText>
+      ) : null,
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      <View style={[styles.plot, { height }]}>
+        {width > 0 && (
+          <BarChart
+            stackData={stackData}
+            width={width}
+            height={height - (showsTotals ? TOTAL_LABEL_HEIGHT : 0)}
+            yAxisExtraHeight={showsTotals ? TOTAL_LABEL_HEIGHT : 0}
+            maxValue={maxTotal}
+            barWidth={columnWidth - gap}
+            spacing={gap}
+            initialSpacing={gap / 2}
+            endSpacing={0}
+            stackBorderTopLeftRadius={BAR_RADIUS}
+            stackBorderTopRightRadius={BAR_RADIUS}
+            yAxisLabelWidth={0}
+            hideAxesAndRules
+            hideYAxisText
+            disableScroll
+            disablePress
+          />
+        )}
+      </View>
+      <View style={styles.labels}>
+        {columns.map((column, index) => (
+          <View key={index} style={styles.labelCell}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {column.label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  chart: { gap: spacing.xs, pointerEvents: 'none' },
+  plot: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.divider },
+  labels: { flexDirection: 'row' },
+  labelCell: { flex: 1, minWidth: 0, alignItems: 'center' },
+  label: { width: spacing.xxl },
+}));
