@@ -3,12 +3,14 @@ import { loadConfig } from '../../server/src/config.ts';
 import { migrateDatabase } from '../../server/src/database/migrations.ts';
 import { systemClock } from '../../server/src/lib/time.ts';
 import { FakePushGateway } from '../push-fake/fake-push-gateway.ts';
+import { registerPushRoutes } from '../push-fake/routes.ts';
 import type { DevSettings } from '../settings.ts';
 import { createDatabaseIfAbsent, getDatabaseUrl } from './databases.ts';
 import { FakeMailer } from './fake-mailer.ts';
 import { FakeOrthophotoSource } from './orthophoto/fake-orthophoto-source.ts';
 import { registerAccountRoutes } from './routes/accounts.ts';
 import { registerBoardRoutes } from './routes/board.ts';
+import { registerAlarmRoutes } from './routes/alarms.ts';
 import { seedDatabase } from './seed/index.ts';
 
 /** Starts the production app with fakes for everything outside this machine. */
@@ -40,6 +42,8 @@ export async function startDevServer(settings: DevSettings) {
   app.addHook('onClose', () => orthophotoSource.stop());
   registerAccountRoutes(app, mailer);
   registerBoardRoutes(app);
+  registerAlarmRoutes(app);
+  registerPushRoutes(app, pushGateway);
   await app.ready();
   await seedDatabase(app, settings.regionFile);
   await startApp(app);

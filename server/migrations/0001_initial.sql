@@ -50,10 +50,10 @@ CREATE TABLE "responses" (
 	"response_session_id" uuid,
 	"recorded_by" uuid,
 	"sharing_ends_at" timestamp (3) with time zone,
+	"sharing_session_id" uuid,
 	"lat" double precision,
 	"lng" double precision,
 	"position_at" timestamp (3) with time zone,
-	"position_session_id" uuid,
 	"road_duration_seconds" integer,
 	"routed_position_at" timestamp (3) with time zone,
 	"arrived_at" timestamp (3) with time zone,
@@ -297,6 +297,17 @@ CREATE TABLE "reports" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "intake_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "intake_keys_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "function_marks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brigade_id" uuid NOT NULL,
@@ -376,7 +387,7 @@ CREATE TABLE "push_jobs" (
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "push_jobs_tag_userId_unique" UNIQUE("tag","user_id")
+	CONSTRAINT "push_jobs_userId_tag_unique" UNIQUE("user_id","tag")
 );
 --> statement-breakpoint
 CREATE TABLE "brigade_sources" (
@@ -499,6 +510,8 @@ ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_document_id_media_id
 ALTER TABLE "pay_rates" ADD CONSTRAINT "pay_rates_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "function_marks" ADD CONSTRAINT "function_marks_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -545,6 +558,7 @@ CREATE INDEX "osm_localities_location_index" ON "osm_localities" USING gist ("lo
 CREATE INDEX "osm_railways_geom_index" ON "osm_railways" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_roads_geom_index" ON "osm_roads" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "osm_waterways_geom_index" ON "osm_waterways" USING gist ("geom");--> statement-breakpoint
+CREATE INDEX "intake_keys_brigade_id_index" ON "intake_keys" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_created_at_index" ON "media" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "memberships_brigade_id_index" ON "memberships" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint

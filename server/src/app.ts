@@ -2,7 +2,11 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { AppDependencies } from './dependencies.ts';
 import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
+import { positionWriterPlugin } from './modules/alarms/position-writer.ts';
 import { modules } from './modules/index.ts';
+import { pushSenderPlugin } from './modules/push/push-sender.ts';
+import { alarmFeedsPlugin } from './modules/realtime/alarm-feeds.ts';
+import { socketServerPlugin } from './modules/realtime/socket-server.ts';
 import { routerPlugin } from './modules/routing/router.ts';
 import { accessPlugin } from './plugins/access.ts';
 import { corsPlugin } from './plugins/cors.ts';
@@ -46,6 +50,10 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(openApiPlugin);
   await app.register(healthPlugin);
   await app.register(routerPlugin);
+  await app.register(pushSenderPlugin);
+  await app.register(positionWriterPlugin);
+  await app.register(alarmFeedsPlugin);
+  await app.register(socketServerPlugin);
   await app.register(modules);
   return app;
 }

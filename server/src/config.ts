@@ -22,6 +22,9 @@ const configSchema = storageConfigSchema
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes('@'),
     PUSH_RELAY_URL: httpUrlSchema,
+    PUSH_RELAY_TOKEN: z.string().optional(),
+    /** The APNs topic. It must equal the APPLICATION_ID of the phone builds. */
+    PUSH_IOS_BUNDLE_ID: z.string().default('pl.zastep.app'),
     ORTHOPHOTO_URL: httpUrlSchema.optional(),
     OIDC_ISSUER: httpUrlSchema.optional(),
     OIDC_CLIENT_ID: z.string().optional(),

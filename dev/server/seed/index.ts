@@ -1,5 +1,6 @@
 import type { App } from '../../../server/src/app.ts';
 import { seedBoard } from './board.ts';
+import { seedDevices } from './devices.ts';
 import { seedPeople } from './people.ts';
 import { seedRegion } from './region.ts';
 
@@ -8,6 +9,7 @@ export async function seedDatabase(app: App, regionFile?: string) {
   const steps = {
     region: () => seedRegion(app, regionFile),
     people: () => seedPeople(app),
+    devices: () => seedDevices(app),
     board: () => seedBoard(app),
   };
   const pool = app.database.$client;

@@ -64,9 +64,9 @@ export class TestServer {
     return this.app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
   }
 
-  /** Resolves when every job that is due has finished. */
-  waitForJobs() {
-    return vi.waitFor(
+  /** Resolves when every job and push that is due has finished. */
+  async waitForJobs() {
+    await vi.waitFor(
       async () => {
         const { rows } = await this.database.$client.query(
           `select task_identifier from graphile_worker.jobs
@@ -76,6 +76,7 @@ export class TestServer {
       },
       { timeout: 30_000, interval: 20 },
     );
+    await this.app.pushSender.flush();
   }
 
   async runJob<Payload>(job: JobDefinition<Payload>, payload: Payload) {

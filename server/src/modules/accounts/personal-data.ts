@@ -6,6 +6,7 @@ import { boardAnswers, boardItems } from '../board/tables.ts';
 import { reports } from '../incidents/tables.ts';
 import { medicalChecks, qualifications } from '../crew/tables.ts';
 import { media } from '../media/tables.ts';
+import { intakeKeys } from '../intake/tables.ts';
 import { memberships } from '../memberships/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { oidcIdentities } from '../oidc/tables.ts';
@@ -31,6 +32,11 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   { userColumns: [oidcIdentities.userId], onAccountDeletion: 'erase' },
   { userColumns: [notifications.userId], onAccountDeletion: 'erase' },
   { userColumns: [pushJobs.userId], onAccountDeletion: 'erase' },
+  {
+    userColumns: [intakeKeys.createdBy],
+    onAccountDeletion: 'erase',
+    secretColumns: [intakeKeys.keyHash],
+  },
   { userColumns: [qualifications.userId], onAccountDeletion: 'erase' },
   { userColumns: [medicalChecks.userId], onAccountDeletion: 'erase' },
   // A brigade's photos outlive the account. The media clean-up deletes the avatar and documents.

@@ -64,7 +64,7 @@ export const alarms = pgTable(
     source: text({ enum: ALARM_SOURCES }).notNull().default('app'),
     /** The sender's identifier of an intake alarm. */
     externalId: text(),
-    /** A hash of the content of an intake alarm's first request. */
+    /** A hash of the content of an intake alarm's latest request. */
     contentHash: text(),
     /** A hash of the Idempotency-Key header, the caller and the request body. */
     idempotencyHash: text(),
@@ -102,10 +102,11 @@ export const responses = pgTable(
     recordedBy: userIdColumn(),
     /** Positions are accepted until this instant. Null while the member does not share. */
     sharingEndsAt: timestampColumn(),
+    /** The session that answered or sent the last position. Its sign-out ends the sharing. */
+    sharingSessionId: uuid(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     positionAt: timestampColumn(),
-    positionSessionId: uuid(),
     roadDurationSeconds: integer(),
     /** The `positionAt` of the position from which `roadDurationSeconds` was computed. */
     routedPositionAt: timestampColumn(),

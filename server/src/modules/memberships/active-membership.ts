@@ -14,7 +14,7 @@ type BrigadeScope = { brigadeId: string } | { alarmId: string };
 
 export const isActiveMembership = eq(memberships.status, 'active');
 
-function matchScope(executor: Executor, scope: BrigadeScope) {
+export function matchScope(executor: Executor, scope: BrigadeScope) {
   if ('brigadeId' in scope) return eq(memberships.brigadeId, scope.brigadeId);
   return inArray(
     memberships.brigadeId,

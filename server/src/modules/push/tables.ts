@@ -36,7 +36,7 @@ export const pushJobs = pgTable(
       .references(() => users.id),
     /** Restricts the push to one of the user's devices. */
     deviceId: uuid(),
-    /** A push replaces the one with the same tag, in this queue and on the phone. */
+    /** A user has at most one queued push with a given tag. */
     tag: text().notNull(),
     title: text().notNull(),
     message: text().notNull(),
@@ -53,7 +53,7 @@ export const pushJobs = pgTable(
     dueAt: timestampColumn().notNull(),
     expiresAt: timestampColumn().notNull(),
   },
-  (table) => [unique().on(table.tag, table.userId), index().on(table.dueAt)],
+  (table) => [unique().on(table.userId, table.tag), index().on(table.dueAt)],
 );
 
 export type Device = typeof devices.$inferSelect;

@@ -1,0 +1,105 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import { ApiError, ForbiddenError } from '../../lib/errors.ts';
+import { saveOwnResponse } from '../alarms/save-response.ts';
+import { findSession } from '../auth/sessions.ts';
+import { findActiveMembership } from '../memberships/active-membership.ts';
+import { MemberStream } from './member-stream.ts';
+import { type ClientMessage, clientMessageSchema } from './schemas.ts';
+import { CLOSE_CODES } from './socket-server.ts';
+import type { StreamRegistry } from './stream-registry.ts';
+
+const AUTH_TIMEOUT_MS = 10_000;
+const RATE_LIMIT = { maxMessageCount: 50, windowMs: 10_000 };
+
+function parseMessage(text: string) {
+  try {
+    return clientMessageSchema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** The incoming side of a socket. Handles its messages in order. */
+export class Connection {
+  private stream?: MemberStream;
+  private queue = Promise.resolve();
+  private rateWindow = { endTime: 0, messageCount: 0 };
+  private readonly authTimer;
+
+  constructor(
+    private readonly app: FastifyInstance,
+    private readonly registry: StreamRegistry,
+    private readonly socket: WebSocket,
+    private readonly alarmId?: string,
+  ) {
+    this.authTimer = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_TIMEOUT_MS);
+    socket.on('close', () => clearTimeout(this.authTimer));
+  }
+
+  receive(text: string) {
+    if (!this.isOpen()) return;
+    if (!this.countMessage()) return this.socket.close(CLOSE_CODES.limitExceeded);
+    const message = parseMessage(text);
+    this.queue = this.queue
+      .then(() => (this.stream ? this.handle(this.stream, message) : this.authenticate(message)))
+      .catch((error) => this.reportError(error, message));
+  }
+
+  private isOpen() {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
+  /** Returns false when the message exceeds the rate limit. */
+  private countMessage() {
+    const time = performance.now();
+    if (time >= this.rateWindow.endTime) {
+      this.rateWindow = { endTime: time + RATE_LIMIT.windowMs, messageCount: 0 };
+    }
+    return ++this.rateWindow.messageCount <= RATE_LIMIT.maxMessageCount;
+  }
+
+  private async authenticate(message?: ClientMessage) {
+    const { app, registry, socket } = this;
+    if (message?.type !== 'auth') return socket.close(CLOSE_CODES.unauthenticated);
+    clearTimeout(this.authTimer);
+    const session = await registry.limitConcurrency(() => findSession(app.database, message.token));
+    if (!session) return socket.close(CLOSE_CODES.unauthenticated);
+    if (!this.isOpen()) return;
+    this.stream = new MemberStream(app, socket, session, this.alarmId);
+    await registry.add(this.stream);
+  }
+
+  private async handle(stream: MemberStream, message?: ClientMessage) {
+    if (!message || message.type === 'auth') {
+      throw new ApiError(400, 'INVALID_MESSAGE', 'The message is malformed or unexpected.');
+    }
+    if (message.type === 'ping') return stream.send({ type: 'pong' });
+
+    const { app } = this;
+    const { session } = stream;
+    const alarmId = this.alarmId ?? message.alarmId;
+    if (!alarmId) throw new ApiError(400, 'INVALID_MESSAGE', 'alarmId is required.');
+    if (message.type === 'position') {
+      // Not awaited: a position waits for its batch, and an answer must not wait behind it.
+      app.positionWriter
+        .write(session, alarmId, message)
+        .catch((error) => this.reportError(error, message));
+    } else if (await findActiveMembership(app.database, session.userId, { alarmId })) {
+      await saveOwnResponse(app, session, alarmId, message);
+    } else {
+      throw new ForbiddenError("An active membership in the alarm's brigade is required.");
+    }
+  }
+
+  private reportError(error: unknown, message?: ClientMessage) {
+    if (error instanceof ApiError) {
+      const alarmId =
+        this.alarmId ?? (message && 'alarmId' in message ? message.alarmId : undefined);
+      this.stream?.send({ type: 'error', code: error.code, message: error.message, alarmId });
+    } else {
+      this.app.log.error({ err: error }, 'Handling a socket message failed');
+      this.socket.close(CLOSE_CODES.serverError);
+    }
+  }
+}
