@@ -566,6 +566,7 @@ CREATE INDEX "oidc_identities_user_id_index" ON "oidc_identities" USING btree ("
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_jobs_due_at_index" ON "push_jobs" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "brigade_sources_brigade_id_index" ON "brigade_sources" USING btree ("brigade_id");--> statement-breakpoint
+CREATE INDEX "register_addresses_location_index" ON "register_addresses" USING gist (ST_Point(lng, lat, 4326));--> statement-breakpoint
 CREATE INDEX "search_house_numbers_place_id_ordinal_index" ON "search_house_numbers" USING btree ("place_id","ordinal");--> statement-breakpoint
 CREATE INDEX "search_places_prefixes_name_prefixes_index" ON "search_places" USING gin ("prefixes","name_prefixes");--> statement-breakpoint
 CREATE INDEX "search_places_extent_index" ON "search_places" USING gist ("extent");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { brigades } from '../brigades/tables.ts';
 
@@ -7,18 +8,23 @@ const brigadeIdColumn = () =>
     .references(() => brigades.id, { onDelete: 'cascade' });
 
 /** The address points of PRG, the national register of boundaries. */
-export const registerAddresses = pgTable('register_addresses', {
-  /** The register's `lokalnyId`. */
-  id: text().primaryKey(),
-  locality: text().notNull(),
-  street: text(),
-  houseNumber: text().notNull(),
-  postcode: text(),
-  gmina: text(),
-  county: text(),
-  lat: doublePrecision().notNull(),
-  lng: doublePrecision().notNull(),
-});
+export const registerAddresses = pgTable(
+  'register_addresses',
+  {
+    /** The register's `lokalnyId`. */
+    id: text().primaryKey(),
+    locality: text().notNull(),
+    street: text(),
+    houseNumber: text().notNull(),
+    postcode: text(),
+    gmina: text(),
+    county: text(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  // For the house number tiles.
+  () => [index('register_addresses_location_index').using('gist', sql`ST_Point(lng, lat, 4326)`)],
+);
 
 /** Every source record that was merged into a brigade, so that re-imports find the same brigade. */
 export const brigadeSources = pgTable(

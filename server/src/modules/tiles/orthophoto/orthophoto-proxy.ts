@@ -16,6 +16,8 @@ const MAX_QUEUE_LENGTH = 256;
 /** The service fails intermittently, so only a run of failures counts as an outage. */
 const OUTAGE_FAILURE_COUNT = 4;
 const OUTAGE_RETRY_INTERVAL_MS = 5000;
+/** Warsaw, which has imagery whenever the service works. */
+const PROBE_TILE = getTileAt(52.23, 21.01, 10);
 
 function isInCoverage({ z, x, y }: TileCoordinates) {
   const topLeft = getTileAt(POLAND_BOUNDS.maxLat, POLAND_BOUNDS.minLng, z);
@@ -34,7 +36,6 @@ export class OrthophotoProxy {
     fetchMethod: (_key, _staleImage, { context: tile }) => this.fetchWithRetry(tile),
   });
   private failureCount = 0;
-  private lastFailedTile?: TileCoordinates;
   private nextRetryTime = 0;
 
   constructor(
@@ -52,11 +53,9 @@ export class OrthophotoProxy {
     return this.cache.forceFetch(getTilePath(tile), { context: tile });
   }
 
-  /** During an outage, requests the last failed tile in the background to detect the recovery. */
+  /** During an outage, requests one tile in the background to detect the recovery. */
   checkAvailability() {
-    if (!this.isAvailable && this.lastFailedTile) {
-      this.fetchFromSource(this.lastFailedTile).catch(() => undefined);
-    }
+    if (!this.isAvailable) this.fetchFromSource(PROBE_TILE).catch(() => undefined);
     return this.isAvailable;
   }
 
@@ -80,7 +79,6 @@ export class OrthophotoProxy {
       return image ?? (await transparentTile.get());
     } catch (error) {
       this.failureCount += 1;
-      this.lastFailedTile = tile;
       if (this.failureCount === OUTAGE_FAILURE_COUNT) this.onOutage(error);
       throw unavailableError;
     }

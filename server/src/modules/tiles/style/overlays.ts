@@ -1,3 +1,4 @@
+import { getUnitsPerPoint } from '../coordinates.ts';
 import type { StyleLayer, Symbolizer } from '../rendering/map-style.ts';
 import type { LabelPalette } from './palettes.ts';
 import { IS_LOCATION_IN_BOX, selectLabelLines, selectLines } from './queries.ts';
@@ -6,6 +7,8 @@ import { FONTS, getAssetPath, interpolate, printName } from './symbolizers.ts';
 
 export const MIN_HOUSE_NUMBER_ZOOM = 17;
 export const MIN_ROAD_NUMBER_ZOOM = 7;
+/** In units of EPSG:3857. Equal numbers this close are one address that both sources have. */
+const DUPLICATE_ADDRESS_DISTANCE = 30;
 
 /** A number's form gives its network: A4, S7 and 42 are national, 780 voivodeship, 3503E county. */
 const SHIELDS = [
@@ -16,12 +19,17 @@ const SHIELDS = [
 ];
 
 export function buildHouseNumberLayer(palette: LabelPalette, zoom: number): StyleLayer {
-  const query = `select house_number as name, ST_Transform(location, 3857) as geom
-    from osm_addresses where ${IS_LOCATION_IN_BOX} order by lat, lng`;
+  const query = `
+    select upper(house_number) as name, ST_Transform(location, 3857) as geom
+    from (
+      select 1 as priority, house_number, location from osm_addresses
+      union all select 2, house_number, ST_Point(lng, lat, 4326) from register_addresses
+    ) as addresses
+    where ${IS_LOCATION_IN_BOX} order by priority, ST_Y(location), ST_X(location)`;
   const label = printName(palette.houseNumber, palette.halo, {
     size: interpolate(zoom, { 17: 10, 19: 13 }),
     'halo-radius': 1.2,
-    'repeat-distance': 24,
+    'repeat-distance': Math.round(DUPLICATE_ADDRESS_DISTANCE / getUnitsPerPoint(zoom)),
     margin: 1,
   });
   return { source: { query }, rules: [{ symbolizers: [label] }] };
