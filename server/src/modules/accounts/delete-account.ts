@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { responses } from '../alarms/tables.ts';
 import { revokeSession } from '../auth/sessions.ts';
@@ -20,31 +20,40 @@ async function endAllMemberships(transaction: Executor, userId: string) {
     .from(memberships)
     .where(eq(memberships.userId, userId))
     .orderBy(memberships.brigadeId);
-  for (const { id, brigadeId } of ownMemberships) {
+  for (const membership of ownMemberships) {
+    const { id, brigadeId } = membership;
     await lockBrigade(transaction, brigadeId);
     // A brigade's only member has nobody to name as a successor, and may still delete the account.
     const memberUserIds = await listActiveUserIds(transaction, brigadeId);
     if (memberUserIds.length > 1) await assertNotLastAdmin(transaction, userId, brigadeId);
     await updateMembership(transaction, id, ENDED_MEMBERSHIP);
-    await deleteNotificationsAboutMember(transaction, brigadeId, id);
+    await deleteNotificationsAboutMember(transaction, membership);
   }
 }
 
-/** The titles of other users' notifications about a membership contain the member's name. */
+/** The titles of these notifications, which other users received, contain the member's name. */
 async function deleteNotificationsAboutMember(
   transaction: Executor,
-  brigadeId: string,
-  membershipId: string,
+  { id, userId, brigadeId }: typeof memberships.$inferSelect,
 ) {
   const brigadeUserIds = transaction
     .select({ userId: memberships.userId })
     .from(memberships)
     .where(eq(memberships.brigadeId, brigadeId));
+  const answeredAlarmIds = transaction
+    .select({ id: responses.alarmId })
+    .from(responses)
+    .where(eq(responses.userId, userId));
+  const isAboutMember = or(
+    eq(notifications.refId, id),
+    and(
+      eq(notifications.kind, 'assignmentDropped'),
+      inArray(notifications.refId, answeredAlarmIds),
+    ),
+  );
   await transaction
     .delete(notifications)
-    .where(
-      and(inArray(notifications.userId, brigadeUserIds), eq(notifications.refId, membershipId)),
-    );
+    .where(and(inArray(notifications.userId, brigadeUserIds), isAboutMember));
 }
 
 async function revokeAllSessions(transaction: Executor, userId: string) {

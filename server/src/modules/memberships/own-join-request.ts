@@ -21,15 +21,7 @@ interface Applicant {
 }
 
 export async function getJoinStatus(executor: Executor, { userId, brigadeId }: Applicant) {
-  const rows = await executor
-    .select({
-      id: brigades.id,
-      name: brigades.name,
-      gmina: brigades.gmina,
-      county: brigades.county,
-    })
-    .from(brigades)
-    .where(eq(brigades.id, brigadeId));
+  const rows = await executor.select().from(brigades).where(eq(brigades.id, brigadeId));
   return {
     brigade: requireRow(rows, 'Brigade'),
     hasAdmin: (await listActiveUserIds(executor, brigadeId, 'admin')).length > 0,

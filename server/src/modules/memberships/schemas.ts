@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { brigadeParamsSchema, textSchema } from '../../lib/schemas.ts';
+import { brigadeSummarySchema } from '../brigades/schemas.ts';
 import { MEMBERSHIP_STATUSES, ROLES } from './tables.ts';
 
 const MAX_NOTE_LENGTH = 500;
@@ -10,9 +11,7 @@ export const rolesSchema = z.object({ roles: z.array(z.enum(ROLES)).max(ROLES.le
 
 export const joinStatusSchema = z
   .object({
-    brigade: z.object({
-      id: z.uuid(),
-      name: z.string(),
+    brigade: brigadeSummarySchema.extend({
       gmina: z.string().nullable(),
       county: z.string().nullable(),
     }),

@@ -1,7 +1,9 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, EmptyState, Notice, QueryView, Stack } from '@/components/ui';
+import { BrigadeHeading } from '@/components/BrigadeHeading';
+import { getStationIcon, MapBanner } from '@/components/map';
+import { EmptyState, Notice, QueryView } from '@/components/ui';
 import { useJoinStatus } from '@/hooks/useJoinStatus';
 import type { ApiSchema } from '@/models/api';
 import { openUnitTab } from '@/navigation/openBrigadeTab';
@@ -9,13 +11,23 @@ import { openUnitTab } from '@/navigation/openBrigadeTab';
 import { JoinForm } from './JoinForm';
 import { PendingRequest } from './PendingRequest';
 
+const STATION_MAP_HEIGHT = 140;
+
 export function JoinProgress({ brigadeId }: { brigadeId: string }) {
-  return <QueryView query={useJoinStatus(brigadeId)}>{(status) => <JoinStatusView status={status} />}</QueryView>;
+  return (
+    <QueryView query={useJoinStatus(brigadeId)}>
+      {(status) => <JoinStatusView status={status} />}
+    </QueryView>
+  );
 }
 
-function JoinStatusView({ status: { brigade, hasAdmin, request } }: { status: ApiSchema<'JoinStatus'> }) {
+function JoinStatusView({
+  status: { brigade, hasAdmin, request },
+}: {
+  status: ApiSchema<'JoinStatus'>;
+}) {
   const { t } = useTranslation();
-  const area = [brigade.gmina && `gm. ${brigade.gmina}`, brigade.county && `pow. ${brigade.county}`];
+  const { id, name, lat, lng } = brigade;
 
   if (request?.status === 'active') {
     return (
@@ -23,31 +35,34 @@ function JoinStatusView({ status: { brigade, hasAdmin, request } }: { status: Ap
         icon={faCircleCheck}
         tone="success"
         title={t('auth.join.activeTitle')}
-        message={t('auth.join.activeMessage', { brigade: brigade.name })}
-        action={{ label: t('auth.join.openBrigade'), onPress: () => openUnitTab(brigade.id) }}
+        message={t('auth.join.activeMessage', { brigade: name })}
+        action={{ label: t('auth.join.openBrigade'), onPress: () => openUnitTab(id) }}
       />
     );
   }
   return (
     <>
-      <Stack gap="xxs">
-        <AppText variant="title" role="heading" aria-level={2}>
-          {brigade.name}
-        </AppText>
-        {area.some(Boolean) && (
-          <AppText variant="meta" color="textSecondary">
-            {area.filter(Boolean).join(', ')}
-          </AppText>
-        )}
-      </Stack>
+      <MapBanner
+        isRounded
+        height={STATION_MAP_HEIGHT}
+        label={t('brigade.stationMap')}
+        markers={[{ id, lat, lng, label: name, icon: getStationIcon(brigade) }]}
+      />
+      <BrigadeHeading brigade={brigade} />
       {request?.status === 'declined' && (
-        <Notice tone="danger" title={t('auth.join.declinedTitle')} message={t('auth.join.declinedMessage')} />
+        <Notice
+          tone="danger"
+          title={t('auth.join.declinedTitle')}
+          message={t('auth.join.declinedMessage')}
+        />
       )}
-      {!hasAdmin && <Notice title={t('auth.join.noAdminTitle')} message={t('auth.join.noAdminMessage')} />}
+      {!hasAdmin && (
+        <Notice title={t('auth.join.noAdminTitle')} message={t('auth.join.noAdminMessage')} />
+      )}
       {request?.status === 'pending' ? (
-        <PendingRequest brigadeId={brigade.id} note={request.note} requestedAt={request.requestedAt} />
+        <PendingRequest brigadeId={id} note={request.note} requestedAt={request.requestedAt} />
       ) : (
-        <JoinForm brigadeId={brigade.id} />
+        <JoinForm brigadeId={id} />
       )}
     </>
   );

@@ -8,7 +8,11 @@ import { JoinScreen } from './JoinScreen';
 
 const PATH = `/brigades/${BRIGADE_ID}/join-request`;
 const NOTE_LABEL = 'Note for the admin (optional)';
-const OPEN = { brigade: { id: BRIGADE_ID, name: 'OSP Lipowo' }, hasAdmin: true, request: null };
+const OPEN = {
+  brigade: { id: BRIGADE_ID, name: 'OSP Lipowo', lat: 51.1, lng: 18.9 },
+  hasAdmin: true,
+  request: null,
+};
 const PENDING = {
   ...OPEN,
   request: { status: 'pending', note: '', requestedAt: '2026-01-01T12:00:00Z' },

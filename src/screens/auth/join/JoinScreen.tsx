@@ -20,15 +20,28 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
       icon={faIdBadge}
       title={t(`auth.join.${step}.title`)}
       message={t(`auth.join.${step}.message`)}
-      action={{ label: t(`auth.join.${step}.action`), onPress: () => navigation.navigate('SignIn') }}
+      action={{
+        label: t(`auth.join.${step}.action`),
+        onPress: () => navigation.navigate('SignIn'),
+      }}
     />
   );
 
   return (
-    <Screen header={<StackHeader title={t('auth.join.title')} />} narrow>
+    <Screen header={<StackHeader title={t('auth.join.title')} />} offlineBanner={false} narrow>
       {isSignedIn ? (
-        <QueryView query={meQuery} isEmpty={(me) => me.displayName === ''} empty={renderPrompt('addName')}>
-          {(me) => (brigadeId ? <JoinProgress brigadeId={brigadeId} /> : <BrigadeChooser memberships={me.memberships} />)}
+        <QueryView
+          query={meQuery}
+          isEmpty={(me) => me.displayName === ''}
+          empty={renderPrompt('addName')}
+        >
+          {(me) =>
+            brigadeId ? (
+              <JoinProgress brigadeId={brigadeId} />
+            ) : (
+              <BrigadeChooser memberships={me.memberships} />
+            )
+          }
         </QueryView>
       ) : (
         renderPrompt('signIn')

@@ -10,6 +10,9 @@ import { ResendButton } from './ResendButton';
 import { isAddressLocked, SignInError } from './SignInError';
 import { StepHeading } from './StepHeading';
 
+const RESEND_DELAY_SECONDS = 45;
+const LOCKOUT_SECONDS = 15 * 60;
+
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
@@ -46,9 +49,19 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
   const isLocked = isAddressLocked(verification.error) || isAddressLocked(codeRequest.error);
   return (
-    <Screen header={<StackHeader title={t('auth.signIn.header')} onBack={onChangeEmail} />} offlineBanner={false} narrow>
-      <StepHeading title={t('auth.signIn.codeTitle')} message={t('auth.signIn.codeMessage', { email })} />
-      <FormField label={t('auth.signIn.code')} error={isCodeWrong ? t('auth.errors.INVALID_CODE') : undefined}>
+    <Screen
+      header={<StackHeader title={t('auth.signIn.header')} onBack={onChangeEmail} />}
+      offlineBanner={false}
+      narrow
+    >
+      <StepHeading
+        title={t('auth.signIn.codeTitle')}
+        message={t('auth.signIn.codeMessage', { email })}
+      />
+      <FormField
+        label={t('auth.signIn.code')}
+        error={isCodeWrong ? t('auth.errors.INVALID_CODE') : undefined}
+      >
         <CodeInput
           label={t('auth.signIn.code')}
           value={code}
@@ -65,7 +78,12 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         disabled={code.length < CODE_LENGTH || isLocked}
         onPress={() => verifyCode(code)}
       />
-      <ResendButton key={resendCount} isSending={codeRequest.isPending} onPress={resendCode} />
+      <ResendButton
+        key={`${resendCount}-${isLocked}`}
+        delaySeconds={isLocked ? LOCKOUT_SECONDS : RESEND_DELAY_SECONDS}
+        isSending={codeRequest.isPending}
+        onPress={resendCode}
+      />
     </Screen>
   );
 }

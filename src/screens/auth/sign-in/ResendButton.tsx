@@ -4,21 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 
-const RESEND_DELAY_SECONDS = 45;
+interface ResendButtonProps {
+  /** Counted down from the moment the component mounts. */
+  delaySeconds: number;
+  isSending: boolean;
+  onPress: () => void;
+}
 
-/** Counts down from the moment it mounts. */
-export function ResendButton({ isSending, onPress }: { isSending: boolean; onPress: () => void }) {
+export function ResendButton({ delaySeconds, isSending, onPress }: ResendButtonProps) {
   const { t } = useTranslation();
   const now = useNow(1000);
   const [mountedAt] = useState(now);
-  const seconds = RESEND_DELAY_SECONDS - Math.round((now - mountedAt) / 1000);
+  const seconds = delaySeconds - Math.round((now - mountedAt) / 1000);
 
   if (seconds > 0) {
+    const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     return (
       <AppText variant="meta" color="textSecondary" align="center" tabular>
-        {t('auth.signIn.resendIn', { seconds })}
+        {t('auth.signIn.resendIn', { time })}
       </AppText>
     );
   }
-  return <Button variant="plain" label={t('auth.signIn.resend')} loading={isSending} onPress={onPress} />;
+  return (
+    <Button variant="plain" label={t('auth.signIn.resend')} loading={isSending} onPress={onPress} />
+  );
 }

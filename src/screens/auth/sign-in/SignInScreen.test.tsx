@@ -77,7 +77,7 @@ test('offers a new code only after the countdown', async () => {
   jest.useFakeTimers();
   await renderSignIn();
   await submitEmail();
-  await screen.findByText('You can ask for a new code in 45 s');
+  await screen.findByText('You can ask for a new code in 0:45');
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
   await act(() => jest.advanceTimersByTime(45_000));
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();

@@ -6,7 +6,8 @@ import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Chip, Stack, SummaryStrip } from '@/components/ui';
+import { BrigadeHeading } from '@/components/BrigadeHeading';
+import { Chip, Stack, SummaryStrip } from '@/components/ui';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import type { BrigadeCard } from '@/services/brigadeCardService';
 
@@ -21,8 +22,7 @@ function RescueSystemChip({ inRescueSystem }: Pick<BrigadeCard, 'inRescueSystem'
 export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
   const { t } = useTranslation();
   const { isMember } = useBrigadeRoles(brigade.id);
-  const { name, kind, gmina, county } = brigade;
-  const area = [gmina && `gm. ${gmina}`, county && county !== gmina && `pow. ${county}`];
+  const { kind } = brigade;
 
   // No register lists vehicles, so an empty list means unknown, not zero.
   const facts = [
@@ -33,16 +33,7 @@ export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
 
   return (
     <>
-      <Stack gap="xxs">
-        <AppText variant="title" role="heading">
-          {name}
-        </AppText>
-        {area.some(Boolean) && (
-          <AppText variant="meta" color="textSecondary">
-            {area.filter(Boolean).join(', ')}
-          </AppText>
-        )}
-      </Stack>
+      <BrigadeHeading brigade={brigade} />
       <Stack direction="row" gap="sm" wrap>
         <Chip
           icon={kind === 'PSP' ? faStar : faHeart}
