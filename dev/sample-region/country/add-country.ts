@@ -41,6 +41,7 @@ const RIVERS = {
 };
 
 const ROAD_HUB_POPULATION = 9000;
+const LOCAL_ROAD_RANGE_METERS = 60_000;
 const MAX_ROAD_METERS = 55_000;
 
 function findTown(towns: Town[], name: string) {
@@ -82,20 +83,25 @@ function getPlace({ population }: Town) {
   return population >= 5000 ? 'town' : 'village';
 }
 
+/** South of a line that follows the coast at some distance. */
+const isInland = ({ lat, lng }: Town) => lat < Math.min(54.2, 53.55 + 0.25 * (lng - 14.2));
+
+/** Between -2 and 2, and changing over tens of kilometres, so that forests form groups. */
+const getForestDensity = ([x, y]: Vector) =>
+  Math.sin(x / 19_000 + 2 * Math.sin(y / 31_000)) + Math.sin(y / 15_000 + 2 * Math.sin(x / 37_000));
+
+/** Each forest lies between two inland towns, and so neither in the sea nor abroad. */
 function addForests(extract: ExtractBuilder, towns: Town[], random: Random) {
-  // Between two inland towns, so that no forest lies in the sea.
-  const points = towns
-    .filter(({ lat, lng }) => lat < (lng < 15.5 ? 53.5 : 54.05))
-    .map(({ point }) => point);
-  for (const point of points) {
+  const points = towns.filter(isInland).map(({ point }) => point);
+  for (const point of [...points, ...points]) {
     const neighbours = points.filter((other) => getDistance(other, point) < 30_000);
     const center = interpolate(point, random.pickItem(neighbours), 0.5);
-    const radius = Math.min(8000, 0.8 * getDistance(center, findNearestPoint(points, center)));
+    if (getForestDensity(center) < random.getNumber(-0.6, 1)) continue;
+    const radius = Math.min(8000, 0.9 * getDistance(center, findNearestPoint(points, center)));
     if (radius < 2200 || isInEllipse(GMINA, center, 1.5 * radius + 1000)) continue;
     const radii = [radius, radius * random.getNumber(0.5, 0.9)] as const;
-    extract.addArea(createBlob({ center, radii }, random, [2, 3, 5, 7, 11, 17]), {
-      landuse: 'forest',
-    });
+    const outline = createBlob({ center, radii }, random, [2, 3, 5, 7, 11, 17]);
+    extract.addArea(outline, { landuse: 'forest' });
   }
 }
 
@@ -125,9 +131,14 @@ export function addCountry(extract: ExtractBuilder, towns: Town[]) {
     .filter((town) => town.population >= ROAD_HUB_POPULATION)
     .map(({ point }) => point);
   for (const pair of listNeighbourPairs(hubs)) addLine(pair, 0.05, { highway: 'primary' });
+  const nearbyPoints = towns
+    .map(({ point }) => point)
+    .filter((point) => isInEllipse(GMINA, point, LOCAL_ROAD_RANGE_METERS));
+  for (const pair of listNeighbourPairs(nearbyPoints))
+    addLine(pair, 0.06, { highway: 'secondary' });
   for (const { path, tags } of Object.values(MAIN_ROADS)) {
     const exit = getItem(parsePoints(path), -1);
-    addLine([exit, findNearestPoint(hubs, [4 * exit[0], 4 * exit[1]])], 0.04, tags);
+    addLine([exit, findNearestPoint(nearbyPoints, [3 * exit[0], 3 * exit[1]])], 0.04, tags);
   }
   addForests(extract, towns, random);
 }

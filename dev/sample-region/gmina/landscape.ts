@@ -1,7 +1,7 @@
 import { containsPoint } from '../../../server/src/modules/osm/geometry.ts';
 import type { Vector } from '../extract-builder.ts';
 import { getItem } from '../random.ts';
-import { createBlob, createCurve, createRibbon, isInEllipse } from '../shapes.ts';
+import { createBlob, createCurve, createRibbon, type Ellipse, isInEllipse } from '../shapes.ts';
 import {
   findNearestPoint,
   getAngle,
@@ -16,6 +16,7 @@ import { FORESTS, GMINA, PONDS, RAILWAY_PATH, RIVER_PATH, STREAM_PATHS } from '.
 import type { Site } from './site.ts';
 
 const MEADOW_HALF_WIDTH_METERS = 75;
+const TOWN_CENTER: Ellipse = { center: [20, 100], radii: [820, 600] };
 const FIELD_BLOCK_METERS = 620;
 const FIELD_STEP_METERS = 20;
 const FIELD_USES = [...Array<string>(11).fill('farmland'), 'meadow', 'meadow', 'orchard'];
@@ -108,11 +109,13 @@ function addStrip(
 /** The long, narrow strips of central Poland. */
 export function addFields(site: Site, isInForest: (point: Vector) => boolean) {
   const isFree = (point: Vector) =>
-    isInEllipse(GMINA, point, 500) && site.obstacles.isFree(point, 14) && !isInForest(point);
-  for (let column = -12; column < 12; column++) {
-    for (let row = -11; row < 11; row++) {
+    site.obstacles.isFree(point, 14) && !isInForest(point) && !isInEllipse(TOWN_CENTER, point);
+  for (let column = -15; column < 15; column++) {
+    for (let row = -13; row < 13; row++) {
       const [stepColumn, stepRow] = site.random.getBoolean(0.7) ? [1, 0] : [0, 1];
       const nearStart = getBlockCorner(column, row);
+      // The fields thin out beyond the boundary.
+      if (!isInEllipse(GMINA, nearStart, site.random.getNumber(0, 2000))) continue;
       const nearEnd = getBlockCorner(column + stepColumn, row + stepRow);
       const farStart = getBlockCorner(column + stepRow, row + stepColumn);
       const farEnd = getBlockCorner(column + 1, row + 1);

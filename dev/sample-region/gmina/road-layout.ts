@@ -99,7 +99,7 @@ export const ROAD_PLANS = [
   createForestTrack('3100,2250 2300,2060 950,2100 -245,2200'),
   createForestTrack('850,1450 1700,1600 2600,1650'),
   createForestTrack('1700,1600 1750,2300 1800,3050'),
-  createForestTrack('-365,-1650 500,-1750 1950,-1650'),
+  createForestTrack('-365,-1650 500,-1750 1990,-1720'),
   createForestTrack('600,-1750 700,-2600 850,-3530'),
   createForestTrack('-640,-2480 700,-2600 1300,-2500'),
   createTrack('-1100,-230 -1900,-450 -2700,-650 -3600,-600'),

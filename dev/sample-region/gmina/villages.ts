@@ -2,7 +2,7 @@ import type { Tags } from '../../../server/src/modules/osm/elements.ts';
 import { getItem } from '../random.ts';
 import { createRectangle, createRibbon, placeOutline } from '../shapes.ts';
 import { movePose, parsePoints, type Pose, samplePoses, splitRuns } from '../vectors.ts';
-import { LANDMARKS, type Village, VILLAGES } from './layout.ts';
+import { LANDMARKS, TOWN_OUTLINE, type Village, VILLAGES } from './layout.ts';
 import type { Road } from './roads.ts';
 import { findVillage, type Site } from './site.ts';
 
@@ -125,6 +125,7 @@ export function addVillages(site: Site, roads: Road[]) {
   for (const { poses } of sections) {
     for (const { point } of poses) obstacles.addCircle(point, PLOT_DEPTH_METERS);
   }
+  extract.addArea(parsePoints(TOWN_OUTLINE), { landuse: 'residential' });
   for (const { name, place, population, center } of VILLAGES) {
     extract.addNode(center, { place, name, population: String(population) });
   }
