@@ -1,16 +1,27 @@
 import path from 'node:path';
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { loadStorageConfig } from '../config.ts';
 import { runCommand } from '../lib/run-command.ts';
 import { TerminalProgress } from '../modules/imports/progress.ts';
 import { type Importer, runImport } from '../modules/imports/run-import.ts';
 import { isUrl } from '../modules/imports/source.ts';
 import { importOsm, type OsmImportOptions } from '../modules/osm/import-osm.ts';
+import type { TextOptions } from '../modules/registers/files/text.ts';
+import {
+  type AddressImportOptions,
+  importAddresses,
+} from '../modules/registers/import-addresses.ts';
+import { importBrigades } from '../modules/registers/import-brigades.ts';
+import { importKsrg } from '../modules/registers/import-ksrg.ts';
 import { prerenderTiles } from '../modules/tiles/prerender-tiles.ts';
 
+/** npm runs scripts in the package's directory and passes the caller's as INIT_CWD. */
+function resolveLocation(source: string) {
+  return isUrl(source) ? source : path.resolve(process.env.INIT_CWD ?? '', source);
+}
+
 async function importSource(importer: Importer, source: string) {
-  // npm runs scripts in the package's directory and passes the caller's as INIT_CWD.
-  const location = isUrl(source) ? source : path.resolve(process.env.INIT_CWD ?? '', source);
+  const location = resolveLocation(source);
   const progress = new TerminalProgress();
   try {
     const summary = await runImport(importer, location, loadStorageConfig(), progress);
@@ -31,6 +42,36 @@ program
       await importOsm(context, options);
       await prerenderTiles(context);
     }, source),
+  );
+
+const encodingOption = new Option(
+  '--encoding <name>',
+  'text encoding, such as windows-1250',
+).default('utf-8');
+
+program
+  .command('addresses <source>')
+  .description('PRG address points (GML, or a zip of GML files)')
+  .option('--terc <source>', 'TERC (zip or CSV), for the names of gminas', resolveLocation)
+  .addOption(encodingOption)
+  .action((source: string, options: AddressImportOptions) =>
+    importSource((context) => importAddresses(context, options), source),
+  );
+
+program
+  .command('brigades <source>')
+  .description('Fire stations (GeoJSON with OSM tags, CSV or XLSX)')
+  .addOption(encodingOption)
+  .action((source: string, options: TextOptions) =>
+    importSource((context) => importBrigades(context, options), source),
+  );
+
+program
+  .command('ksrg <source>')
+  .description('The list of OSP units in the national rescue system (PDF, CSV or XLSX)')
+  .addOption(encodingOption)
+  .action((source: string, options: TextOptions) =>
+    importSource((context) => importKsrg(context, options), source),
   );
 
 await runCommand(() => program.parseAsync());
