@@ -23,8 +23,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    // Spoken directions continue while the screen is locked.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),

@@ -40,6 +40,10 @@ export function createFakeSecureStorage(): SecureStorage {
 export function createFakeDeviceServices(): DeviceServices {
   return {
     appVersion: '1.0.0 (1)',
+    backgroundLocation: {
+      start: jest.fn().mockResolvedValue(undefined),
+      stop: jest.fn().mockResolvedValue(undefined),
+    },
     DateTimeInput: FakeDateTimeInput,
     files: {
       pickImage: jest.fn().mockResolvedValue(null),
@@ -60,6 +64,19 @@ export function createFakeDeviceServices(): DeviceServices {
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     MapView: FakeMapView,
+    push: {
+      configure: jest.fn().mockResolvedValue(undefined),
+      checkAlerts: jest
+        .fn()
+        .mockResolvedValue([{ requirement: 'notifications', state: 'granted' }]),
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+      getToken: jest.fn().mockResolvedValue({ token: 'push-token', platform: 'ios' }),
+      onTokenChange: jest.fn(() => jest.fn()),
+      onReceive: jest.fn(() => jest.fn()),
+      onInteraction: jest.fn(() => jest.fn()),
+      dismissAlarm: jest.fn().mockResolvedValue(undefined),
+    },
     screen: {
       keepAwake: jest.fn(() => jest.fn()),
       lockPortrait: jest.fn(),

@@ -7,14 +7,29 @@ import { configureApp } from '@/constants/config';
 
 import { browserServices } from '../../portal/services/browserServices';
 import { DemoRegionProvider } from './DemoRegionProvider';
+import { DevPanel } from './panel/DevPanel';
+import { fakeBackgroundLocation } from './preview/fakeBackgroundLocation';
+import { FakeLockScreen } from './preview/FakeLockScreen';
+import { FakePhoneRows } from './preview/FakePhoneRows';
+import { areDevToolsHidden } from './preview/fakePhoneStore';
+import { createFakePush } from './preview/fakePush';
 
 // End-to-end tests set the stored address, so that one export serves a server on any port.
 configureApp({ apiUrl: localStorage.getItem('dev.apiUrl') ?? process.env.EXPO_PUBLIC_API_URL });
 
+const services = {
+  ...browserServices,
+  backgroundLocation: fakeBackgroundLocation,
+  push: createFakePush(),
+};
+
 function PreviewApp() {
   return (
     <DemoRegionProvider>
-      <App services={browserServices} />
+      <App services={services}>
+        {!areDevToolsHidden && <DevPanel extraRows={FakePhoneRows} />}
+        <FakeLockScreen />
+      </App>
     </DemoRegionProvider>
   );
 }

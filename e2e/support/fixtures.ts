@@ -14,14 +14,15 @@ export interface OpenAppOptions extends BrowserContextOptions {
   user?: TestUser;
   /** A linking path, such as `/app/unit`. */
   path?: string;
+  showsDevPanel?: boolean;
   /** Runs before the first request, for example to intercept it or to set the clock. */
   prepare?(page: Page): Promise<unknown>;
 }
 
-function createStorageState(user?: TestUser) {
+function createStorageState(user?: TestUser, showsDevPanel = false) {
   const localStorage = [
     { name: 'dev.apiUrl', value: API_URL },
-    { name: 'dev.isPanelHidden', value: 'true' },
+    { name: 'dev.isPanelHidden', value: String(!showsDevPanel) },
     ...(user ? [{ name: 'zastep.sessionToken', value: user.token }] : []),
   ];
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
@@ -33,9 +34,9 @@ export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async ({ user, path = '/', prepare, ...contextOptions } = {}) => {
+    await provide(async ({ user, path = '/', showsDevPanel, prepare, ...contextOptions } = {}) => {
       const context = await browser.newContext({
-        storageState: createStorageState(user),
+        storageState: createStorageState(user, showsDevPanel),
         ...(contextOptions.geolocation && { permissions: ['geolocation'] }),
         ...contextOptions,
       });

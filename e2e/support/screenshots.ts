@@ -9,6 +9,7 @@ import { API_URL } from './environment';
 import { test } from './fixtures';
 
 const ANIMATION_DURATION_MS = 700;
+const IMAGE_FADE_DURATION_MS = 250;
 
 const i18n = createInstance();
 void i18n.init({
@@ -29,7 +30,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-  const feature = path.basename(file, '.shots.ts');
+  await page.waitForTimeout(IMAGE_FADE_DURATION_MS);
+const feature = path.basename(file, '.shots.ts');
   await page.screenshot({ path: `screenshots/${feature}/${name}.${project.name}.png` });
 }
 

@@ -16,12 +16,14 @@ const doNothing = () => undefined;
 
 export const browserServices: DeviceServices = {
   appVersion: Constants.expoConfig?.version ?? '',
+  backgroundLocation: null,
   DateTimeInput: BrowserDateTimeInput,
   files: browserFiles,
   haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
   links: browserLinks,
   location: browserLocation,
   MapView: LeafletMapView,
+  push: null,
   screen: browserScreen,
   secureStorage: browserSecureStorage,
   speech: browserSpeech,

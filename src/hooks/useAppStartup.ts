@@ -5,20 +5,7 @@ import { FONT_ASSETS } from '@/constants/theme';
 import { startConnectivityTracking } from '@/services/connectivity';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { setVersionHeader } from '@/services/httpClient';
-import { useFavoritesStore } from '@/services/local/favoritesStore';
-import { useSavedAreaStore } from '@/services/local/savedAreaStore';
-import { restoreSession } from '@/services/local/sessionStore';
-import { useSettingsStore } from '@/services/local/settingsStore';
-
-/** Unreadable storage leaves the defaults in place: the public map must still open. */
-async function restoreLocalState(services: DeviceServices): Promise<void> {
-  await Promise.allSettled([
-    restoreSession(services.secureStorage),
-    useSettingsStore.persist.rehydrate(),
-    useFavoritesStore.persist.rehydrate(),
-    useSavedAreaStore.persist.rehydrate(),
-  ]);
-}
+import { restoreLocalState } from '@/services/local/restoreLocalState';
 
 /** Returns true once the fonts and the stored state are loaded. */
 export function useAppStartup(services: DeviceServices): boolean {
@@ -28,7 +15,7 @@ export function useAppStartup(services: DeviceServices): boolean {
   useEffect(() => {
     setVersionHeader(services.appVersion);
     startConnectivityTracking();
-    void restoreLocalState(services).then(() => setIsStateRestored(true));
+    void restoreLocalState(services.secureStorage).then(() => setIsStateRestored(true));
   }, [services]);
 
   return isStateRestored && (areFontsLoaded || fontError !== null);

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlarmRuntime } from '@/components/AlarmRuntime';
 import { createNavigationTheme, useTheme } from '@/constants/theme';
 
 import { alarmScreens } from './alarmScreens';
@@ -22,12 +23,14 @@ export function RootNavigator({ tabsComponent }: RootNavigatorProps) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [linking] = useState(createLinking);
+  const [isReady, setIsReady] = useState(false);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator {...stackDefaults}>
@@ -37,6 +40,7 @@ export function RootNavigator({ tabsComponent }: RootNavigatorProps) {
         {brigadeScreens}
         {guidanceScreens}
       </Stack.Navigator>
+      {isReady && <AlarmRuntime />}
     </NavigationContainer>
   );
 }

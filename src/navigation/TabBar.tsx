@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
-import { createStyles, spacing } from '@/constants/theme';
+import { createStyles, radii, spacing } from '@/constants/theme';
+import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
 import { TABS } from './tabs';
@@ -13,6 +14,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const styles = useStyles();
+  const hasUnreadNotifications = useUnreadNotificationCount() > 0;
 
   function selectTab(name: string, index: number) {
     haptics.playSelection();
@@ -40,7 +42,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               onPress={() => selectTab(name, index)}
               style={styles.tab}
             >
-              <Icon icon={icon} size={21} color={color} />
+              <View>
+                <Icon icon={icon} size={21} color={color} />
+                {name === 'MenuTab' && hasUnreadNotifications && <View style={styles.unreadDot} />}
+              </View>
               <AppText
                 variant="caption"
                 color={color}
@@ -68,5 +73,16 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  unreadDot: {
+    position: 'absolute',
+    top: -3,
+    right: -6,
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.accent,
+  },
   label: { fontSize: 11, letterSpacing: -0.1 },
 }));

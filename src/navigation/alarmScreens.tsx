@@ -1,12 +1,20 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { PendingScreen } from './PendingScreen';
+import { AlertCheckScreen } from '@/screens/alarm/alertCheck/AlertCheckScreen';
+import { NewAlarmScreen } from '@/screens/alarm/form/NewAlarmScreen';
+import { LiveAlarmScreen } from '@/screens/alarm/live/LiveAlarmScreen';
+import { AlarmScreen } from '@/screens/alarm/respond/AlarmScreen';
+
 import { Stack } from './stack';
 
+/** `createdAt` comes from a push. With it the member can respond before the alarm has loaded. */
+type AlarmParams = { alarmId: string; createdAt?: string };
+
 export type AlarmParamList = {
+  /** With `alarmId` it edits that alarm. */
   NewAlarm: { brigadeId: string; alarmId?: string };
-  Alarm: { alarmId: string };
-  LiveAlarm: { alarmId: string };
+  Alarm: AlarmParams;
+  LiveAlarm: AlarmParams;
   AlertCheck: undefined;
 };
 
@@ -19,9 +27,9 @@ export const alarmPaths: PathConfigMap<AlarmParamList> = {
 
 export const alarmScreens = (
   <Stack.Group>
-    <Stack.Screen name="NewAlarm" component={PendingScreen} />
-    <Stack.Screen name="Alarm" component={PendingScreen} />
-    <Stack.Screen name="LiveAlarm" component={PendingScreen} />
-    <Stack.Screen name="AlertCheck" component={PendingScreen} />
+    <Stack.Screen name="NewAlarm" component={NewAlarmScreen} />
+    <Stack.Screen name="Alarm" component={AlarmScreen} options={{ animation: 'fade' }} />
+    <Stack.Screen name="LiveAlarm" component={LiveAlarmScreen} />
+    <Stack.Screen name="AlertCheck" component={AlertCheckScreen} />
   </Stack.Group>
 );

@@ -2,5 +2,11 @@ export { AddressSearch } from './AddressSearch';
 export { AppMap, type AppMapHandle } from './AppMap';
 export { MapBanner } from './MapBanner';
 export { MarkerGraphic } from './MarkerGraphic';
-export { createInitialsAppearance, getStationIcon, MARKER_Z_INDEXES } from './markers';
+export {
+  createInitialsAppearance,
+  getFeatureAppearance,
+  getFeatureName,
+  getStationIcon,
+  MARKER_Z_INDEXES,
+} from './markers';
 export { PositionPicker } from './PositionPicker';

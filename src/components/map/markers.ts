@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { MARKER_COLORS, type MarkerIconName } from '@/constants/markerIcons';
 import type { ApiSchema } from '@/models/api';
-import type { MarkerAppearance } from '@/services/device/mapView';
+import type { MarkerAppearance, MarkerBadge } from '@/services/device/mapView';
 import type { MapFeature } from '@/services/mapService';
 
 export const MARKER_Z_INDEXES = {
@@ -22,7 +22,7 @@ export function getStationIcon({
   return inRescueSystem ? 'rescueSystemStation' : 'station';
 }
 
-export function createInitialsAppearance(displayName: string): MarkerAppearance {
+export function createInitialsAppearance(displayName: string): { badge: MarkerBadge } {
   const initials = displayName
     .trim()
     .split(/\s+/, 2)

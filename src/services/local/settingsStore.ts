@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { createStoreOptions } from './storeOptions';
 
 export const MAP_LAYERS = [
   'hydrants',
@@ -35,11 +36,7 @@ const DEFAULT_SETTINGS: Settings = {
 };
 
 export const useSettingsStore = create<Settings>()(
-  persist(() => DEFAULT_SETTINGS, {
-    name: 'zastep.settings',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => DEFAULT_SETTINGS, createStoreOptions('settings')),
 );
 
 export function updateSettings(changes: Partial<Settings>): void {

@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import type { AlarmDetail } from '../../src/models/alarm';
+import { ALARM_ID, createSummary } from '../../test/alarmFixtures';
+import { getDemoBrigade, signInAs } from '../support/api';
+import { test, type OpenAppOptions } from '../support/fixtures';
+import {
+  captureScreen,
+  forceError,
+  forceLoading,
+  forceOffline,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
+import { createBusyAlarm, createDifficultAlarm } from './sampleAlarms';
+
+const ALARM_PATH = `/app/alarms/${ALARM_ID}`;
+const LIVE_PATH = `${ALARM_PATH}/live`;
+
+const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
+
+/** Serves `alarms` over HTTP and the socket, because some states take minutes to reach. */
+async function serveAlarms(page: Page, alarm: AlarmDetail, ...otherAlarms: AlarmDetail[]) {
+  const alarms = [alarm, ...otherAlarms].filter(({ status }) => status === 'active');
+  const hydrants = [20, 85, 140].map((distanceMeters, index) => ({
+    id: `hydrant-${index}`,
+    kind: 'hydrant',
+    hydrantType: 'pillar',
+    label: 'DN 80',
+    lat: (alarm.lat ?? 0) + 0.0002,
+    lng: (alarm.lng ?? 0) + (distanceMeters / 70_000) * (-1) ** index,
+    distanceMeters,
+  }));
+  await forceResponse(page, '/alarms/active', { items: alarms });
+  await forceResponse(page, `/alarms/${alarm.id}`, alarm);
+  await forceResponse(page, '/alarms/*/hydrants', { items: hydrants });
+  await page.routeWebSocket('**/ws', (socket) =>
+    socket.onMessage(() => socket.send(JSON.stringify({ type: 'ready', alarms }))),
+  );
+}
+
+async function createOptions(path: string, createAlarm = createBusyAlarm): Promise<OpenAppOptions> {
+  const alarm = createAlarm(await getDemoBrigade());
+  return { path, user: await signInAs('commander'), prepare: (page) => serveAlarms(page, alarm) };
+}
+
+const VARIANTS: Record<string, typeof createBusyAlarm> = {
+  difficult: createDifficultAlarm,
+  closed: (brigade) => createBusyAlarm(brigade, { status: 'closed' }),
+  'bare-test': (brigade) =>
+    createBusyAlarm(brigade, {
+      isTest: true,
+      address: '',
+      lat: null,
+      lng: null,
+      responses: [],
+      driverId: null,
+      commanderId: null,
+      summary: createSummary(),
+    }),
+};
+
+test('respond, then offline', async ({ openApp }) => {
+  const page = await openApp(await createOptions(ALARM_PATH));
+  await page.getByRole('button', { name: '≤10 min' }).waitFor();
+  await captureScreen(page, 'respond');
+  await forceOffline(page);
+  await pressButton(page, '≤10 min');
+  await captureScreen(page, 'live-offline');
+});
+
+test('live alarm and its sheets', async ({ openApp }) => {
+  const page = await openApp(await createOptions(LIVE_PATH));
+  await page.getByText('Marek Kowalczyk').waitFor();
+  await captureScreen(page, 'live');
+  await pressButton(page, translate('alarm.live.groups.unanswered'));
+  await pressButton(page, translate('alarm.live.groups.unavailable'));
+  await page.getByText('DN 80').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'live-groups');
+  await pressButton(page, 'Piotr Nowak');
+  await captureScreen(page, 'live-member-menu');
+  await page.reload();
+  await pressButton(page, translate('alarm.own.respond'));
+  await captureScreen(page, 'live-response-sheet');
+  await page.reload();
+  await pressButton(page, translate('ui.more'));
+  await pressButton(page, translate('alarm.form.editTitle'));
+  await page.getByText(translate('alarm.form.type')).waitFor();
+  await captureScreen(page, 'edit');
+});
+
+for (const [name, createAlarm] of Object.entries(VARIANTS)) {
+  test(`${name} alarm`, async ({ openApp }) => {
+    const page = await openApp(await createOptions(ALARM_PATH, createAlarm));
+    await captureScreen(page, `respond-${name}`);
+    await page.goto(LIVE_PATH);
+    await captureScreen(page, `live-${name}`);
+  });
+}
+
+test('loading and error', async ({ openApp }) => {
+  const options = { path: LIVE_PATH, user: await signInAs('member') };
+  const loadingPage = await openApp({
+    ...options,
+    prepare: (page) => forceLoading(page, '/alarms/*'),
+  });
+  await captureScreen(loadingPage, 'live-loading');
+  const errorPage = await openApp({
+    ...options,
+    path: ALARM_PATH,
+    prepare: (page) => forceError(page, '/alarms/*'),
+  });
+  await errorPage.getByRole('button', { name: translate('ui.retry') }).waitFor();
+  await captureScreen(errorPage, 'respond-error');
+});
+
+test('active alarm bar', async ({ openApp }) => {
+  await captureScreen(await openApp(await createOptions('/app/unit')), 'bar');
+});
+
+test('new alarm', async ({ openApp }) => {
+  const path = `/app/brigades/${(await getDemoBrigade()).id}/new-alarm`;
+  const page = await openApp({ path, user: await signInAs('commander') });
+  await page.getByRole('radio', { name: translate('alarm.types.buildingFire') }).click();
+  await captureScreen(page, 'new');
+  await page.getByRole('region').last().click();
+  await captureScreen(page, 'new-pin');
+  await pressButton(page, translate('alarm.form.raise'));
+  await captureScreen(page, 'new-confirm');
+});

@@ -1,0 +1,63 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { meKeys } from '@/hooks/useMe';
+import { findResponse, mergeMembers, mergeResponse } from '@/models/alarm';
+import type { ApiSchema } from '@/models/api';
+import type { ServerMessage } from '@/services/alarmSocket';
+import { findQueuedResponse } from '@/services/local/responseQueue';
+import { revokeSharing, revokeSharingExcept } from '@/services/local/sharingStore';
+
+import { getCachedAlarm, storeActiveAlarms, storeAlarm, updateCachedAlarm } from './alarmCache';
+
+const NOTIFICATIONS_KEY = ['notifications'];
+const INCIDENTS_KEY = ['incidents'];
+
+/** Covers a "Not coming" that another device or a commander recorded for this user. */
+function revokeSharingIfRefused(queryClient: QueryClient, alarmId: string): void {
+  const alarm = getCachedAlarm(queryClient, alarmId);
+  const userId = queryClient.getQueryData<ApiSchema<'Me'>>(meKeys.all)?.id;
+  const ownResponse = alarm && findResponse(alarm, userId);
+  if (ownResponse?.sharingEndsAt === null && !findQueuedResponse(alarmId)) revokeSharing(alarmId);
+}
+
+export function applyServerMessage(queryClient: QueryClient, message: ServerMessage): void {
+  const invalidate = (...queryKeys: (readonly string[])[]) =>
+    queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+
+  switch (message.type) {
+    case 'ready':
+      storeActiveAlarms(queryClient, message.alarms);
+      revokeSharingExcept(message.alarms.map(({ id }) => id));
+      return invalidate(meKeys.all, NOTIFICATIONS_KEY, INCIDENTS_KEY);
+    case 'alarm.created':
+    case 'alarm.updated':
+    case 'alarm.closed':
+      storeAlarm(queryClient, message.alarm);
+      if (message.alarm.status === 'closed') revokeSharing(message.alarmId);
+      return invalidate(INCIDENTS_KEY);
+    case 'response.updated':
+      updateCachedAlarm(queryClient, message.alarmId, (alarm) => ({
+        ...mergeResponse(alarm, message.response),
+        summary: message.summary,
+      }));
+      return revokeSharingIfRefused(queryClient, message.alarmId);
+    case 'members.updated':
+      return updateCachedAlarm(queryClient, message.alarmId, (alarm) => ({
+        ...mergeMembers(alarm, message.members),
+        summary: message.summary,
+      }));
+    case 'assignment.changed':
+      return updateCachedAlarm(queryClient, message.alarmId, (alarm) => ({
+        ...alarm,
+        driverId: message.driverId,
+        commanderId: message.commanderId,
+      }));
+    case 'membership.changed':
+      return invalidate(meKeys.all, ['brigades', message.brigadeId]);
+    case 'notification.created':
+      // A notification announces a change in a brigade, such as a join request or a board item.
+      return invalidate(NOTIFICATIONS_KEY, ['brigades']);
+    case 'error':
+      if (message.alarmId && message.code === 'SHARING_NOT_ALLOWED') revokeSharing(message.alarmId);
+  }
+}

@@ -1,0 +1,70 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Screen,
+  StackHeader,
+  SubmitButton,
+  SwitchField,
+  TextField,
+  useUnsavedChangesGuard,
+} from '@/components/ui';
+import type { Alarm } from '@/models/alarm';
+
+import {
+  EMPTY_FORM_VALUES,
+  MAX_TEXT_LENGTH,
+  toFormValues,
+  type AlarmFormValues,
+} from './alarmFormValues';
+import { IncidentPlaceFields } from './IncidentPlaceFields';
+import { IncidentTypeFields } from './IncidentTypeFields';
+
+interface AlarmFormProps {
+  brigade: Alarm['brigade'];
+  /** The alarm to edit; absent for a new one. */
+  alarm?: Alarm;
+  isSaving: boolean;
+  /** `allowLeave` must be called before the screen is left after a save. */
+  onSubmit(values: AlarmFormValues, allowLeave: () => void): void;
+}
+
+export function AlarmForm({ brigade, alarm, isSaving, onSubmit }: AlarmFormProps) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: alarm ? toFormValues(alarm) : EMPTY_FORM_VALUES });
+  const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
+
+  return (
+    <Screen
+      header={<StackHeader title={t(alarm ? 'alarm.form.editTitle' : 'alarm.form.newTitle')} />}
+      footer={
+        <SubmitButton
+          label={t(alarm ? 'ui.save' : 'alarm.form.raise')}
+          variant={alarm ? 'primary' : 'danger'}
+          icon={alarm ? undefined : faBell}
+          loading={isSaving}
+          onPress={form.handleSubmit((values) => onSubmit(values, allowLeave))}
+        />
+      }
+    >
+      <IncidentTypeFields form={form} />
+      <IncidentPlaceFields form={form} station={{ lat: brigade.lat, lng: brigade.lng }} />
+      <TextField
+        control={form.control}
+        name="description"
+        label={t('alarm.form.description')}
+        maxLength={MAX_TEXT_LENGTH}
+        multiline
+      />
+      {!alarm && (
+        <SwitchField
+          control={form.control}
+          name="isTest"
+          label={t('alarm.test')}
+          hint={t('alarm.form.testHint')}
+        />
+      )}
+    </Screen>
+  );
+}

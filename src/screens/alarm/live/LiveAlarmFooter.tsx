@@ -1,0 +1,66 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, Stack } from '@/components/ui';
+import { useOwnChoice } from '@/hooks/alarms/useAlarm';
+import { useRespond } from '@/hooks/alarms/useRespond';
+import type { AlarmReference, ResponseChoice } from '@/models/alarm';
+import { useAppNavigation } from '@/navigation/types';
+
+import { ResponsePad } from '../ResponsePad';
+import { SharingStatus } from './SharingStatus';
+import { StatusLine } from './StatusLine';
+
+export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { choice, isPending } = useOwnChoice(alarm.id);
+  const respond = useRespond();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const choiceText = choice && t(`alarm.choice.${choice}`);
+
+  function handleChoice(newChoice: ResponseChoice) {
+    respond(alarm, newChoice);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      {isPending && (
+        <StatusLine
+          icon={faClock}
+          color="warning"
+          text={t('alarm.own.pending', { choice: choiceText })}
+        />
+      )}
+      <SharingStatus alarmId={alarm.id} isPending={isPending} />
+      <Stack direction="row" gap="sm" align="stretch">
+        <Button
+          fill
+          variant={choice ? 'tonal' : 'danger'}
+          icon={choice ? faPen : faReply}
+          label={choiceText ?? t('alarm.own.respond')}
+          accessibleLabel={choice ? t('alarm.own.change', { choice: choiceText }) : undefined}
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <Button
+          fill
+          icon={faLocationArrow}
+          label={t('alarm.live.navigate')}
+          onPress={() => navigation.navigate('Guidance', { alarmId: alarm.id })}
+        />
+      </Stack>
+      <Sheet
+        visible={isSheetVisible}
+        title={t('alarm.respond.question')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <ResponsePad selectedChoice={choice} onChoose={handleChoice} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { AppText, Notice, QueryView, Screen } from '@/components/ui';
+import { useAlarm } from '@/hooks/alarms/useAlarm';
+import { useBrigadeRoles } from '@/hooks/useActiveMembership';
+import type { Alarm } from '@/models/alarm';
+import type { ScreenProps } from '@/navigation/types';
+
+import { AlarmFlags } from '../AlarmFlags';
+import { DroppedRoleNotice } from './DroppedRoleNotice';
+import { HydrantList } from './HydrantList';
+import { IncidentHeading } from './IncidentHeading';
+import { LiveAlarmFooter } from './LiveAlarmFooter';
+import { LiveAlarmHeader } from './LiveAlarmHeader';
+import { ReadinessCard } from './ReadinessCard';
+import { ResponderMap } from './ResponderMap';
+import { Roster } from './Roster';
+
+function LiveAlarmContent({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation();
+  const { isCommander } = useBrigadeRoles(alarm.brigadeId);
+  const isActive = alarm.status === 'active';
+
+  return (
+    <>
+      <AlarmFlags alarm={alarm} />
+      {alarm.description !== '' && <AppText>{alarm.description}</AppText>}
+      {isActive ? (
+        <ReadinessCard alarmId={alarm.id} />
+      ) : (
+        <Notice title={t('alarm.closed.title')} message={t('alarm.closed.message')} />
+      )}
+      {isActive && <DroppedRoleNotice alarm={alarm} role="driver" />}
+      {isActive && <DroppedRoleNotice alarm={alarm} role="commander" />}
+      <Roster alarmId={alarm.id} canCommand={isCommander && isActive} />
+      <HydrantList alarm={alarm} />
+    </>
+  );
+}
+
+export function LiveAlarmScreen({ route }: ScreenProps<'LiveAlarm'>) {
+  const { alarmId } = route.params;
+  const alarmQuery = useAlarm(alarmId);
+  const alarm = alarmQuery.data;
+  const createdAt = alarm?.createdAt ?? route.params.createdAt;
+
+  return (
+    <Screen
+      header={<LiveAlarmHeader alarm={alarm} />}
+      banner={
+        alarm && (
+          <>
+            <IncidentHeading alarm={alarm} />
+            <ErrorBoundary fallback={null}>
+              <ResponderMap alarm={alarm} />
+            </ErrorBoundary>
+          </>
+        )
+      }
+      footer={
+        alarm?.status !== 'closed' &&
+        createdAt && <LiveAlarmFooter alarm={{ id: alarmId, createdAt }} />
+      }
+      onRefresh={alarmQuery.refetch}
+    >
+      <QueryView query={alarmQuery}>{(data) => <LiveAlarmContent alarm={data} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MarkBadge } from '@/components/MarkBadge';
+import { AppText, Avatar, Chip, Stack, Touchable } from '@/components/ui';
+import { resolveApiUrl } from '@/constants/config';
+import { sizes, spacing } from '@/constants/theme';
+import { useAlarmPart } from '@/hooks/alarms/useAlarm';
+
+import { selectRosterEntry, type RosterEntry } from './rosterEntry';
+import { useMemberMenu } from './useMemberMenu';
+import { useMemberStatus } from './useMemberStatus';
+
+interface MemberRowProps {
+  alarmId: string;
+  userId: string;
+  canCommand: boolean;
+}
+
+function MemberBadges({ entry }: { entry: RosterEntry }) {
+  const { t } = useTranslation();
+  const { isDriver, isCommander, member } = entry;
+  if (!isDriver && !isCommander && member.marks.length === 0) return null;
+
+  return (
+    <Stack direction="row" gap="xs" wrap>
+      {isDriver && (
+        <Chip label={t('alarm.role.driver')} icon={faTruck} tone="accent" size="small" />
+      )}
+      {isCommander && (
+        <Chip label={t('alarm.role.commander')} icon={faStar} tone="accent" size="small" />
+      )}
+      {member.marks.map(({ id, label, color }) => (
+        <MarkBadge key={id} label={label} color={color} />
+      ))}
+    </Stack>
+  );
+}
+
+function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: RosterEntry }) {
+  const { t } = useTranslation();
+  const { headline, detail, note } = useMemberStatus(entry);
+  const showMenu = useMemberMenu(alarmId, entry);
+  const { displayName, avatarUrl, marks } = entry.member;
+  const labelParts = [
+    displayName,
+    entry.isDriver && t('alarm.role.driver'),
+    entry.isCommander && t('alarm.role.commander'),
+    headline,
+    detail,
+    note?.text,
+    ...marks.map((mark) => mark.label),
+  ];
+  const label = labelParts.filter(Boolean).join(', ');
+
+  const content = (
+    <>
+      <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
+      <Stack gap="xxs" fill>
+        <AppText variant="label">{displayName}</AppText>
+        <MemberBadges entry={entry} />
+        {note && (
+          <AppText variant="caption" color={note.color}>
+            {note.text}
+          </AppText>
+        )}
+      </Stack>
+      <View style={styles.eta}>
+        {headline && (
+          <AppText variant="rowTitle" weight="bold" align="right" tabular>
+            {headline}
+          </AppText>
+        )}
+        {detail && (
+          <AppText variant="caption" color="textSecondary" align="right">
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return canCommand ? (
+    <Touchable label={label} onPress={showMenu} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+/** Memoized, so that a change of order or of another member does not render it. */
+export const MemberRow = memo(function MemberRow(props: MemberRowProps) {
+  const entry = useAlarmPart(props.alarmId, (alarm) => selectRosterEntry(alarm, props.userId));
+  return entry ? <EntryRow entry={entry} {...props} /> : null;
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.largeTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  eta: { maxWidth: '40%' },
+});

@@ -1,0 +1,88 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Stack } from '@/components/ui';
+import { radii, spacing, useTheme, type Tone } from '@/constants/theme';
+import { useAlarmPart } from '@/hooks/alarms/useAlarm';
+import type { ApiSchema } from '@/models/api';
+import { useIsSocketReady } from '@/services/alarmSocket';
+
+type Readiness = ApiSchema<'CrewReadiness'>;
+
+const TONES: Record<Readiness['status'], Tone> = {
+  ready: 'success',
+  expected: 'success',
+  unconfirmed: 'warning',
+  incomplete: 'warning',
+};
+
+function useReadinessTitle() {
+  const { t } = useTranslation();
+  return ({ status, etaMin, missingCrewCount, hasDriver, hasCommander }: Readiness) => {
+    if (status !== 'incomplete') return t(`alarm.readiness.${status}`, { minutes: etaMin });
+    const missingParts = [
+      missingCrewCount > 0 && t('alarm.readiness.missingCrew', { count: missingCrewCount }),
+      !hasDriver && t('alarm.readiness.missingDriver'),
+      !hasCommander && t('alarm.readiness.missingCommander'),
+    ];
+    return t('alarm.readiness.incomplete', { missing: missingParts.filter(Boolean).join(', ') });
+  };
+}
+
+function Requirement({ label, isMet, color }: { label: string; isMet: boolean; color: string }) {
+  return (
+    <Stack direction="row" gap="xs">
+      <Icon icon={isMet ? faCheck : faXmark} size={12} tint={color} />
+      <AppText variant="meta" weight="semibold" tint={color}>
+        {label}
+      </AppText>
+    </Stack>
+  );
+}
+
+/** Without a live connection the figures may be out of date, so the card is never green then. */
+export function ReadinessCard({ alarmId }: { alarmId: string }) {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const getTitle = useReadinessTitle();
+  const isLive = useIsSocketReady();
+  const readiness = useAlarmPart(alarmId, (alarm) => alarm.summary.readiness);
+  if (!readiness) return null;
+
+  const { text, background } = tones[isLive ? TONES[readiness.status] : 'neutral'];
+  const { crewCount, minimumCrewCount, missingCrewCount, hasDriver, hasCommander } = readiness;
+
+  return (
+    <View role="status" aria-live="polite" style={[styles.card, { backgroundColor: background }]}>
+      <AppText variant="rowTitle" weight="bold" tint={text}>
+        {getTitle(readiness)}
+      </AppText>
+      <View style={styles.requirements}>
+        <Requirement
+          label={t('alarm.readiness.crew', { crewCount, minimumCrewCount })}
+          isMet={missingCrewCount === 0}
+          color={text}
+        />
+        <Requirement label={t('alarm.role.driver')} isMet={hasDriver} color={text} />
+        <Requirement label={t('alarm.role.commander')} isMet={hasCommander} color={text} />
+      </View>
+      {!isLive && (
+        <AppText variant="meta" tint={text}>
+          {t('alarm.readiness.notLive')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xxs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
+  requirements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+});

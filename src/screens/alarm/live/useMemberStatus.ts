@@ -1,0 +1,64 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { ColorName } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { AlarmResponse } from '@/models/alarm';
+
+import type { RosterEntry } from './rosterEntry';
+
+interface MemberStatus {
+  /** The large figure at the end of the row. */
+  headline?: string;
+  /** The small line under it. */
+  detail?: string;
+  /** A line under the name, for whatever limits trust in the figure. */
+  note?: { text: string; color: ColorName };
+}
+
+function getResponseNote(response: AlarmResponse, t: TFunction): MemberStatus['note'] {
+  if (response.isOverdue) return { text: t('alarm.status.overdue'), color: 'warning' };
+  if (response.isPositionStale) return { text: t('alarm.status.stale'), color: 'warning' };
+  if (response.recordedBy) return { text: t('alarm.status.recorded'), color: 'textSecondary' };
+  return undefined;
+}
+
+function describeResponse(entry: RosterEntry, response: AlarmResponse, t: TFunction): MemberStatus {
+  const { choice, etaMin, etaSource } = response;
+  const choiceText = t(`alarm.choice.${choice}`);
+  const note = getResponseNote(response, t);
+  if (!entry.isActive || choice === 'no')
+    return { detail: choiceText, note: response.recordedBy ? note : undefined };
+
+  const closestText = entry.isClosest ? t('alarm.status.closest') : undefined;
+  if (etaSource === 'station') return { headline: t('alarm.status.atStation'), detail: choiceText };
+  if (etaSource !== 'road') {
+    return { headline: choiceText, detail: closestText ?? t('alarm.status.declared'), note };
+  }
+  const shortChoice = choice === 'later' ? choiceText.toLowerCase() : `≤${choice}`;
+  return {
+    headline: `${etaMin} ${t('alarm.minuteUnit')}`,
+    detail: `${closestText ?? t('alarm.status.onTheWay')} · ${shortChoice}`,
+    note,
+  };
+}
+
+export function useMemberStatus(entry: RosterEntry): MemberStatus {
+  const { t } = useTranslation();
+  const { formatPattern } = useDateFormat();
+  const { delivery, unavailableUntil } = entry.member;
+
+  if (entry.response) return describeResponse(entry, entry.response, t);
+  if (delivery === null) return {};
+  if (delivery === 'unavailable' && unavailableUntil) {
+    const time = formatPattern(unavailableUntil, 'd MMM, HH:mm');
+    return { note: { text: t('alarm.availability.until', { time }), color: 'textSecondary' } };
+  }
+  const isUnreachable = delivery === 'failed' || delivery === 'noDevice';
+  return {
+    note: {
+      text: t(`alarm.delivery.${delivery}`),
+      color: isUnreachable ? 'danger' : 'textSecondary',
+    },
+  };
+}

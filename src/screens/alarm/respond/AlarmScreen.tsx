@@ -1,0 +1,108 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText, Button, Icon, Notice, QueryView, Stack } from '@/components/ui';
+import { createStyles, sizes, spacing, ThemeProvider } from '@/constants/theme';
+import { useAlarm, useOwnChoice } from '@/hooks/alarms/useAlarm';
+import { useRespond } from '@/hooks/alarms/useRespond';
+import type { ResponseChoice } from '@/models/alarm';
+import type { ScreenProps } from '@/navigation/types';
+import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+
+import { ResponsePad } from '../ResponsePad';
+import { AlarmHeadline } from './AlarmHeadline';
+import { IncidentPreview } from './IncidentPreview';
+
+function PrivacyNote() {
+  const { t } = useTranslation();
+  if (!useDeviceServices().backgroundLocation) return null;
+  return (
+    <Stack direction="row" gap="sm">
+      <Icon icon={faLock} size={13} color="textSecondary" />
+      <Stack fill>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {t('alarm.respond.privacy')}
+        </AppText>
+      </Stack>
+    </Stack>
+  );
+}
+
+/** The buttons do not wait for the alarm to load: a push alone is enough to respond. */
+function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { alarmId } = route.params;
+  const alarmQuery = useAlarm(alarmId);
+  const { choice } = useOwnChoice(alarmId);
+  const respond = useRespond();
+  const alarm = alarmQuery.data;
+  const createdAt = alarm?.createdAt ?? route.params.createdAt;
+
+  const openLiveAlarm = () => navigation.replace('LiveAlarm', { alarmId, createdAt });
+
+  function handleChoice(newChoice: ResponseChoice) {
+    if (!createdAt) return;
+    respond({ id: alarmId, createdAt }, newChoice);
+    openLiveAlarm();
+  }
+
+  return (
+    <SafeAreaView edges={['bottom']} style={styles.screen}>
+      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+        <AlarmHeadline alarm={alarm} onClose={navigation.goBack} />
+        <View style={[styles.column, styles.grow, styles.details]}>
+          <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
+        </View>
+      </ScrollView>
+      {alarm?.status === 'closed' && (
+        <View style={[styles.column, styles.footer]}>
+          <Notice title={t('alarm.closed.title')} message={t('alarm.closed.message')} />
+          <Button
+            label={t('alarm.closed.details')}
+            size="large"
+            variant="tonal"
+            onPress={openLiveAlarm}
+          />
+        </View>
+      )}
+      {alarm?.status !== 'closed' && createdAt && (
+        <View style={[styles.column, styles.footer]}>
+          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+            {t('alarm.respond.question')}
+          </AppText>
+          <ResponsePad selectedChoice={choice} onChoose={handleChoice} />
+          <PrivacyNote />
+        </View>
+      )}
+    </SafeAreaView>
+  );
+}
+
+/** Always dark, because most alarms are read by someone who has just woken up. */
+export function AlarmScreen(props: ScreenProps<'Alarm'>) {
+  return (
+    <ThemeProvider scheme="dark">
+      {useIsFocused() && <StatusBar style="light" />}
+      <AlarmContent {...props} />
+    </ThemeProvider>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  grow: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+  },
+  details: { paddingTop: spacing.lg },
+  footer: { paddingVertical: spacing.lg },
+}));

@@ -1,0 +1,40 @@
+import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppMap } from '@/components/map';
+import { AppText, EmptyState } from '@/components/ui';
+import { radii } from '@/constants/theme';
+import type { Alarm } from '@/models/alarm';
+
+import { AlarmFlags } from '../AlarmFlags';
+import { useAlarmMarkers } from '../useAlarmMarkers';
+
+const EXACT_POSITION_ZOOM = 17;
+const APPROXIMATE_POSITION_ZOOM = 14;
+
+export function IncidentPreview({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation();
+  const { incident, waterSources } = useAlarmMarkers(alarm);
+  const zoom = alarm.isApproximate ? APPROXIMATE_POSITION_ZOOM : EXACT_POSITION_ZOOM;
+
+  return (
+    <>
+      <AlarmFlags alarm={alarm} showsTestLabel={false} />
+      {alarm.description !== '' && <AppText weight="medium">{alarm.description}</AppText>}
+      {incident ? (
+        <View style={styles.map}>
+          <AppMap
+            label={t('alarm.map.incident')}
+            target={{ lat: incident.lat, lng: incident.lng, zoom }}
+            markers={alarm.isApproximate ? [incident] : [...waterSources, incident]}
+            isInteractive={false}
+          />
+        </View>) : (<EmptyState icon={faLocationCrosshairs} tone="neutral" title={t('alarm.respond.detailsAtStation')} />)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 120, borderRadius: radii.chip, overflow: 'hidden' },
+});

@@ -1,0 +1,81 @@
+import type { LocationObject } from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import { parsePushData } from '@/models/alarm';
+import { restoreLocalState } from '@/services/local/restoreLocalState';
+import { useSharingStore } from '@/services/local/sharingStore';
+import { POSITION_INTERVAL_MS, reportPosition } from '@/services/positionReporter';
+import { handlePushReceipt } from '@/services/pushReceipt';
+import { flushResponseQueue, recordResponse } from '@/services/responseSender';
+
+import { toDevicePosition } from '../location';
+import { LOCATION_TASK_NAME, phoneBackgroundLocation } from './phoneBackgroundLocation';
+import { phonePush } from './phonePush';
+import { phoneSecureStorage } from './phoneSecureStorage';
+
+const NOTIFICATION_TASK_NAME = 'zastep-notification';
+
+let lastReportedAt = 0;
+
+async function stopUpdatesWithoutGrants(): Promise<void> {
+  if (useSharingStore.getState().grants.length === 0) await phoneBackgroundLocation.stop();
+}
+
+async function runLocationTask(locations: LocationObject[] = []): Promise<void> {
+  const newestLocation = locations.at(-1);
+  // iOS ignores the requested interval and reports about once a second.
+  const isDue = Date.now() - lastReportedAt >= POSITION_INTERVAL_MS * 0.8;
+  if (!newestLocation || !isDue) return;
+  lastReportedAt = Date.now();
+
+  await restoreLocalState(phoneSecureStorage);
+  await reportPosition(toDevicePosition(newestLocation));
+  await stopUpdatesWithoutGrants();
+}
+
+/** The task receives notification content unmapped, with its data still a JSON string. */
+function parseRawContent(content: object) {
+  const json = 'dataString' in content ? content.dataString : undefined;
+  return typeof json === 'string' ? parsePushData(JSON.parse(json)) : undefined;
+}
+
+/** Android runs it for every push and every button. Only "Not coming" leaves the app closed. */
+async function runNotificationTask(payload: Notifications.NotificationTaskPayload): Promise<void> {
+  await restoreLocalState(phoneSecureStorage);
+
+  if (!('actionIdentifier' in payload)) {
+    const data = parseRawContent(payload.data);
+    if (data) await handlePushReceipt(data);
+  } else if (payload.actionIdentifier === 'no') {
+    const data = parseRawContent(payload.notification.request.content);
+    if (data?.kind !== 'alarm') return;
+    recordResponse({ id: data.alarmId, createdAt: data.alarmCreatedAt }, 'no');
+    await Promise.all([phonePush.dismissAlarm(data.alarmId), flushResponseQueue()]);
+  }
+  await stopUpdatesWithoutGrants();
+}
+
+/** Call at module scope of an entry point: the system may start the app without any screen. */
+export function defineBackgroundTasks(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  defineTask<{ locations: LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
+    runLocationTask(data?.locations),
+  );
+
+  if (Platform.OS === 'android') {
+    defineTask<Notifications.NotificationTaskPayload>(NOTIFICATION_TASK_NAME, ({ data }) =>
+      runNotificationTask(data),
+    );
+    void Notifications.registerTaskAsync(NOTIFICATION_TASK_NAME);
+  }
+}

@@ -1,0 +1,28 @@
+import type { SecureStorage } from '@/services/device/secureStorage';
+
+import { useFavoritesStore } from './favoritesStore';
+import { useResponseQueue } from './responseQueue';
+import { useSavedAreaStore } from './savedAreaStore';
+import { restoreSession } from './sessionStore';
+import { useSettingsStore } from './settingsStore';
+import { useSharingStore } from './sharingStore';
+
+const PERSISTED_STORES = [
+  useSettingsStore,
+  useResponseQueue,
+  useSharingStore,
+  useFavoritesStore,
+  useSavedAreaStore,
+];
+
+/**
+ * Loads whatever is not loaded yet, at app start and in background tasks.
+ * Unreadable storage leaves the defaults in place, because the public map must still open.
+ */
+export async function restoreLocalState(secureStorage: SecureStorage): Promise<void> {
+  const unloadedStores = PERSISTED_STORES.filter(({ persist }) => !persist.hasHydrated());
+  await Promise.allSettled([
+    restoreSession(secureStorage),
+    ...unloadedStores.map(({ persist }) => persist.rehydrate()),
+  ]);
+}

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
+
+/** Options of a store kept in AsyncStorage. `restoreLocalState` loads it. */
+export function createStoreOptions<State>(name: string): PersistOptions<State> {
+  return {
+    name: `zastep.${name}`,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  };
+}
