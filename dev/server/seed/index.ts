@@ -1,5 +1,6 @@
 import type { App } from '../../../server/src/app.ts';
 import { seedBoard } from './board.ts';
+import { seedIncidents } from './incidents.ts';
 import { seedDevices } from './devices.ts';
 import { seedPeople } from './people.ts';
 import { seedRegion } from './region.ts';
@@ -10,6 +11,7 @@ export async function seedDatabase(app: App, regionFile?: string) {
     region: () => seedRegion(app, regionFile),
     people: () => seedPeople(app),
     devices: () => seedDevices(app),
+    incidents: () => seedIncidents(app),
     board: () => seedBoard(app),
   };
   const pool = app.database.$client;

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   confirmAction,
+  EmptyState,
   Notice,
   QueryView,
   Row,
@@ -47,11 +48,11 @@ export function CalendarFeedScreen() {
 
   return (
     <Screen header={<StackHeader title={t('board.feed.title')} />}>
-      <AppText>{t('board.feed.description')}</AppText>
       <QueryView query={feedQuery}>
         {({ url }) =>
           url ? (
             <>
+              <AppText>{t('board.feed.description')}</AppText>
               <RowGroup footer={t('board.feed.googleHint')}>
                 <Row
                   icon={faCalendarPlus}
@@ -71,12 +72,18 @@ export function CalendarFeedScreen() {
               </RowGroup>
             </>
           ) : (
-            <SubmitButton
-              icon={faCalendarPlus}
-              label={t('board.feed.create')}
-              loading={createFeed.isPending || feedQuery.isFetching}
-              onPress={() => createFeed.mutate()}
-            />
+            <>
+              <EmptyState
+                icon={faCalendarPlus}
+                title={t('board.feed.heading')}
+                message={t('board.feed.description')}
+              />
+              <SubmitButton
+                label={t('board.feed.create')}
+                loading={createFeed.isPending || feedQuery.isFetching}
+                onPress={() => createFeed.mutate()}
+              />
+            </>
           )
         }
       </QueryView>

@@ -13,6 +13,7 @@ const BOLD_FONT = resolveModule('@expo-google-fonts/inter/700Bold/Inter_700Bold.
 
 const TITLE = 'Potwierdzenie udziału sił i środków podmiotu ratowniczego w działaniu ratowniczym';
 const BLANK = '.'.repeat(40);
+const LABEL_WIDTH = 150;
 const SIGNATURE_HEIGHT = 150;
 
 function formatHours({ departedAt, endedAt }: Report) {
@@ -28,15 +29,20 @@ function formatDuration({ departedAt, endedAt }: Report) {
   return `${Math.floor(minutes / 60)} godz. ${minutes % 60} min`;
 }
 
+/** PDFKit's tables truncate a cell that contains a line break. */
+const toSingleLine = (text: string) => text.replace(/\s+/g, ' ');
+
 function drawFields(document: PDFKit.PDFDocument, fields: [label: string, value: string][]) {
-  document.table({
-    columnStyles: [150, '*'],
-    defaultStyle: { border: 0, padding: [3, 0] },
-    data: fields.map(([label, value]) => [
-      { text: label, font: { src: BOLD_FONT } },
-      value || BLANK,
-    ]),
-  });
+  const { left } = document.page.margins;
+  for (const [label, value] of fields) {
+    const top = document.y;
+    document.font(BOLD_FONT).text(label, left, top);
+    document
+      .font(REGULAR_FONT)
+      .text(value || BLANK, left + LABEL_WIDTH, top)
+      .moveDown(0.5);
+  }
+  document.x = left;
   document.moveDown();
 }
 
@@ -49,8 +55,8 @@ function drawCrewTable(
   const headers = ['Lp.', 'Podmiot', 'Osoby uczestniczące', 'Czas udziału', 'Uwagi'];
   const rows = report.crew.map((person, index) => [
     String(index + 1),
-    brigadeName,
-    person.displayName,
+    toSingleLine(brigadeName),
+    toSingleLine(person.displayName),
     formatDuration(report),
     [person.id === incident.commanderId && 'dowódca', person.id === incident.driverId && 'kierowca']
       .filter(Boolean)

@@ -1,0 +1,63 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { BRIGADE_ID, createMe } from '../../../test/accountFixtures';
+import { failWith } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { BoardItemFormScreen } from './BoardItemFormScreen';
+import { BoardScreen } from './BoardScreen';
+
+const ITEMS_PATH = `/brigades/${BRIGADE_ID}/board-items`;
+const ITEM = {
+  id: 'item-1',
+  title: 'Annual meeting',
+  body: '',
+  eventAt: '2099-01-16T16:00:00Z',
+  mandatory: true,
+  deadline: '2099-01-14T16:00:00Z',
+  authorName: 'Anna Wójcik',
+  createdAt: '2027-01-08T10:00:00Z',
+  ownAnswer: null,
+  isOwnAnswerLate: false,
+  answeredCount: 3,
+  memberCount: 12,
+};
+
+const renderBoard = (items: object[], routes = {}) =>
+  renderScreen(BoardScreen, {
+    me: createMe(['member']),
+    isGated: true,
+    routes: { [`GET ${ITEMS_PATH}`]: { items, nextOffset: null }, ...routes },
+  });
+
+async function renderFormWithTitle(routes = {}) {
+  const me = createMe(['member', 'commander']);
+  await renderScreen(BoardItemFormScreen, { me, isGated: true, routes });
+  await userEvent.paste(await screen.findByLabelText('Title'), 'Drill');
+}
+
+it('says when nothing is posted', async () => {
+  await renderBoard([]);
+  expect(await screen.findByText('Nothing posted')).toBeOnTheScreen();
+});
+
+it('leaves an answer unselected when its save fails', async () => {
+  await renderBoard([ITEM], {
+    [`PUT ${ITEMS_PATH}/item-1/answer`]: failWith(500, 'INTERNAL_ERROR'),
+  });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Yes' }));
+  expect(await screen.findByRole('radio', { name: 'Yes', checked: false })).toBeOnTheScreen();
+});
+
+it('asks for the deadline of a mandatory item', async () => {
+  await renderFormWithTitle();
+  await userEvent.press(screen.getByRole('switch', { name: /Mandatory/ }));
+  await userEvent.press(screen.getByRole('button', { name: 'Post' }));
+  expect(await screen.findByText('A mandatory notice needs a deadline.')).toBeOnTheScreen();
+});
+
+it('keeps the form after a failed save', async () => {
+  await renderFormWithTitle({ [`POST ${ITEMS_PATH}`]: failWith(400, 'DEADLINE_IN_PAST') });
+  await userEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await screen.findAllByText('The deadline must be in the future.');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Drill');
+});
