@@ -1,14 +1,41 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
 import { MembershipGate } from '@/components/MembershipGate';
+import { IntakeKeysScreen } from '@/screens/alarm/intake/IntakeKeysScreen';
+import { CrewScreen } from '@/screens/unit/crew/CrewScreen';
+import { BrigadeDetailsFormScreen } from '@/screens/unit/details/BrigadeDetailsFormScreen';
+import { BrigadeDetailsScreen } from '@/screens/unit/details/BrigadeDetailsScreen';
+import { PhotoFormScreen } from '@/screens/unit/details/PhotoFormScreen';
+import { StationFormScreen } from '@/screens/unit/details/StationFormScreen';
+import { JoinRequestsScreen } from '@/screens/unit/join-requests/JoinRequestsScreen';
+import { MarkFormScreen } from '@/screens/unit/marks/MarkFormScreen';
+import { MarksScreen } from '@/screens/unit/marks/MarksScreen';
+import { MedicalCheckFormScreen } from '@/screens/unit/member/MedicalCheckFormScreen';
+import { MemberMarksScreen } from '@/screens/unit/member/MemberMarksScreen';
+import { MemberScreen } from '@/screens/unit/member/MemberScreen';
+import { QualificationFormScreen } from '@/screens/unit/member/QualificationFormScreen';
+import { UnitScreen } from '@/screens/unit/UnitScreen';
+import { VehicleFormScreen } from '@/screens/unit/vehicles/VehicleFormScreen';
+import { VehiclesScreen } from '@/screens/unit/vehicles/VehiclesScreen';
 
-import { PendingScreen } from './PendingScreen';
 import { Stack, stackDefaults } from './stack';
 
+/** A form route without its record's id creates a new record. */
 export type UnitParamList = {
   Unit: undefined;
   Crew: undefined;
   Member: { membershipId: string };
+  MemberMarks: { membershipId: string };
+  QualificationForm: { membershipId: string; qualificationId?: string };
+  MedicalCheckForm: { membershipId: string; checkId?: string };
+  Vehicles: undefined;
+  VehicleForm: { vehicleId?: string } | undefined;
+  Marks: undefined;
+  MarkForm: { markId?: string } | undefined;
+  BrigadeDetails: undefined;
+  BrigadeDetailsForm: undefined;
+  StationForm: undefined;
+  PhotoForm: { photoId: string };
   JoinRequests: undefined;
   IntakeKeys: undefined;
 };
@@ -17,6 +44,17 @@ export const unitPaths: PathConfigMap<UnitParamList> = {
   Unit: 'unit',
   Crew: 'unit/crew',
   Member: 'unit/crew/:membershipId',
+  MemberMarks: 'unit/crew/:membershipId/marks',
+  QualificationForm: 'unit/crew/:membershipId/qualification/:qualificationId?',
+  MedicalCheckForm: 'unit/crew/:membershipId/medical-check/:checkId?',
+  Vehicles: 'unit/vehicles',
+  VehicleForm: 'unit/vehicle/:vehicleId?',
+  Marks: 'unit/marks',
+  MarkForm: 'unit/mark/:markId?',
+  BrigadeDetails: 'unit/details',
+  BrigadeDetailsForm: 'unit/details/edit',
+  StationForm: 'unit/details/station',
+  PhotoForm: 'unit/details/photos/:photoId',
   JoinRequests: 'unit/join-requests',
   IntakeKeys: 'unit/intake-keys',
 };
@@ -25,11 +63,22 @@ export function UnitStack() {
   return (
     <MembershipGate>
       <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Unit" component={PendingScreen} />
-        <Stack.Screen name="Crew" component={PendingScreen} />
-        <Stack.Screen name="Member" component={PendingScreen} />
-        <Stack.Screen name="JoinRequests" component={PendingScreen} />
-        <Stack.Screen name="IntakeKeys" component={PendingScreen} />
+        <Stack.Screen name="Unit" component={UnitScreen} />
+        <Stack.Screen name="Crew" component={CrewScreen} />
+        <Stack.Screen name="Member" component={MemberScreen} />
+        <Stack.Screen name="MemberMarks" component={MemberMarksScreen} />
+        <Stack.Screen name="QualificationForm" component={QualificationFormScreen} />
+        <Stack.Screen name="MedicalCheckForm" component={MedicalCheckFormScreen} />
+        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+        <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+        <Stack.Screen name="Marks" component={MarksScreen} />
+        <Stack.Screen name="MarkForm" component={MarkFormScreen} />
+        <Stack.Screen name="BrigadeDetails" component={BrigadeDetailsScreen} />
+        <Stack.Screen name="BrigadeDetailsForm" component={BrigadeDetailsFormScreen} />
+        <Stack.Screen name="StationForm" component={StationFormScreen} />
+        <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />
+        <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+        <Stack.Screen name="IntakeKeys" component={IntakeKeysScreen} />
       </Stack.Navigator>
     </MembershipGate>
   );

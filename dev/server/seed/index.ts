@@ -4,12 +4,14 @@ import { seedIncidents } from './incidents.ts';
 import { seedDevices } from './devices.ts';
 import { seedPeople } from './people.ts';
 import { seedRegion } from './region.ts';
+import { seedUnit } from './unit.ts';
 
 /** Runs each step once per database, so an interrupted seed resumes at the unfinished step. */
 export async function seedDatabase(app: App, regionFile?: string) {
   const steps = {
     region: () => seedRegion(app, regionFile),
     people: () => seedPeople(app),
+    unit: () => seedUnit(app),
     devices: () => seedDevices(app),
     incidents: () => seedIncidents(app),
     board: () => seedBoard(app),

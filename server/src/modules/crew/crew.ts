@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
 import { photos } from '../brigade-details/tables.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
+import { getRingStatuses } from '../push/devices.ts';
 import { type CapabilityData, getCapabilities, loadCapabilityData } from './capabilities.ts';
 import { type ExpiryStatus, getExpiryStatus } from './expiry.ts';
 import { listCurrentMedicalChecks, listMedicalChecks } from './medical-checks.ts';
@@ -27,6 +28,8 @@ async function loadCrew(app: FastifyInstance, viewer: ActiveMembership, membersh
     loadCapabilityData(database, viewer.brigadeId, now),
     listCurrentMedicalChecks(database, viewer.brigadeId),
   ]);
+  const userIds = rows.map((row) => row.userId);
+  const ringStatuses = await getRingStatuses(database, userIds);
   const medicalStatuses = new Map(
     currentChecks.map((check) => [check.userId, getExpiryStatus(check.validUntil, data.today)]),
   );
@@ -38,6 +41,9 @@ async function loadCrew(app: FastifyInstance, viewer: ActiveMembership, membersh
     qualificationStatus: getWorstQualificationStatus(row.userId, data),
     medicalStatus: canReadPrivateRecords(viewer, row.userId)
       ? (medicalStatuses.get(row.userId) ?? ('missing' as const))
+      : null,
+    ringStatus: canReadPrivateRecords(viewer, row.userId)
+      ? (ringStatuses.get(row.userId) ?? null)
       : null,
   }));
   return { members, data };

@@ -46,7 +46,7 @@ export async function requireMember(executor: Executor, { brigadeId, membershipI
   return requireRow(await listMembers(executor, brigadeId, membershipId), 'Member');
 }
 
-/** Medical checks and documents are visible to their owner, commanders and admins. */
+/** Medical checks, documents and device state are visible to their owner, commanders and admins. */
 export function canReadPrivateRecords(viewer: ActiveMembership, ownerId: string) {
   return (
     viewer.userId === ownerId ||

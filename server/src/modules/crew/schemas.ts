@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assignedMarkSchema } from '../marks/schemas.ts';
 import { ROLES } from '../memberships/tables.ts';
+import { RING_STATUSES } from '../push/devices.ts';
 import { EXPIRY_STATUSES } from './expiry.ts';
 import { expiryStatusSchema, medicalCheckSchema, qualificationSchema } from './record-schemas.ts';
 
@@ -20,6 +21,7 @@ const crewMemberShape = {
     .enum([...EXPIRY_STATUSES, 'missing'])
     .nullable()
     .describe('Null if the viewer may not read it'),
+  ringStatus: z.enum(RING_STATUSES).nullable().describe('Null if the viewer may not read it'),
 };
 
 export const crewMemberSchema = z.object(crewMemberShape).meta({ id: 'CrewMember' });

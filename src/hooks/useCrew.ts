@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  fetchCrew,
+  fetchMember,
+  fetchQualificationTypes,
+  fetchUnitSummary,
+  type MemberKey,
+} from '@/services/crewService';
+
+export const crewKeys = {
+  summary: (brigadeId: string) => ['brigades', brigadeId, 'summary'],
+  list: (brigadeId: string) => ['brigades', brigadeId, 'crew'],
+  member: ({ brigadeId, membershipId }: MemberKey) => [...crewKeys.list(brigadeId), membershipId],
+  qualificationTypes: (brigadeId: string) => ['brigades', brigadeId, 'qualificationTypes'],
+};
+
+export function useUnitSummary(brigadeId: string) {
+  return useQuery({
+    queryKey: crewKeys.summary(brigadeId),
+    queryFn: () => fetchUnitSummary(brigadeId),
+  });
+}
+
+export function useCrew(brigadeId: string) {
+  return useQuery({ queryKey: crewKeys.list(brigadeId), queryFn: () => fetchCrew(brigadeId) });
+}
+
+export function useMember(member: MemberKey) {
+  return useQuery({ queryKey: crewKeys.member(member), queryFn: () => fetchMember(member) });
+}
+
+export function useQualificationTypes(brigadeId: string) {
+  return useQuery({
+    queryKey: crewKeys.qualificationTypes(brigadeId),
+    queryFn: () => fetchQualificationTypes(brigadeId),
+  });
+}

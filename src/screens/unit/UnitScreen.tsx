@@ -1,0 +1,34 @@
+import { BrigadeSwitcher } from '@/components/BrigadeSwitcher';
+import { QueryView, Screen } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useUnitSummary } from '@/hooks/useCrew';
+import { AlertWarning } from '@/screens/alarm/AlertWarning';
+import { NewAlarmButton } from '@/screens/alarm/NewAlarmButton';
+
+import { AlarmSettings } from './AlarmSettings';
+import { UnitCounts } from './UnitCounts';
+import { UnitSections } from './UnitSections';
+
+export function UnitScreen() {
+  const { brigadeId, isCommander } = useActiveMembership();
+  const summaryQuery = useUnitSummary(brigadeId);
+
+  return (
+    <Screen
+      header={<BrigadeSwitcher />}
+      footer={isCommander && <NewAlarmButton />}
+      onRefresh={summaryQuery.refetch}
+    >
+      <AlertWarning />
+      <QueryView query={summaryQuery}>
+        {(summary) => (
+          <>
+            <UnitCounts summary={summary} />
+            <UnitSections summary={summary} />
+          </>
+        )}
+      </QueryView>
+      <AlarmSettings />
+    </Screen>
+  );
+}

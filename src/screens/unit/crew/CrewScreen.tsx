@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useCrew } from '@/hooks/useCrew';
+
+import { CrewList } from './CrewList';
+
+export function CrewScreen() {
+  const { t } = useTranslation();
+  const crewQuery = useCrew(useActiveMembership().brigadeId);
+
+  return (
+    <Screen scroll={false} header={<StackHeader title={t('unit.crew.title')} />}>
+      <QueryView query={crewQuery}>
+        {(crew) => <CrewList crew={crew} onRefresh={crewQuery.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

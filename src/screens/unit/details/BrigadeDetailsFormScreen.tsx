@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, TextField } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useBrigadeCard } from '@/hooks/useBrigadeCard';
+import type { ApiSchema } from '@/models/api';
+import { updateBrigade } from '@/services/brigadeDetailsService';
+
+import { FormLoader } from '../form/FormLoader';
+import { FormScreen } from '../form/FormScreen';
+import { IntegerField } from '../form/IntegerField';
+import { REQUIRED_TEXT } from '../form/rules';
+import {
+  RESCUE_SYSTEM_CHOICES,
+  toChanges,
+  toFormValues,
+  type DetailsValues,
+} from './detailsValues';
+
+const PHONE_PATTERN = /^\s*\+?[\d ()-]{3,}$/;
+const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+
+function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
+  const { t } = useTranslation();
+  const [initialValues] = useState(() => toFormValues(brigade));
+  const [currentYear] = useState(() => new Date().getFullYear());
+  const form = useForm({ defaultValues: initialValues });
+
+  const bindField = <Name extends keyof DetailsValues>(name: Name) => ({
+    control: form.control,
+    name,
+    label: t(`unit.details.${name as keyof DetailsValues}`),
+  });
+  // A register's value may not match the pattern, and must not block edits of other fields.
+  const requirePattern = (name: 'phone' | 'email', pattern: RegExp, message: string) => ({
+    validate: (text: string) =>
+      text.trim() === '' || text === initialValues[name] || pattern.test(text) || message,
+  });
+
+  return (
+    <FormScreen
+      title={t('unit.details.section')}
+      form={form}
+      save={(values) => updateBrigade(brigade.id, toChanges(values, initialValues))}
+    >
+      <TextField {...bindField('name')} rules={REQUIRED_TEXT} maxLength={80} />
+      <TextField {...bindField('officialName')} maxLength={200} />
+      {brigade.kind === 'OSP' && (
+        <ChoiceField
+          {...bindField('inRescueSystem')}
+          options={RESCUE_SYSTEM_CHOICES.map((value) => ({
+            value,
+            label: t(`unit.details.${value}`),
+          }))}
+        />
+      )}
+      <IntegerField {...bindField('foundedYear')} min={1800} max={currentYear} />
+      <IntegerField {...bindField('crewCount')} min={0} max={1000} />
+      <TextField {...bindField('address')} maxLength={200} />
+      <TextField {...bindField('gmina')} maxLength={80} />
+      <TextField {...bindField('county')} maxLength={80} />
+      <TextField
+        {...bindField('phone')}
+        hint={t('unit.details.contactHint')}
+        rules={requirePattern('phone', PHONE_PATTERN, t('unit.details.invalidPhone'))}
+        inputMode="tel"
+        maxLength={30}
+      />
+      <TextField
+        {...bindField('email')}
+        rules={requirePattern('email', EMAIL_PATTERN, t('unit.details.invalidEmail'))}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={254}
+      />
+    </FormScreen>
+  );
+}
+
+export function BrigadeDetailsFormScreen() {
+  const { t } = useTranslation();
+  const brigadeQuery = useBrigadeCard(useActiveMembership().brigadeId);
+
+  return (
+    <FormLoader title={t('unit.details.section')} query={brigadeQuery}>
+      {(brigade) => <BrigadeDetailsForm brigade={brigade} />}
+    </FormLoader>
+  );
+}

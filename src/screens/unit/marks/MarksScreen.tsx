@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, RowGroup, Screen, StackHeader } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useMarks } from '@/hooks/useMarks';
+import type { ScreenProps } from '@/navigation/types';
+
+import { AddButton } from '../AddButton';
+import { MarkRow } from './MarkRow';
+import { NoMarksState } from './NoMarksState';
+import { useRequirementsText } from './useRequirementsText';
+
+export function MarksScreen({ navigation }: ScreenProps<'Marks'>) {
+  const { t } = useTranslation();
+  const { brigadeId, isCommander } = useActiveMembership();
+  const marksQuery = useMarks(brigadeId);
+  const getRequirementsText = useRequirementsText();
+  const openForm = (markId?: string) => navigation.navigate('MarkForm', { markId });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('unit.marks.title')}
+          actions={<AddButton label={t('unit.marks.add')} onPress={() => openForm()} />}
+        />
+      }
+      onRefresh={marksQuery.refetch}
+    >
+      <QueryView
+        query={marksQuery}
+        isEmpty={(marks) => marks.length === 0}
+        empty={<NoMarksState />}
+      >
+        {(marks) => (
+          <RowGroup footer={`${t('unit.marks.rule')} ${t('unit.marks.assignmentHint')}`}>
+            {marks.map((mark) => (
+              <MarkRow
+                key={mark.id}
+                mark={mark}
+                subtitle={getRequirementsText(mark)}
+                onPress={isCommander ? () => openForm(mark.id) : undefined}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { MembershipActions } from '@/components/MembershipActions';
+import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useMember } from '@/hooks/useCrew';
+import type { ScreenProps } from '@/navigation/types';
+
+import { MedicalChecksSection } from './MedicalChecksSection';
+import { MemberHeader } from './MemberHeader';
+import { MemberMarksSection } from './MemberMarksSection';
+import { QualificationsSection } from './QualificationsSection';
+
+export function MemberScreen({ route }: ScreenProps<'Member'>) {
+  const { t } = useTranslation();
+  const { brigadeId } = useActiveMembership();
+  const { membershipId } = route.params;
+  const memberQuery = useMember({ brigadeId, membershipId });
+
+  return (
+    <Screen header={<StackHeader title={t('unit.member.title')} />} onRefresh={memberQuery.refetch}>
+      <QueryView query={memberQuery}>
+        {(member) => (
+          <>
+            <MemberHeader member={member} />
+            <MemberMarksSection member={member} />
+            {member.medicalChecks && (
+              <MedicalChecksSection membershipId={membershipId} checks={member.medicalChecks} />
+            )}
+            <QualificationsSection member={member} />
+            <MembershipActions member={member} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
