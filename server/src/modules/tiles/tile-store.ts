@@ -16,7 +16,7 @@ import { buildMapStyle, computeStyleVersion } from './style/index.ts';
 import { TileCache } from './tile-cache.ts';
 import { transparentTile } from './transparent-tile.ts';
 
-const DEFAULT_CACHE_MEGABYTES = 4096;
+const DEFAULT_CACHE_MEGABYTES = 2048;
 const IMAGE_OPTIONS = { scale: 2, format: 'png8:m=h' };
 
 /** Returns tiles from the cache, and renders the missing ones. */
@@ -57,9 +57,8 @@ export class TileStore {
     return (await render).get(getTilePath(tile)) ?? transparentTile.get();
   }
 
-  async stop() {
-    await this.renderPool.stop();
-    await this.cache.waitForPruning();
+  stop() {
+    return this.renderPool.stop();
   }
 
   private async renderIntoCache(layer: RenderedLayer, metatile: Metatile, keyPrefix: string) {

@@ -20,6 +20,7 @@ function getDatabaseEnvironment(databaseUrl: string) {
   const variables = {
     PGHOST: url.searchParams.get('host') ?? decodeURIComponent(url.hostname).replace(/[[\]]/g, ''),
     PGPORT: url.port,
+    PGAPPNAME: 'zastep-tiles',
     PGUSER: decodeURIComponent(url.username),
     PGPASSWORD: decodeURIComponent(url.password),
     PGDATABASE: decodeURIComponent(url.pathname.slice(1)),

@@ -18,11 +18,32 @@ const ALONG_LINE = {
   margin: 2,
 };
 
+/** As on Polish street signs. A full name is often longer than its street. */
+const ABBREVIATIONS = {
+  aleja: 'al.',
+  plac: 'pl.',
+  osiedle: 'os.',
+  'święte(go|j)': 'św.',
+  księdza: 'ks.',
+  kardynała: 'kard.',
+  marszałka: 'marsz.',
+  generała: 'gen.',
+  pułkownika: 'płk.',
+  majora: 'mjr.',
+  profesora: 'prof.',
+  doktora: 'dr.',
+};
+const SHORT_STREET_NAME = Object.entries(ABBREVIATIONS).reduce(
+  (name, [word, abbreviation]) =>
+    `regexp_replace(${name}, '(^| )${word} ', '\\1${abbreviation} ', 'i')`,
+  'name',
+);
+
 export function buildRoadLabelLayers(palette: LabelPalette, zoom: number): StyleLayer[] {
   const classes = PAVED_ROADS.filter((road) => zoom >= road.minLabelZoom).map(({ name }) => name);
   if (zoom >= MIN_TRACK_LABEL_ZOOM) classes.push('track');
   if (classes.length === 0) return [];
-  const roads = `select name, ${ROAD_RANK} as rank, geom
+  const roads = `select ${SHORT_STREET_NAME} as name, ${ROAD_RANK} as rank, geom
     from ${selectLines('osm_roads', classes, zoom)} where name is not null and not is_link`;
   const size = interpolate(zoom, { 14: 10, 16: 11, 19: 14 });
   return [

@@ -11,8 +11,8 @@ export interface RoadClass {
   widths: ZoomStops;
 }
 
-const MOTORWAY_WIDTHS = { 5: 0.6, 8: 1.3, 10: 2, 14: 5.4, 18: 22, 19: 36 };
-const PRIMARY_WIDTHS = { 7: 0.6, 10: 1.6, 14: 4.8, 18: 21, 19: 34 };
+const MOTORWAY_WIDTHS = { 5: 0.8, 8: 1.6, 10: 2.2, 14: 5.4, 18: 22, 19: 36 };
+const PRIMARY_WIDTHS = { 7: 0.8, 10: 1.6, 14: 4.8, 18: 21, 19: 34 };
 const SECONDARY_WIDTHS = { 9: 0.7, 10: 1.2, 14: 4.2, 18: 19, 19: 31 };
 const TERTIARY_WIDTHS = { 10: 0.6, 12: 1.8, 14: 3.6, 18: 17, 19: 28 };
 const STREET_WIDTHS = { 12: 0.6, 14: 2.4, 18: 14, 19: 23 };

@@ -8,8 +8,11 @@ const MAX_FOREIGN_SHADING_ZOOM = 9;
 const MIN_COAST_ZOOM = 9;
 const MIN_BUILDING_ZOOM = 14;
 
+/** Land cover fades at low zooms, where it would compete with roads and pins. */
+const LAND_COVER_OPACITIES = { 5: 0.45, 11: 1 };
+
 const WATERWAYS = [
-  { class: 'river', minZoom: 6, widths: { 6: 0.5, 10: 1.3, 14: 3.5, 19: 16 } },
+  { class: 'river', minZoom: 6, widths: { 6: 0.9, 10: 1.7, 14: 3.5, 19: 16 } },
   { class: 'canal', minZoom: 12, widths: { 12: 1, 14: 2.4, 19: 12 } },
   { class: 'stream', minZoom: 12, widths: { 12: 0.6, 14: 1.2, 19: 5 } },
   { class: 'ditch', minZoom: 14, widths: { 14: 0.6, 19: 3 } },
@@ -17,18 +20,22 @@ const WATERWAYS = [
 
 type LandClass = Exclude<(typeof AREA_CLASSES)[number], 'water'>;
 
-function getLandColors(palette: Palette): Record<LandClass, string> {
-  const { grass, forest, wetland, farmland, sand, pitch, residential, industrial, parking } =
-    palette;
-  return {
-    ...{ grass, forest, wetland, farmland, sand, pitch, residential, industrial, parking },
-    scrub: grass,
-    orchard: grass,
-    park: grass,
-    cemetery: grass,
-    commercial: industrial,
-  };
-}
+const LAND_COLORS: Record<LandClass, Exclude<keyof Palette, 'labels'>> = {
+  wetland: 'wetland',
+  forest: 'forest',
+  scrub: 'grass',
+  grass: 'grass',
+  farmland: 'farmland',
+  orchard: 'grass',
+  sand: 'sand',
+  park: 'grass',
+  pitch: 'pitch',
+  cemetery: 'grass',
+  residential: 'residential',
+  commercial: 'industrial',
+  industrial: 'industrial',
+  parking: 'parking',
+};
 
 /** The map's background is the sea. The built-in outlines are corrected along an imported coast. */
 export function buildLandLayers(palette: Palette, zoom: number): StyleLayer[] {
@@ -54,9 +61,13 @@ export function buildLandLayers(palette: Palette, zoom: number): StyleLayer[] {
       query: `select class, ST_ClipByBox2D(geom, ${getMetatileBox(zoom)}) as geom from ${selectAreas(zoom, 2)}
         where class <> 'water' order by area desc`,
     },
-    rules: Object.entries(getLandColors(palette)).map(([landClass, color]) => ({
+    rules: Object.entries(LAND_COLORS).map(([landClass, colorName]) => ({
       filter: `[class] = '${landClass}'`,
-      symbolizers: [fillPolygon(color)],
+      symbolizers: [
+        fillPolygon(palette[colorName], {
+          'fill-opacity': interpolate(zoom, LAND_COVER_OPACITIES),
+        }),
+      ],
     })),
   };
   return zoom >= MIN_COAST_ZOOM ? [countries, coast, landCover] : [countries, landCover];

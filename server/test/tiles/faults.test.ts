@@ -1,0 +1,120 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import type { RenderRequest } from '../../src/modules/tiles/rendering/messages.ts';
+import { RenderPool } from '../../src/modules/tiles/rendering/render-pool.ts';
+import { fillPolygon } from '../../src/modules/tiles/style/symbolizers.ts';
+import { TileStore } from '../../src/modules/tiles/tile-store.ts';
+import { useTestServer } from '../support/test-server.ts';
+
+const server = useTestServer();
+
+const getHealth = async () => (await server.request(null, 'GET', '/health')).json();
+
+describe('render pool', () => {
+  const request: RenderRequest = {
+    style: {
+      layers: [
+        {
+          source: { query: 'select !bbox! as geom' },
+          rules: [{ symbolizers: [fillPolygon('red')] }],
+        },
+      ],
+    },
+    metatile: { z: 5, x: 17, y: 10, side: 1 },
+    scale: 1,
+    format: 'png8',
+  };
+  const expectedImages = [expect.any(Buffer)];
+  let pool: RenderPool;
+
+  beforeAll(async () => {
+    pool = new RenderPool(server.app.config.DATABASE_URL, { processCount: 1, maxQueueLength: 2 });
+    await pool.render(request);
+  });
+  afterAll(() => pool.stop());
+
+  test('a render succeeds although its process is killed', async () => {
+    const [processId] = pool.processIds;
+
+    const render = pool.render(request);
+    process.kill(processId, 'SIGKILL');
+
+    expect(await render).toEqual(expectedImages);
+  });
+
+  test('a render succeeds after the database has dropped the connection', async () => {
+    await pool.render(request);
+    await server.database.execute(sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and application_name = 'zastep-tiles'`);
+
+    expect(await pool.render(request)).toEqual(expectedImages);
+  });
+
+  test('renders beyond the queue length are refused', async () => {
+    const results = await Promise.allSettled(Array.from({ length: 5 }, () => pool.render(request)));
+
+    expect(results.at(0)).toMatchObject({ status: 'fulfilled' });
+    expect(results.at(-1)).toMatchObject({ reason: { code: 'RENDER_QUEUE_FULL' } });
+  });
+});
+
+describe('tile store', () => {
+  function createStore() {
+    const store = new TileStore(server.app.config, server.database, expect.unreachable);
+    onTestFinished(() => store.stop());
+    return store;
+  }
+
+  test('concurrent requests within a metatile share one render', async () => {
+    const store = createStore();
+    const render = vi.spyOn(store.renderPool, 'render');
+
+    await Promise.all([0, 1, 0, 1].map((x) => store.getTile('labels', { z: 12, x, y: 0 })));
+
+    expect(render).toHaveBeenCalledOnce();
+  });
+
+  test('a second instance reads a tile from disk without rendering', async () => {
+    const renderedImage = (await server.request(null, 'GET', '/tiles/labels/6/35/21')).rawPayload;
+    const store = createStore();
+
+    const image = await store.getTile('labels', { z: 6, x: 35, y: 21 });
+
+    expect(image).toEqual(renderedImage);
+    expect(store.renderPool.processIds).toEqual([]);
+  });
+});
+
+describe('server', () => {
+  test('tiles are served and health is degraded while the cache cannot be written', async () => {
+    const cacheDirectory = path.join(server.app.config.DATA_DIRECTORY, 'tiles');
+    await rm(cacheDirectory, { recursive: true, force: true });
+    await writeFile(cacheDirectory, 'A file in this position makes every write fail.');
+    onTestFinished(() => rm(cacheDirectory));
+
+    const response = await server.request(null, 'GET', '/tiles/labels/7/71/42');
+
+    expect(response.statusCode).toBe(200);
+    expect((await getHealth()).degraded).toContain('tileCache');
+  });
+
+  test('a failed render has no body, degrades health and is not cached', async () => {
+    await server.database.execute(sql`alter table osm_roads rename to renamed_roads`);
+    const failedResponse = await server.request(null, 'GET', '/tiles/labels/14/9000/5400');
+    const health = await getHealth();
+    await server.database.execute(sql`alter table renamed_roads rename to osm_roads`);
+
+    const response = await server.request(null, 'GET', '/tiles/labels/14/9000/5400');
+
+    expect(failedResponse).toMatchObject({
+      statusCode: 503,
+      body: '',
+      headers: { 'cache-control': 'no-store' },
+    });
+    expect(health.degraded).toContain('tiles');
+    expect(response.statusCode).toBe(200);
+  });
+});
