@@ -117,3 +117,19 @@ test('join requests', async ({ openApp }) => {
   await pressButton(page, 'auth.requests.approve');
   await captureScreen(page, 'requests-failed');
 });
+
+test('brigade switcher', async ({ openApp }) => {
+  const { admin } = await createBrigade({ name: LONG_BRIGADE_NAME });
+  const page = await openApp({ user: admin, path: '/app/unit' });
+  await page
+    .getByRole('button', { name: translate('auth.switcher.label', { brigade: LONG_BRIGADE_NAME }) })
+    .click();
+  await captureScreen(page, 'switcher');
+});
+
+test('roles and removal', async ({ openApp }) => {
+  const { admin, commander } = await createBrigade();
+  const page = await openApp({ user: admin, path: `/app/unit/crew/${commander.membershipId}` });
+  await page.getByText(translate('auth.membership.remove')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'roles');
+});

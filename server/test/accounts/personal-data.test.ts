@@ -15,6 +15,8 @@ import { findOrCreateUser } from '../../src/modules/accounts/users.ts';
 import { alarms, responses } from '../../src/modules/alarms/tables.ts';
 import { createSession } from '../../src/modules/auth/sessions.ts';
 import { medicalChecks } from '../../src/modules/crew/tables.ts';
+import { reports } from '../../src/modules/incidents/tables.ts';
+import { notifyUsers } from '../../src/modules/notifications/notify.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -98,6 +100,21 @@ describe('data export', () => {
     });
   });
 
+  it('contains the reports that name the user as crew', async () => {
+    const alarmId = await addAlarmAnsweredBy(staff.secondMember.id);
+    await server.database.insert(reports).values({
+      alarmId,
+      type: 'Pożar traw',
+      incidentClass: 'P',
+      address: 'Polna 1',
+      vehicleIds: [],
+      crewIds: [staff.member.id],
+      authorId: staff.commander.id,
+      updatedAt: new Date(),
+    });
+    expect((await exportData(staff.member)).records.reports).toMatchObject([{ alarmId }]);
+  });
+
   it("omits other members' records", async () => {
     await addMedicalCheck(staff.member.id, '2031-01-01');
     await addMedicalCheck(staff.commander.id, '2032-01-01');
@@ -132,6 +149,19 @@ describe('account deletion', () => {
     });
     await deleteAccount(user);
     expect(await listTablesContaining(marker)).toEqual([]);
+  });
+
+  it("erases the commanders' warning that named the user as a dropped driver", async () => {
+    const title = randomUUID();
+    await notifyUsers(server.database, {
+      userIds: [staff.commander.id],
+      brigadeId: staff.brigade.id,
+      kind: 'assignmentDropped',
+      refId: await addAlarmAnsweredBy(staff.member.id),
+      title: { pl: title, en: title },
+    });
+    await deleteAccount(staff.member);
+    expect(await listTablesContaining(title)).not.toContain('notifications');
   });
 
   it('erases medical checks', async () => {

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.page,
     paddingRight: spacing.sm,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   title: {
     flex: 1,

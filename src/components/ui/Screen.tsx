@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing } from '@/constants/theme';
 
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -45,7 +46,12 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
-  const contentStyle = [styles.column, styles.content, padded && styles.padded, narrow && styles.narrow];
+  const contentStyle = [
+    styles.column,
+    styles.content,
+    padded && styles.padded,
+    narrow && styles.narrow,
+  ];
   const bannerView = banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null;
 
   return (
@@ -56,14 +62,13 @@ export function Screen({
           {offlineBanner && <OfflineBanner />}
         </View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <KeyboardAwareScrollView
             refreshControl={refreshControl}
             contentContainerStyle={styles.grow}
           >
             {bannerView}
             <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <>
             {bannerView}

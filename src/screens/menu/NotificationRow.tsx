@@ -11,7 +11,7 @@ import { faUserXmark } from '@fortawesome/free-solid-svg-icons/faUserXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Row, type IconDefinition } from '@/components/ui';
+import { AppText, Icon, Row, type IconDefinition } from '@/components/ui';
 import { createStyles, radii, useTheme, type Tone } from '@/constants/theme';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -56,7 +56,6 @@ export function NotificationRow({ notification }: { notification: Notification }
   return (
     <Row
       title={title}
-      subtitle={subtitle}
       label={[!read && t('menu.notifications.unread'), title, subtitle].filter(Boolean).join(', ')}
       leading={
         <View style={[styles.iconCircle, { backgroundColor: background }]}>
@@ -66,11 +65,21 @@ export function NotificationRow({ notification }: { notification: Notification }
       trailing={!read && <View style={styles.unreadDot} />}
       chevron={false}
       onPress={openNotification}
-    />
+    >
+      <AppText variant="caption" color="textSecondary">
+        {subtitle}
+      </AppText>
+    </Row>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  iconCircle: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  iconCircle: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
   unreadDot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: colors.accent },
 }));

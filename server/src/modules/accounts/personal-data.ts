@@ -1,4 +1,4 @@
-import { eq, or } from 'drizzle-orm';
+import { arrayContains, eq, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { alarms, deliveries, responses, timelineEntries } from '../alarms/tables.ts';
 import { sessions } from '../auth/tables.ts';
@@ -15,6 +15,8 @@ import { devices, pushJobs } from '../push/tables.ts';
 export interface PersonalDataSource {
   /** The columns of one table that reference `users`. */
   userColumns: [PgColumn, ...PgColumn[]];
+  /** An array of user ids, which has no foreign key. */
+  userListColumn?: PgColumn;
   /** `keep` is for the brigade's history, which then refers to the anonymized account. */
   onAccountDeletion: 'erase' | 'keep';
   /** Columns that the export leaves out. */
@@ -50,11 +52,14 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   { userColumns: [responses.userId, responses.recordedBy], onAccountDeletion: 'keep' },
   { userColumns: [deliveries.userId], onAccountDeletion: 'keep' },
   { userColumns: [timelineEntries.actorId, timelineEntries.userId], onAccountDeletion: 'keep' },
-  { userColumns: [reports.authorId], onAccountDeletion: 'keep' },
+  { userColumns: [reports.authorId], userListColumn: reports.crewIds, onAccountDeletion: 'keep' },
   { userColumns: [boardItems.createdBy], onAccountDeletion: 'keep' },
   { userColumns: [boardAnswers.userId], onAccountDeletion: 'erase' },
 ];
 
-export function matchUserRows({ userColumns }: PersonalDataSource, userId: string) {
-  return or(...userColumns.map((column) => eq(column, userId)));
+export function matchUserRows({ userColumns, userListColumn }: PersonalDataSource, userId: string) {
+  return or(
+    ...userColumns.map((column) => eq(column, userId)),
+    userListColumn && arrayContains(userListColumn, [userId]),
+  );
 }

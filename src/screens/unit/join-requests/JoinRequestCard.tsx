@@ -48,15 +48,15 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
       <Stack direction="row">
         <Avatar name={name} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={48} />
         <Stack fill gap="none">
-          <AppText variant="rowTitle">{name}</AppText>
-          <AppText variant="meta" color="textSecondary">
-            {request.email ?? t('auth.requests.noEmail')}
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDateTime(request.requestedAt)}
           </AppText>
         </Stack>
       </Stack>
       {request.note !== '' && <AppText>{request.note}</AppText>}
-      <AppText variant="caption" color="textSecondary">
-        {formatDateTime(request.requestedAt)}
+      <AppText variant="meta" color="textSecondary">
+        {request.email ?? t('auth.requests.noEmail')}
       </AppText>
       <Stack direction="row" gap="sm" align="stretch">
         <Button {...getButtonProps('decline')} variant="tonal" onPress={confirmDecline} />
