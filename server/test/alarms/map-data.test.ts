@@ -1,0 +1,85 @@
+import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { toPosition } from '../../../dev/sample-region/extract-builder.ts';
+import { createVillageExtract, ORIGIN } from '../osm/village-extract.ts';
+import { importExtract } from '../support/import-extract.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { WAIT_OPTIONS } from '../support/test-socket.ts';
+import {
+  createAlarmClient,
+  createDispatchFixture,
+  type DispatchFixture,
+  listPushes,
+} from './dispatch-fixture.ts';
+
+const server = useTestServer();
+let unit: DispatchFixture;
+
+beforeAll(async () => {
+  await importExtract(server.app.config, createVillageExtract());
+  const request = { from: toPosition(ORIGIN, [900, 0]), to: ORIGIN, vehicle: 'car' as const };
+  await vi.waitFor(() => server.app.router.getDurationSeconds(request), WAIT_OPTIONS);
+});
+
+beforeEach(async () => {
+  unit = await createDispatchFixture(server, ORIGIN);
+});
+
+describe('the ETA', () => {
+  async function startAlarmWithRoadEta() {
+    const alarm = await unit.startAlarm();
+    await alarm.respond(unit.member, '15');
+    await alarm.sendPosition(unit.member, toPosition(ORIGIN, [900, 0]));
+    const hasRoadEta = async () => (await alarm.getResponse(unit.member))?.etaSource === 'road';
+    await vi.waitUntil(hasRoadEta, WAIT_OPTIONS);
+    return alarm;
+  }
+
+  it('is the duration by road, beside the chosen answer', async () => {
+    const response = await (await startAlarmWithRoadEta()).getResponse(unit.member);
+    expect(response?.choice).toBe('15');
+    expect(response?.etaMin).toBeLessThanOrEqual(2);
+  });
+
+  it('falls back to the chosen minutes when the position is stale', async () => {
+    const alarm = await startAlarmWithRoadEta();
+    server.clock.advanceMinutes(2);
+    expect(await alarm.getResponse(unit.member)).toMatchObject({ etaMin: 15, etaSource: 'choice' });
+  });
+
+  it('falls back to the chosen minutes outside the routing graph', async () => {
+    const alarm = await startAlarmWithRoadEta();
+    await alarm.sendPosition(unit.member, { lat: 54, lng: 22 });
+    await vi.waitFor(async () => {
+      expect((await alarm.getResponse(unit.member))?.etaMin).toBe(15);
+    }, WAIT_OPTIONS);
+  });
+});
+
+describe('the nearest hydrants', () => {
+  it('are listed by distance from the incident', async () => {
+    const alarm = await unit.startAlarm({ type: 'Pożar', ...toPosition(ORIGIN, [80, 280]) });
+    const { items } = (await server.request(unit.member, 'GET', `${alarm.url}/hydrants`)).json();
+    expect(items).toMatchObject([{ hydrantType: 'suctionPoint' }, { diameterMm: 80 }]);
+  });
+
+  it('are empty for an alarm without coordinates', async () => {
+    const alarm = await unit.startAlarm({ type: 'Pożar' });
+    const response = await server.request(unit.member, 'GET', `${alarm.url}/hydrants`);
+    expect(response.json()).toEqual({ items: [] });
+  });
+});
+
+describe('an intake alarm', () => {
+  it('gets an approximate position and keeps its text', async () => {
+    const keysUrl = `/brigades/${unit.brigade.id}/intake-keys`;
+    const { key } = (await server.request(unit.commander, 'POST', keysUrl, { name: 'SMS' })).json();
+    const text = 'POZAR STODOLY TURBIA 99';
+    const { id } = (
+      await server.request({ token: key }, 'POST', '/intake/alarms', { text })
+    ).json();
+
+    const alarm = await createAlarmClient(server, unit.commander, id).getDetail();
+    expect(alarm).toMatchObject({ address: text, isApproximate: true, lat: expect.closeTo(52, 2) });
+    expect((await listPushes(server, unit.member))[0]?.message).toContain(text);
+  });
+});
