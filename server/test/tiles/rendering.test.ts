@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import {
@@ -6,7 +7,10 @@ import {
   type Vector,
 } from '../../../dev/sample-region/extract-builder.ts';
 import { publishMapData } from '../../src/modules/geodata/data-versions.ts';
+import { silentProgress } from '../../src/modules/imports/progress.ts';
 import { registerAddresses } from '../../src/modules/registers/tables.ts';
+import { getTileAt, getTilePath } from '../../src/modules/tiles/coordinates.ts';
+import { prerenderTiles } from '../../src/modules/tiles/prerender-tiles.ts';
 import { darkPalette, lightPalette } from '../../src/modules/tiles/style/palettes.ts';
 import { importExtract } from '../support/import-extract.ts';
 import { useTestServer } from '../support/test-server.ts';
@@ -163,6 +167,16 @@ describe('overlays', () => {
       expect(await isTransparent(response.rawPayload)).toBe(false);
     }, 20_000);
   });
+});
+
+test('pre-rendering writes the low zooms of the imported area to the cache', async () => {
+  const { config, database } = server.app;
+
+  await prerenderTiles({ config, database, progress: silentProgress });
+
+  const filePaths = await readdir(config.DATA_DIRECTORY, { recursive: true });
+  const tilePath = getTilePath(getTileAt(at(HOUSE).lat, at(HOUSE).lng, 10));
+  expect(filePaths).toContainEqual(expect.stringContaining(`base-dark/${tilePath}.png`));
 });
 
 describe('requests', () => {

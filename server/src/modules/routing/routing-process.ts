@@ -1,7 +1,5 @@
-import { type ChildProcess, fork } from 'node:child_process';
-import { createRequire } from 'node:module';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import type { ChildProcess } from 'node:child_process';
+import { forkModule } from '../../lib/fork-module.ts';
 import { RoutingError } from './errors.ts';
 import type { RoutingCall, RoutingReply, RoutingResults } from './routing-process-entry.ts';
 import type { RouteRequest } from './valhalla-query.ts';
@@ -11,11 +9,7 @@ const CALL_TIMEOUT_MS = 30_000;
 const THREAD_COUNT = 2;
 
 function forkEntry(graphDirectory: string) {
-  const extension = path.extname(import.meta.url);
-  const entryPath = fileURLToPath(new URL(`routing-process-entry${extension}`, import.meta.url));
-  const isSource = extension === '.ts';
-  return fork(entryPath, [graphDirectory], {
-    execArgv: isSource ? ['--import', createRequire(import.meta.url).resolve('tsx')] : [],
+  return forkModule(new URL('routing-process-entry', import.meta.url), [graphDirectory], {
     env: { ...process.env, UV_THREADPOOL_SIZE: String(THREAD_COUNT) },
   });
 }

@@ -34,7 +34,11 @@ function listMetatiles({ minLng, minLat, maxLng, maxLat }: BoundingBox) {
 }
 
 /** Fills the disk cache with the low zooms of the imported area, which are the slowest to render. */
-export async function prerenderTiles({ config, database, progress }: ImportContext) {
+export async function prerenderTiles({
+  config,
+  database,
+  progress,
+}: Pick<ImportContext, 'config' | 'database' | 'progress'>) {
   const bounds = await getDataBounds(database);
   if (!bounds) return;
   const metatiles = listMetatiles(bounds);

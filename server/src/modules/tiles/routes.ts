@@ -65,7 +65,7 @@ export const tileRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/tiles/orthophoto/status',
     { config: { access: 'public' }, schema: { response: { 200: orthophotoStatusSchema } } },
-    (_request, reply) =>
+    async (_request, reply) =>
       reply
         .header('cache-control', 'no-store')
         .send({ isAvailable: orthophoto.checkAvailability() }),

@@ -1,18 +1,10 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { constants, setPriority } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { forkModule } from '../../../lib/fork-module.ts';
 import type { RenderedImages, RenderRequest, RenderResponse } from './messages.ts';
 
 const RENDER_TIMEOUT_MS = 60_000;
-const MODULE_EXTENSION = path.extname(import.meta.url);
-
-function getLoaderArguments() {
-  if (MODULE_EXTENSION !== '.ts') return [];
-  return ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href];
-}
 
 /** libpq reads these variables, which keeps the password out of Mapnik's error messages. */
 function getDatabaseEnvironment(databaseUrl: string) {
@@ -24,8 +16,8 @@ function getDatabaseEnvironment(databaseUrl: string) {
     PGUSER: decodeURIComponent(url.username),
     PGPASSWORD: decodeURIComponent(url.password),
     PGDATABASE: decodeURIComponent(url.pathname.slice(1)),
-    PGSSLMODE: url.searchParams.get('sslmode'),
-    PGSSLROOTCERT: url.searchParams.get('sslrootcert'),
+    PGSSLMODE: url.searchParams.get('sslmode') ?? '',
+    PGSSLROOTCERT: url.searchParams.get('sslrootcert') ?? '',
     PGOPTIONS: `-c jit=off -c max_parallel_workers_per_gather=0 -c statement_timeout=${RENDER_TIMEOUT_MS}`,
   };
   return Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
@@ -71,8 +63,7 @@ export class RenderProcess {
   }
 
   private startChild() {
-    const child = fork(new URL(`render-main${MODULE_EXTENSION}`, import.meta.url), {
-      execArgv: getLoaderArguments(),
+    const child = forkModule(new URL('render-main', import.meta.url), [], {
       env: { ...process.env, ...getDatabaseEnvironment(this.databaseUrl) },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

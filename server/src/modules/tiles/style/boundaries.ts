@@ -2,13 +2,13 @@ import { ADMIN_LEVELS } from '../../geodata/classes.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
 import { getTolerance } from './queries.ts';
-import { interpolate, strokeLine } from './symbolizers.ts';
+import { interpolate, strokeLine, type ZoomStops } from './symbolizers.ts';
 
 /** Above this zoom the built-in borders are visibly inexact, and imported ones replace them. */
 const MAX_OUTLINE_ZOOM = 9;
 const COUNTRY_WIDTHS = { 4: 0.7, 7: 1.2, 14: 2.4 };
 
-const BOUNDARIES = [
+const BOUNDARIES: { level: number; minZoom: number; widths: ZoomStops }[] = [
   { level: ADMIN_LEVELS.gmina, minZoom: 12, widths: { 12: 0.6, 16: 1 } },
   { level: ADMIN_LEVELS.county, minZoom: 10, widths: { 10: 0.7, 16: 1.4 } },
   { level: ADMIN_LEVELS.voivodeship, minZoom: 6, widths: { 6: 0.7, 10: 1.3, 16: 2 } },

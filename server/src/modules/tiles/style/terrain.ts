@@ -2,7 +2,7 @@ import type { AREA_CLASSES } from '../../geodata/classes.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
 import { getMetatileBox, selectAreas, selectLines } from './queries.ts';
-import { fillPolygon, interpolate, strokeLine } from './symbolizers.ts';
+import { fillPolygon, interpolate, strokeLine, type ZoomStops } from './symbolizers.ts';
 
 const MAX_FOREIGN_SHADING_ZOOM = 9;
 const MIN_COAST_ZOOM = 9;
@@ -11,7 +11,7 @@ const MIN_BUILDING_ZOOM = 14;
 /** Land cover fades at low zooms, where it would compete with roads and pins. */
 const LAND_COVER_OPACITIES = { 5: 0.45, 11: 1 };
 
-const WATERWAYS = [
+const WATERWAYS: { class: string; minZoom: number; widths: ZoomStops }[] = [
   { class: 'river', minZoom: 6, widths: { 6: 0.9, 10: 1.7, 14: 3.5, 19: 16 } },
   { class: 'canal', minZoom: 12, widths: { 12: 1, 14: 2.4, 19: 12 } },
   { class: 'stream', minZoom: 12, widths: { 12: 0.6, 14: 1.2, 19: 5 } },
