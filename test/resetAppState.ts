@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 
 import { useOverlayStore } from '@/components/ui/overlay/overlayStore';
 import { configureApp } from '@/constants/config';
@@ -7,6 +7,14 @@ import { useFavoritesStore } from '@/services/local/favoritesStore';
 import { useSavedAreaStore } from '@/services/local/savedAreaStore';
 import { clearSession } from '@/services/local/sessionStore';
 import { useSettingsStore } from '@/services/local/settingsStore';
+
+// A query with a `gcTime` of its own leaves a timer behind, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(async () => {
   configureApp({ apiUrl: 'https://zastep.test' });

@@ -4,9 +4,10 @@ import { AppText, Button } from '@/components/ui';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
 import { MapCard } from './MapCard';
+import type { LocationProblem } from './useOwnPosition';
 
 interface LocationProblemCardProps {
-  problem: 'denied' | 'unavailable';
+  problem: LocationProblem;
   onClose: () => void;
 }
 

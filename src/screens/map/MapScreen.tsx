@@ -3,24 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMap, type AppMapHandle } from '@/components/map';
-import { useHomeStation } from '@/hooks/useHomeStation';
 import type { BrigadePin } from '@/models/brigadePins';
 import type { Coordinates } from '@/models/geo';
 import type { MapRegion } from '@/models/mapCamera';
 import type { ScreenProps } from '@/navigation/types';
 import type { SearchResult } from '@/services/searchService';
 
-import { FeatureCard } from './FeatureCard';
 import { LayersSheet } from './layers/LayersSheet';
 import { useMapLayers } from './layers/useMapLayers';
-import { LocationProblemCard } from './LocationProblemCard';
 import { MapFooter } from './MapFooter';
 import { MapHeader } from './MapHeader';
 import { DETAIL_ZOOM, STATION_ZOOM, useIsWideLayout } from './mapLayout';
 import { MapStatus } from './MapStatus';
 import { parseLinkedTarget } from './parseLinkedTarget';
-import { PlaceCard } from './PlaceCard';
 import { MapPanel, type PanelMode } from './search/MapPanel';
+import { SelectionCard } from './SelectionCard';
 import { StatusPill } from './StatusPill';
 import { useBrigadeMarkers } from './useBrigadeMarkers';
 import { useMapSelection } from './useMapSelection';
@@ -47,10 +44,9 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const openingTarget = useOpeningTarget();
   const linkedTarget = useMemo(() => parseLinkedTarget(params), [params]);
-  const homeStation = useHomeStation();
   const layers = useMapLayers(region?.zoom);
   const selection = useMapSelection();
-  const own = useOwnPosition();
+  const ownPosition = useOwnPosition();
   useTileStoreTrim();
 
   // New params may repeat the previous position, which `target` alone would ignore.
@@ -78,7 +74,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   }
 
   async function showOwnPosition() {
-    const position = await own.locate();
+    const position = await ownPosition.locate();
     if (position) moveTo(position, Math.max(region?.zoom ?? 0, OWN_POSITION_ZOOM));
   }
 
@@ -87,31 +83,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
     onClusterPress: (target) => mapRef.current?.moveTo(target),
   });
 
-  function renderCard() {
-    const { feature, place } = selection;
-    if (own.status === 'denied' || own.status === 'unavailable') {
-      return <LocationProblemCard problem={own.status} onClose={own.dismissStatus} />;
-    }
-    if (feature) {
-      return (
-        <FeatureCard
-          feature={feature}
-          origins={{ place, ownPosition: own.position, station: homeStation }}
-          onLocate={own.locate}
-          onClose={() => selection.selectFeature(null)}
-        />
-      );
-    }
-    if (!place) return null;
-    return (
-      <PlaceCard
-        place={place}
-        onShowHydrants={layers.enabled.hydrants ? undefined : () => layers.toggle('hydrants')}
-        onClose={() => selection.selectPlace(null)}
-      />
-    );
-  }
-
+  const hasCard = Boolean(ownPosition.problem ?? selection.feature ?? selection.place);
   const isMapCovered = panelMode !== 'closed' && !isWide;
   return (
     <View style={styles.fill}>
@@ -122,21 +94,25 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
           target={linkedTarget ?? openingTarget}
           layers={layers.drawn}
           markers={[...brigadeMarkers, ...selection.markers]}
-          ownPosition={own.position}
+          ownPosition={ownPosition.position}
           selectedFeature={selection.feature}
           onRegionChange={setRegion}
           onFeaturePress={selection.selectFeature}
           onPress={() => selection.selectFeature(null)}
         />
         <MapFooter
-          card={renderCard()}
+          card={
+            hasCard && (
+              <SelectionCard selection={selection} ownPosition={ownPosition} layers={layers} />
+            )
+          }
           onZoomBy={(zoomDelta) => mapRef.current?.zoomBy(zoomDelta)}
           onListPress={() => setPanelMode(panelMode === 'list' ? 'closed' : 'list')}
           onLayersPress={() => setIsLayersSheetOpen(true)}
           onLocatePress={showOwnPosition}
         />
         <MapHeader layers={layers}>
-          {own.status === 'locating' && <StatusPill message={t('map.location.locating')} />}
+          {ownPosition.isLocating && <StatusPill message={t('map.location.locating')} />}
           {region && (
             <MapStatus layers={layers} region={region} onZoomTo={(zoom) => moveTo(region, zoom)} />
           )}

@@ -1,41 +1,46 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import type { Coordinates } from '@/models/geo';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
-export type LocateStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
+export type LocationProblem = 'denied' | 'unavailable';
 
 /** The position stays in this hook's state: it is drawn and measured from, and never sent. */
 export function useOwnPosition() {
   const { location } = useDeviceServices();
   const [position, setPosition] = useState<Coordinates | null>(null);
-  const [status, setStatus] = useState<LocateStatus>('idle');
-  const isWatching = useIsFocused() && position !== null;
+  const [problem, setProblem] = useState<LocationProblem | null>(null);
+  const [isLocating, setIsLocating] = useState(false);
+  const hasPosition = position !== null;
 
-  useEffect(
-    () => (isWatching ? location.watchPosition(setPosition) : undefined),
-    [isWatching, location],
+  useFocusEffect(
+    useCallback(
+      () => (hasPosition ? location.watchPosition(setPosition) : undefined),
+      [hasPosition, location],
+    ),
   );
 
-  /** Resolves to null when `status` explains why there is no position. */
+  /** Resolves to null when `problem` explains why there is no position. */
   async function locate(): Promise<Coordinates | null> {
     if (position) return position;
-    setStatus('locating');
+    setProblem(null);
+    setIsLocating(true);
     try {
       if ((await location.requestPermission()) !== 'granted') {
-        setStatus('denied');
+        setProblem('denied');
         return null;
       }
       const currentPosition = await location.getCurrentPosition();
       setPosition(currentPosition);
-      setStatus('idle');
       return currentPosition;
     } catch {
-      setStatus('unavailable');
+      setProblem('unavailable');
       return null;
+    } finally {
+      setIsLocating(false);
     }
   }
 
-  return { position, status, locate, dismissStatus: () => setStatus('idle') };
+  return { position, problem, isLocating, locate, dismissProblem: () => setProblem(null) };
 }

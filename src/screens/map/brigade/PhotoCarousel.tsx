@@ -35,7 +35,7 @@ export function PhotoCarousel({ photos, height }: PhotoCarouselProps) {
         loop={hasSeveral}
         scrollEnabled={hasSeveral}
         renderWindowSize={3}
-        style={{ height }}
+        style={{ width: '100%', height }}
         onSnapToItem={setCurrentIndex}
         onConfigurePanGesture={(gesture) =>
           gesture.activeOffsetX([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])

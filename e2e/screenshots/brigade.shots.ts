@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { callApi, getDemoBrigade, signInAs } from '../support/api';
+import { test } from '../support/fixtures';
+import {
+  captureScreen,
+  forceError,
+  forceLoading,
+  forceOffline,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
+
+const UNKNOWN_FACTS = {
+  name: 'OSP Siemieniakowszczyzna-Kolonia Pierwsza',
+  ...Object.fromEntries(
+    ['inRescueSystem', 'foundedYear', 'crewCount', 'phone', 'email'].map((key) => [key, null]),
+  ),
+  vehicles: [],
+  photos: [],
+};
+
+test('filled', async ({ openApp }) => {
+  const { id } = await getDemoBrigade();
+  const page = await openApp({ path: `/app/brigades/${id}`, user: await signInAs('newcomer') });
+  await page.getByRole('switch', { name: translate('brigade.favorite') }).click();
+  await captureScreen(page, 'filled');
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'filled-end');
+});
+
+test('unknown facts', async ({ openApp }) => {
+  const { id } = await getDemoBrigade();
+  const card = { ...(await callApi<object>(null, 'GET', `/brigades/${id}`)), ...UNKNOWN_FACTS };
+  const prepare = (page: Page) => forceResponse(page, '/brigades/*', card);
+  await captureScreen(await openApp({ path: `/app/brigades/${id}`, prepare }), 'unknown-facts');
+});
+
+test('not found', async ({ openApp }) => {
+  await captureScreen(await openApp({ path: '/app/brigades/0' }), 'not-found');
+});
+
+test('loading and offline', async ({ openApp }) => {
+  const prepare = (page: Page) => forceLoading(page, '/brigades/*');
+  const page = await openApp({ path: '/app/brigades/0', prepare });
+  await captureScreen(page, 'loading');
+  await forceOffline(page);
+  await captureScreen(page, 'offline');
+});
+
+test('error', async ({ openApp }) => {
+  const prepare = (page: Page) => forceError(page, '/brigades/*');
+  const page = await openApp({ path: '/app/brigades/0', prepare });
+  await page.getByRole('button', { name: translate('ui.retry') }).waitFor();
+  await captureScreen(page, 'error');
+});

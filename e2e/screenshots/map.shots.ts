@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import { callApi, getDemoBrigade, signInAs } from '../support/api';
+import { test } from '../support/fixtures';
+import {
+  captureScreen,
+  forceError,
+  forceLoading,
+  forceOffline,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
+
+const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+
+function pressButton(page: Page, key: string) {
+  return page
+    .getByRole('button', { name: translate(key) })
+    .first()
+    .click();
+}
+
+function toggleLayer(page: Page, layer: string) {
+  return page.getByRole('checkbox', { name: translate(`map.layers.${layer}.chip`) }).click();
+}
+
+async function zoomOut(page: Page, stepCount: number) {
+  await page.getByRole('region', { name: translate('map.label') }).focus();
+  for (let step = 0; step < stepCount; step++) {
+    await page.keyboard.press('Minus');
+    await page.waitForTimeout(400);
+  }
+}
+
+async function getAddressNearStation(): Promise<string> {
+  const { lat, lng } = await getDemoBrigade();
+  const path = `/reverse-geocode?lat=${lat + 0.0005}&lng=${lng}`;
+  const user = await signInAs('member');
+  return (await callApi<{ result: { label: string } }>(user, 'GET', path)).result.label;
+}
+
+test('layers', async ({ openApp }) => {
+  const page = await openApp();
+  await toggleLayer(page, 'hydrants');
+  await toggleLayer(page, 'kmPosts');
+  await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hydrants');
+  await pressButton(page, 'map.layers.title');
+  await captureScreen(page, 'layers');
+  await page.getByText(translate('map.legend.countyRoad')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'layers-end');
+});
+
+test('country and list', async ({ openApp }) => {
+  const page = await openApp();
+  await toggleLayer(page, 'hydrants');
+  await zoomOut(page, 5);
+  await captureScreen(page, 'zoom-hint');
+  await zoomOut(page, 4);
+  await captureScreen(page, 'country');
+  await pressButton(page, 'map.list.open');
+  await captureScreen(page, 'list');
+});
+
+test('search', async ({ openApp }) => {
+  const address = await getAddressNearStation();
+  const page = await openApp();
+  const field = page.getByRole('searchbox');
+  await field.click();
+  await captureScreen(page, 'search-empty');
+  await field.fill('qqqqqq');
+  await captureScreen(page, 'search-no-results');
+  await field.fill((await getDemoBrigade()).name.replace('OSP ', ''));
+  await captureScreen(page, 'search-results');
+  await field.fill(address);
+  await page.getByRole('button', { name: address }).first().click();
+  await captureScreen(page, 'place');
+  await pressButton(page, 'map.place.showHydrants');
+  await page
+    .getByRole('button', { name: translate('map.feature.hydrant'), exact: true })
+    .first()
+    .dispatchEvent('click');
+  await captureScreen(page, 'hydrant');
+  await toggleLayer(page, 'orthophoto');
+  await captureScreen(page, 'orthophoto');
+});
+
+test('failures', async ({ openApp }) => {
+  const page = await openApp({
+    permissions: [],
+    async prepare(page) {
+      await forceError(page, '/brigade-pins');
+      await forceError(page, '/search*');
+      await forceResponse(page, '/tiles/orthophoto/status', { isAvailable: false });
+    },
+  });
+  await toggleLayer(page, 'orthophoto');
+  await page.getByText(translate('map.status.pinsFailed')).waitFor();
+  await pressButton(page, 'map.location.locate');
+  await captureScreen(page, 'errors');
+  await page.getByRole('searchbox').fill('Lipowa 12');
+  await page.getByRole('button', { name: translate('ui.retry'), exact: true }).waitFor();
+  await captureScreen(page, 'search-error');
+});
+
+test('loading', async ({ openApp }) => {
+  const page = await openApp({ prepare: (page) => forceLoading(page, '/brigade-pins') });
+  await captureScreen(page, 'loading');
+});
+
+test('offline', async ({ openApp }) => {
+  const { name, lat, lng } = await getDemoBrigade();
+  const page = await openApp({ geolocation: { latitude: lat + 0.0006, longitude: lng } });
+  await page.getByRole('button', { name }).waitFor();
+  await pressButton(page, 'map.location.locate');
+  await captureScreen(page, 'own-position');
+  await forceOffline(page);
+  await toggleLayer(page, 'hydrants');
+  await captureScreen(page, 'offline');
+  await page.getByRole('searchbox').fill(name.slice(0, 6));
+  await captureScreen(page, 'search-offline');
+});
+
+test('saved area', async ({ openApp }) => {
+  const page = await openApp();
+  await captureScreen(page, 'home');
+  await page.route('**/tiles/base-*/**', (route) => route.fulfill({ body: Buffer.alloc(20_000) }));
+  await pressButton(page, 'map.layers.title');
+  await pressButton(page, 'map.savedArea.save');
+  await captureScreen(page, 'area-saving');
+  await page
+    .getByRole('button', { name: translate('map.savedArea.remove') })
+    .waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'area-saved');
+});
+
+test('desktop', async ({ openApp }) => {
+  const { name } = await getDemoBrigade();
+  const page = await openApp({ viewport: DESKTOP_VIEWPORT });
+  await toggleLayer(page, 'hydrants');
+  await page
+    .getByRole('button', { name: translate('map.feature.hydrant'), exact: true })
+    .first()
+    .click();
+  await page.getByRole('searchbox').fill(name.replace('OSP ', ''));
+  await captureScreen(page, 'desktop-search');
+  await page.getByRole('button', { name }).last().click();
+  await captureScreen(page, 'desktop-brigade');
+});
