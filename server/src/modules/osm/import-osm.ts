@@ -2,9 +2,10 @@ import path from 'node:path';
 import { OperatorError } from '../../lib/errors.ts';
 import { publishMapData } from '../geodata/data-versions.ts';
 import type { ImportContext } from '../imports/run-import.ts';
-import { importOsmRegisters } from '../registers/import-osm-registers.ts';
+import { importOsmStations } from '../registers/import-osm-stations.ts';
 import { buildGraph } from '../routing/build-graph.ts';
 import { installGraph } from '../routing/graph-directory.ts';
+import { rebuildSearchIndex } from '../search/indexing/rebuild-index.ts';
 import { generalizeMapData } from '../tiles/generalization/generalize-map-data.ts';
 import { loadExtract } from './load-extract.ts';
 import { prepareTables } from './prepare-tables.ts';
@@ -29,36 +30,40 @@ function checkCoverage({ summary }: ImportContext) {
   );
 }
 
-async function buildIndexesAndGraph(context: ImportContext, roadFilePath: string) {
-  const graphDirectory = path.join(context.workDirectory, 'graph');
-  // Both must have ended before a failure of one starts the clean-up.
-  const results = await Promise.allSettled([
-    buildGraph(roadFilePath, graphDirectory, context.progress),
-    prepareTables(context.database),
-  ]);
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
-  return graphDirectory;
+/** `pendingGraph` resolves to the graph's directory; the database works while it is being built. */
+async function deriveAndPublish(context: ImportContext, pendingGraph: Promise<string>) {
+  const { config, database, progress } = context;
+  progress.startStage('Indexing the map');
+  await prepareTables(database);
+  await database.transaction(async (transaction) => {
+    await selectStagingTables(transaction);
+    progress.startStage('Generalising the map');
+    await generalizeMapData(transaction);
+    await rebuildSearchIndex(transaction, progress);
+    progress.startStage('Finishing the routing graph');
+    await installGraph(transaction, config.DATA_DIRECTORY, await pendingGraph);
+    // Last, because the row locks on brigades block their edits until the commit.
+    await importOsmStations(transaction, context);
+    await publishMapData(transaction);
+    await publishStagingTables(transaction);
+  });
 }
 
 /** Replaces the map, the data derived from it and the routing graph in one transaction. */
 export async function importOsm(context: ImportContext, options: OsmImportOptions = {}) {
-  const { config, database, workDirectory } = context;
+  const { database, workDirectory } = context;
   const roadFilePath = path.join(workDirectory, 'routable-roads.osm.pbf');
+  const graphBuild = new AbortController();
   await createStagingTables(database);
   try {
     await loadExtract(context, roadFilePath);
     if (!options.allowSmaller) checkCoverage(context);
-    const graphDirectory = await buildIndexesAndGraph(context, roadFilePath);
-    await database.transaction(async (transaction) => {
-      await selectStagingTables(transaction);
-      await importOsmRegisters(transaction, context);
-      context.progress.startStage('Generalising the map');
-      await generalizeMapData(transaction);
-      await installGraph(transaction, config.DATA_DIRECTORY, graphDirectory);
-      await publishMapData(transaction);
-      await publishStagingTables(transaction);
-    });
+    const pendingGraph = buildGraph(roadFilePath, workDirectory, graphBuild.signal);
+    // An early failure is reported when `deriveAndPublish` awaits the graph.
+    pendingGraph.catch(() => undefined);
+    await deriveAndPublish(context, pendingGraph);
   } finally {
+    graphBuild.abort();
     await dropStagingTables(database);
   }
 }

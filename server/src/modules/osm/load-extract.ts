@@ -31,8 +31,8 @@ export async function loadExtract(context: ImportContext, roadFilePath: string) 
   try {
     progress.startStage('Reading the extract', file.blocks.length);
     for await (const relation of file.readRelations()) loader.registerMembers(relation);
-    for (const block of file.blocks) {
-      for (const element of await file.readBlock(block)) loader.load(element);
+    for await (const elements of file.readBlocks()) {
+      for (const element of elements) loader.load(element);
       for (const writer of writers) await writer.flush();
       progress.advance(1);
     }

@@ -21,12 +21,17 @@ class NodeChunk {
   readonly lats = new Int32Array(CHUNK_CAPACITY);
   readonly lons = new Int32Array(CHUNK_CAPACITY);
   readonly marks = new Uint8Array(CHUNK_CAPACITY);
+  private lastIndex = 0;
 
   constructor(readonly firstId: number) {}
 
   findIndex(id: number) {
-    const index = searchSorted(this.idOffsets, this.length, id - this.firstId);
-    return this.idOffsets[index] === id - this.firstId ? index : undefined;
+    const idOffset = id - this.firstId;
+    // The nodes of a way were usually created together, so the next one is worth a try.
+    const nextIndex = this.lastIndex + 1;
+    const isNext = nextIndex < this.length && this.idOffsets[nextIndex] === idOffset;
+    this.lastIndex = isNext ? nextIndex : searchSorted(this.idOffsets, this.length, idOffset);
+    return this.idOffsets[this.lastIndex] === idOffset ? this.lastIndex : undefined;
   }
 
   getNode(index: number): OsmNode {

@@ -6,10 +6,12 @@ import { parseRoadRefs } from '../osm/tag-values.ts';
 // one-way streets. So the graph is built from rewritten tags: legal access bans are lifted for
 // trucks, while directions, turn restrictions and size limits stay.
 
-const ACCESS_KEY_PATTERN =
-  /^(access|vehicle|motor_vehicle|motorcar|hgv|goods|locked)(:conditional)?$/;
+/** What Valhalla needs besides access. Every further tag would slow the graph build. */
+const ROAD_KEY_PATTERN =
+  /^(highway|name|junction|surface|tracktype|smoothness|bridge|tunnel|ford|lanes|oneway(:.*)?|max.*)$/;
+const ACCESS_KEY_PATTERN = /^(access|vehicle|motor_vehicle|motorcar)$/;
 const CAR_BANS = ['no', 'forestry', 'agricultural', 'emergency'];
-const MINOR_CLASSES = ['unclassified', 'residential', 'pedestrian', 'service', 'track'];
+const MINOR_CLASSES = ['unclassified', 'residential', 'service'];
 const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'chain'];
 const OPENABLE_BOLLARDS = ['removable', 'foldable', 'rising'];
 
@@ -18,8 +20,13 @@ const TRACK_SPEEDS: Tags = { grade1: '40', grade2: '30', grade3: '20', grade4: '
 const DEFAULT_TRACK_SPEED = '20';
 const WALKWAY_SPEED = '10';
 
-function omitTags(tags: Tags, isOmitted: (key: string) => boolean): Tags {
-  return Object.fromEntries(Object.entries(tags).filter(([key]) => !isOmitted(key)));
+function pickTags(tags: Tags, keyPattern: RegExp) {
+  const picked: Tags = {};
+  for (const key in tags) {
+    // The graph builder crashes on a NUL character.
+    if (keyPattern.test(key)) picked[key] = tags[key]?.replaceAll('\0', '');
+  }
+  return picked;
 }
 
 const isEmergencyRoute = (tags: Tags) =>
@@ -29,40 +36,33 @@ const hasCarBan = (tags: Tags) =>
   CAR_BANS.includes(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? '');
 
 /** Members' own cars share the graph, and a ban on cars still holds for them. */
-function grantAccess(tags: Tags, isClosedToCars: boolean): Tags {
-  return {
-    ...omitTags(tags, (key) => ACCESS_KEY_PATTERN.test(key)),
-    motor_vehicle: 'yes',
-    hgv: 'yes',
-    motorcar: isClosedToCars ? 'no' : 'yes',
-  };
+function createAccessTags(isClosedToCars: boolean): Tags {
+  return { motor_vehicle: 'yes', hgv: 'yes', motorcar: isClosedToCars ? 'no' : 'yes' };
 }
 
-/** Returns the tags that the graph is built from, or undefined for a way that no engine can use. */
-export function getRoutingWayTags(wayTags: Tags): Tags | undefined {
-  if (wayTags.route === 'ferry') return wayTags;
-  const roadClass = getRoadClass(wayTags);
-  if (!roadClass || wayTags.highway === 'steps' || wayTags.emergency === 'no') return undefined;
-  if (roadClass === 'path' && !isEmergencyRoute(wayTags)) return undefined;
-
-  const tags: Tags = {
-    ...wayTags,
-    ref: roadClass === 'track' ? undefined : parseRoadRefs(wayTags).ref,
-  };
-  if (!MINOR_CLASSES.includes(roadClass) && !isEmergencyRoute(tags)) {
-    // A main road that is closed to all traffic is usually being rebuilt. Truck bans do not apply.
-    return omitTags(tags, (key) => key.startsWith('hgv'));
-  }
+function getWayOverrides(tags: Tags, roadClass: string): Tags {
   if (roadClass === 'path' || roadClass === 'pedestrian') {
-    return { ...grantAccess(tags, true), highway: 'service', 'maxspeed:practical': WALKWAY_SPEED };
+    return { highway: 'service', 'maxspeed:practical': WALKWAY_SPEED, ...createAccessTags(true) };
   }
   if (roadClass === 'track') {
     const speed = TRACK_SPEEDS[tags.tracktype ?? ''] ?? DEFAULT_TRACK_SPEED;
-    return { 'maxspeed:practical': speed, ...grantAccess(tags, hasCarBan(tags)) };
+    return { 'maxspeed:practical': speed, ...createAccessTags(hasCarBan(tags)) };
   }
-  const isFireRoad = tags.service === 'emergency_access';
-  // Valhalla keeps through traffic off driveways and parking aisles, so `service` is dropped.
-  return { ...grantAccess(tags, isFireRoad || hasCarBan(tags)), service: undefined };
+  // A main road that is closed to all traffic is usually being rebuilt, so its ban stays.
+  const isOpened = MINOR_CLASSES.includes(roadClass) || isEmergencyRoute(tags);
+  const accessTags = isOpened
+    ? createAccessTags(tags.service === 'emergency_access' || hasCarBan(tags))
+    : pickTags(tags, ACCESS_KEY_PATTERN);
+  return { ref: parseRoadRefs(tags).ref, ...accessTags };
+}
+
+/** Returns the tags that the graph is built from, or undefined for a way that no engine can use. */
+export function getRoutingWayTags(tags: Tags): Tags | undefined {
+  if (tags.route === 'ferry') return tags;
+  const roadClass = getRoadClass(tags);
+  if (!roadClass || tags.highway === 'steps' || tags.emergency === 'no') return undefined;
+  if (roadClass === 'path' && !isEmergencyRoute(tags)) return undefined;
+  return Object.assign(pickTags(tags, ROAD_KEY_PATTERN), getWayOverrides(tags, roadClass));
 }
 
 /** Returns the tags of a node that affects routing: a barrier, a signal or a junction. */
@@ -73,9 +73,9 @@ export function getRoutingNodeTags(tags: Tags): Tags | undefined {
     return isRelevant.includes(highway ?? '') ? tags : undefined;
   }
   if (tags.emergency === 'no') return { barrier, access: 'no' };
-  if (GATES.includes(barrier)) return grantAccess(tags, hasCarBan(tags));
+  if (GATES.includes(barrier)) return { barrier, ...createAccessTags(hasCarBan(tags)) };
   if (isEmergencyRoute(tags) || OPENABLE_BOLLARDS.includes(tags.bollard ?? '')) {
-    return grantAccess({ barrier: 'gate' }, true);
+    return { barrier: 'gate', ...createAccessTags(true) };
   }
   return tags;
 }

@@ -49,8 +49,6 @@ export function createValhallaConfig(graphDirectory: string) {
       tile_dir: graphDirectory,
       max_cache_size: TILE_CACHE_BYTES,
       use_lru_mem_cache: true,
-      include_bicycle: false,
-      include_pedestrian: false,
       // Without this, a missing database of countries makes the graph assume left-hand traffic.
       data_processing: { use_admin_db: false },
     },

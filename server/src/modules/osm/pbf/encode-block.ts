@@ -27,10 +27,14 @@ const encodeDeltas = (values: number[]) =>
 const encodeDegrees = (values: number[]) =>
   encodeDeltas(values.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)));
 
-function encodeTags(tags: Tags = {}, strings: StringTable) {
-  return Object.entries(tags).flatMap(([key, value]) =>
-    key && value ? [{ key: strings.getIndex(key), value: strings.getIndex(value) }] : [],
-  );
+function encodeTags(tags: Tags | undefined, strings: StringTable) {
+  const encodedTags = [];
+  for (const key in tags) {
+    const value = tags[key];
+    if (key && value)
+      encodedTags.push({ key: strings.getIndex(key), value: strings.getIndex(value) });
+  }
+  return encodedTags;
 }
 
 function writeNodes(nodes: OsmNode[], strings: StringTable, writer: PbfWriter) {

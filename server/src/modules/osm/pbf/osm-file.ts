@@ -1,4 +1,5 @@
 import { type FileHandle, open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
 import { parse } from 'osm-pbf-parser-node';
@@ -11,6 +12,7 @@ import type { OsmElement } from '../elements.ts';
 
 const LENGTH_PREFIX_BYTES = 4;
 const MAX_HEADER_BYTES = 64 * 1024;
+const READ_AHEAD_BLOCK_COUNT = 4;
 const inflateAsync = promisify(inflate);
 
 export interface BlockLocation {
@@ -99,19 +101,18 @@ export class OsmFile {
     }
   }
 
-  async readBlock(block: BlockLocation) {
-    const bytes = await readBytes(this.file, block);
-    try {
-      return parse(await decompressBlob(bytes), {}) as OsmElement[];
-    } catch (error) {
-      throw new OperatorError(`The file is damaged at byte ${block.offset} (${String(error)}).`);
-    }
+  /** Yields the elements of each block. The next ones are inflated while the caller works. */
+  async *readBlocks(blocks = this.blocks) {
+    const inflatedBlocks = Readable.from(blocks).map(
+      (block: BlockLocation) => this.inflateBlock(block),
+      { concurrency: READ_AHEAD_BLOCK_COUNT },
+    );
+    for await (const bytes of inflatedBlocks) yield parse(bytes, {}) as OsmElement[];
   }
 
   /** Relations end a sorted file, so this reads backwards and skips nearly all of it. */
   async *readRelations() {
-    for (const block of this.blocks.toReversed()) {
-      const elements = await this.readBlock(block);
+    for await (const elements of this.readBlocks(this.blocks.toReversed())) {
       const relations = elements.filter((element) => element.type === 'relation');
       yield* relations;
       if (relations.length < elements.length) return;
@@ -120,5 +121,12 @@ export class OsmFile {
 
   close() {
     return this.file.close();
+  }
+
+  private async inflateBlock(block: BlockLocation) {
+    const bytes = await readBytes(this.file, block);
+    return decompressBlob(bytes).catch((error: unknown) => {
+      throw new OperatorError(`The file is damaged at byte ${block.offset} (${String(error)}).`);
+    });
   }
 }
