@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { toPosition } from '../../../dev/sample-region/extract-builder.ts';
-import { createVillageExtract, ORIGIN } from '../osm/village-extract.ts';
+import { ExtractBuilder, toPosition } from '../../../dev/sample-region/extract-builder.ts';
+import { parsePoints } from '../../../dev/sample-region/vectors.ts';
 import { importExtract } from '../support/import-extract.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { WAIT_OPTIONS } from '../support/test-socket.ts';
@@ -11,13 +11,24 @@ import {
   listPushes,
 } from './dispatch-fixture.ts';
 
+const ORIGIN = { lat: 52.11, lng: 19.11 };
 const server = useTestServer();
 let unit: DispatchFixture;
 
+function createVillageExtract() {
+  const extract = new ExtractBuilder(ORIGIN);
+  for (const path of ['-500,0 0,0 500,0 1000,0', '0,0 0,500 500,500', '500,500 500,0']) {
+    extract.addWay(parsePoints(path), { highway: 'tertiary' });
+  }
+  extract.addNode([0, 200], { place: 'village', name: 'Turbia' });
+  extract.addNode([20, 90], { 'addr:place': 'Turbia', 'addr:housenumber': '12' });
+  extract.addNode([8, 100], { emergency: 'fire_hydrant', 'fire_hydrant:diameter': '80' });
+  extract.addNode([80, 300], { emergency: 'suction_point' });
+  return extract;
+}
+
 beforeAll(async () => {
   await importExtract(server.app.config, createVillageExtract());
-  const request = { from: toPosition(ORIGIN, [900, 0]), to: ORIGIN, vehicle: 'car' as const };
-  await vi.waitFor(() => server.app.router.getDurationSeconds(request), WAIT_OPTIONS);
 });
 
 beforeEach(async () => {
@@ -79,7 +90,11 @@ describe('an intake alarm', () => {
     ).json();
 
     const alarm = await createAlarmClient(server, unit.commander, id).getDetail();
-    expect(alarm).toMatchObject({ address: text, isApproximate: true, lat: expect.closeTo(52, 2) });
+    expect(alarm).toMatchObject({
+      address: text,
+      isApproximate: true,
+      lat: expect.closeTo(ORIGIN.lat, 2),
+    });
     expect((await listPushes(server, unit.member))[0]?.message).toContain(text);
   });
 });

@@ -30,7 +30,7 @@ async function withdrawFormerMember(app: FastifyInstance, userId: string, brigad
 }
 
 export function registerBackgroundTasks(app: FastifyInstance) {
-  app.pushSender.onResults((results) => recordPushResults(app.database, results));
+  app.pushSender.onResults(recordPushResults);
   app.jobs.handle(resendAlarmPushJob, ({ alarmId }) => resendOnSchedule(app, alarmId));
   app.jobs.schedule(endInvalidSharingJob, '* * * * *', () => endInvalidSharing(app));
   app.events.subscribe(sessionRevokedEvent, ({ sessionId }) =>

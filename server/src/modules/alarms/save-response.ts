@@ -10,7 +10,7 @@ import { dropAssignment } from './assignment.ts';
 import { publishParticipantChanges } from './events.ts';
 import { lockActiveAlarm } from './repository.ts';
 import { toAlarmResponse } from './response-view.ts';
-import type { NewResponse } from './schemas.ts';
+import type { AlarmResponse, NewResponse } from './schemas.ts';
 import { getSharingStartValues, NO_SHARING } from './sharing.ts';
 import { type AlarmRow, type ResponseChoice, type ResponseRow, responses } from './tables.ts';
 
@@ -66,13 +66,27 @@ async function upsertResponse(
   }
   await cancelPushes(transaction, alarm.id, [userId]);
   if (choice === 'no') await dropAssignment(transaction, alarm, userId, now);
-  await publishParticipantChanges(transaction, [{ ...savedRow, brigadeId: alarm.brigadeId }]);
   return toAlarmResponse(savedRow, now);
 }
 
-/** "Not coming" may remove an assignment, which changes the alarm's row. */
-function lockAlarmForResponse(transaction: Executor, alarmId: string, choice: ResponseChoice) {
-  return lockActiveAlarm(transaction, alarmId, choice === 'no' ? 'no key update' : 'share');
+/**
+ * Publishes after the commit, because PostgreSQL commits notifying transactions one at a time.
+ * If the server dies in between, the client has no acknowledgement and sends the answer again.
+ */
+async function commitResponse(
+  database: Executor,
+  alarmId: string,
+  choice: ResponseChoice,
+  writeResponse: (transaction: Executor, alarm: AlarmRow) => Promise<AlarmResponse>,
+) {
+  // "Not coming" may remove an assignment, which changes the alarm's row.
+  const lockStrength = choice === 'no' ? 'no key update' : 'share';
+  const { brigadeId, response } = await database.transaction(async (transaction) => {
+    const alarm = await lockActiveAlarm(transaction, alarmId, lockStrength);
+    return { brigadeId: alarm.brigadeId, response: await writeResponse(transaction, alarm) };
+  });
+  await publishParticipantChanges(database, [{ ...response, brigadeId }]);
+  return response;
 }
 
 /** The caller has verified the session's membership. */
@@ -83,8 +97,7 @@ export function saveOwnResponse(
   response: NewResponse,
 ) {
   const now = app.clock.now();
-  return app.database.transaction(async (transaction) => {
-    const alarm = await lockAlarmForResponse(transaction, alarmId, response.choice);
+  return commitResponse(app.database, alarmId, response.choice, async (transaction, alarm) => {
     const tapTime = getTapTime(response, alarm, now);
     const values = {
       ...getSharingStartValues(alarm, session.id, now),
@@ -108,8 +121,7 @@ export function saveResponseForMember(
   response: { userId: string; choice: ResponseChoice; recordedBy: string },
 ) {
   const now = app.clock.now();
-  return app.database.transaction(async (transaction) => {
-    const alarm = await lockAlarmForResponse(transaction, alarmId, response.choice);
+  return commitResponse(app.database, alarmId, response.choice, async (transaction, alarm) => {
     const membership = await findActiveMembership(transaction, response.userId, { alarmId });
     if (!membership) throw new NotFoundError('Active membership');
     const values = { ...response, respondedAt: now, responseSessionId: null, updatedAt: now };

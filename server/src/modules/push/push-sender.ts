@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
+import { createDatabase, type Executor } from '../../database/client.ts';
 import { coalesceRuns } from '../../lib/coalesce.ts';
 import { claimDueJobs, deleteJobs, pushQueuedEvent, scheduleRetry } from './push-queue.ts';
 import { attemptJobs, type PushResult } from './send-attempt.ts';
@@ -10,7 +11,7 @@ const POLL_INTERVAL_MS = 1000;
 const BATCH_SIZE = 100;
 const MAX_RUNNING_BATCH_COUNT = 64;
 
-type ResultListener = (results: PushResult[]) => Promise<void>;
+type ResultListener = (executor: Executor, results: PushResult[]) => Promise<void>;
 
 class PushSender {
   isRelayAvailable = true;
@@ -20,7 +21,12 @@ class PushSender {
   private readonly resultListeners: ResultListener[] = [];
   private readonly startDueJobs = coalesceRuns(() => this.claimAndStartBatches());
 
-  constructor(private readonly app: FastifyInstance) {}
+  /** A pool of its own, so that a siren never queues behind answers and positions. */
+  private readonly database;
+
+  constructor(private readonly app: FastifyInstance) {
+    this.database = createDatabase(app.config.DATABASE_URL, { max: 3 });
+  }
 
   /** Listeners run before a job is completed, so a failure in one repeats the attempt. */
   onResults(listener: ResultListener) {
@@ -41,9 +47,11 @@ class PushSender {
   }
 
   async stop() {
+    if (this.isStopped) return;
     this.isStopped = true;
     clearInterval(this.pollTimer);
     await this.flush();
+    await this.database.$client.end();
   }
 
   private async claimAndStartBatches() {
@@ -51,7 +59,7 @@ class PushSender {
       if (this.runningBatches.size >= MAX_RUNNING_BATCH_COUNT) {
         await Promise.race(this.runningBatches);
       }
-      const jobs = await claimDueJobs(this.app.database, this.app.clock.now(), BATCH_SIZE);
+      const jobs = await claimDueJobs(this.database, this.app.clock.now(), BATCH_SIZE);
       if (jobs.length === 0) return;
       const batch = this.sendBatch(jobs)
         .catch((error) => this.logError(error))
@@ -62,16 +70,16 @@ class PushSender {
   }
 
   private async sendBatch(jobs: PushJob[]) {
-    const { database, clock } = this.app;
-    const { results, wasRelayCalled, relayError } = await attemptJobs(this.app, jobs);
+    const { app, database } = this;
+    const { results, wasRelayCalled, relayError } = await attemptJobs(app, database, jobs);
     if (wasRelayCalled) this.isRelayAvailable = !relayError;
     if (relayError) this.logError(relayError);
 
-    for (const listener of this.resultListeners) await listener(results);
+    for (const listener of this.resultListeners) await listener(database, results);
     const completedJobs = results.filter((result) => !result.shouldRetry).map(({ job }) => job);
     await deleteJobs(database, completedJobs);
     for (const { job, shouldRetry } of results) {
-      if (shouldRetry) await scheduleRetry(database, job, clock.now());
+      if (shouldRetry) await scheduleRetry(database, job, app.clock.now());
     }
   }
 

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import type { Executor } from '../../database/client.ts';
 import { listDevices } from './devices.ts';
 import type { SendOutcome } from './push-gateway.ts';
 import { type Device, devices, type PushJob } from './tables.ts';
@@ -55,9 +56,9 @@ async function sendJob(app: FastifyInstance, job: PushJob, candidateDevices: Dev
 }
 
 /** Sends the jobs to their users' current devices, and deletes the devices with dead tokens. */
-export async function attemptJobs(app: FastifyInstance, jobs: PushJob[]) {
+export async function attemptJobs(app: FastifyInstance, database: Executor, jobs: PushJob[]) {
   const userIds = jobs.map((job) => job.userId);
-  const candidateDevices = await listDevices(app.database, userIds);
+  const candidateDevices = await listDevices(database, userIds);
   const attempts = await Promise.all(jobs.map((job) => sendJob(app, job, candidateDevices)));
 
   const deviceResults = attempts.flatMap((attempt) => attempt.deviceResults);
@@ -66,7 +67,7 @@ export async function attemptJobs(app: FastifyInstance, jobs: PushJob[]) {
     .filter((device) => deadDeviceIds.includes(device.id))
     .map((device) => device.token);
   if (deadTokens.length > 0) {
-    await app.database.delete(devices).where(inArray(devices.token, deadTokens));
+    await database.delete(devices).where(inArray(devices.token, deadTokens));
   }
   return {
     results: attempts.map((attempt) => attempt.result),
