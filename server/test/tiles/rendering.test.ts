@@ -25,6 +25,7 @@ import {
 /** About 2 km inland from the built-in coastline. */
 const ORIGIN = { lat: 54.81, lng: 18.05 };
 const FOREST: Vector = [0, -12_000];
+const ISLAND: Vector = [0, 40_000];
 const HOUSE: Vector = [1000, -3000];
 const at = (point: Vector) => toPosition(ORIGIN, point);
 const server = useTestServer();
@@ -48,6 +49,7 @@ beforeAll(async () => {
     ],
     { natural: 'coastline' },
   );
+  extract.addArea(listCorners(ISLAND, 500), { natural: 'coastline' });
   extract.addArea(listCorners(FOREST, 3000), { landuse: 'forest' });
   extract.addArea(listCorners(HOUSE, 10), {
     building: 'yes',
@@ -94,6 +96,8 @@ describe('base map', () => {
     ['a national road', at([500, -5000]), 14, lightPalette.primaryRoad],
     ['a building', at(HOUSE), 19, lightPalette.building],
     ['sea to the right of the imported coastline', at([0, -800]), 14, lightPalette.water],
+    ['an island', at(ISLAND), 14, lightPalette.land],
+    ['sea around an island', at([0, 44_000]), 14, lightPalette.water],
     ['land to the left of the imported coastline', at([0, -1200]), 14, lightPalette.land],
   ])('shows %s', async (_description, position, zoom, expectedColor) => {
     const color = await getColorAt(server, 'base-light', position, zoom);

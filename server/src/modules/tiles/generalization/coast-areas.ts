@@ -16,7 +16,9 @@ export async function insertCoastAreas(transaction: Executor) {
     with coast as (select ST_LineMerge(ST_Collect(geom)) as geom from osm_coastlines),
     corridor as (
       select ST_Difference(
-        ST_Buffer(ST_Simplify(geom, 200, true), ${CORRIDOR_RADIUS}::float),
+        -- By segment, because GEOS leaves a hole in the buffer of a small closed ring.
+        (select ST_Union(ST_Buffer(segment.geom, ${CORRIDOR_RADIUS}::float, 3))
+          from ST_DumpSegments(ST_Simplify(coast.geom, 500, true)) as segment),
         ST_Buffer(ST_Boundary(geom), ${CORRIDOR_RADIUS * 1.1}::float)
       ) as geom from coast
     ),
