@@ -55,7 +55,10 @@ program
   .option('--terc <source>', 'TERC (zip or CSV), for the names of gminas', resolveLocation)
   .addOption(encodingOption)
   .action((source: string, options: AddressImportOptions) =>
-    importSource((context) => importAddresses(context, options), source),
+    importSource(async (context) => {
+      await importAddresses(context, options);
+      await prerenderTiles(context);
+    }, source),
   );
 
 program
