@@ -34,7 +34,10 @@ export class RoadFileWriter {
   }
 
   addRelation(relation: OsmRelation) {
-    if (relation.tags?.type === 'restriction') this.file.add(relation);
+    if (relation.tags?.type !== 'restriction') return;
+    // Valhalla ignores `only_u_turn`. The members define the turn, so another `only_` value works.
+    const restriction = relation.tags.restriction?.replace('only_u_turn', 'only_left_turn');
+    this.file.add({ ...relation, tags: { ...relation.tags, restriction } });
   }
 
   finish() {
