@@ -45,6 +45,8 @@ test('layers', async ({ openApp }) => {
   await toggleLayer(page, 'kmPosts');
   await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'hydrants');
+  await toggleLayer(page, 'orthophoto');
+  await captureScreen(page, 'orthophoto-village');
   await pressButton(page, 'map.layers.title');
   await captureScreen(page, 'layers');
   await page.getByText(translate('map.legend.countyRoad')).scrollIntoViewIfNeeded();
@@ -116,6 +118,7 @@ test('offline', async ({ openApp }) => {
   await captureScreen(page, 'own-position');
   await forceOffline(page);
   await toggleLayer(page, 'hydrants');
+  await page.getByText(translate('map.status.hydrant.notSaved')).waitFor();
   await captureScreen(page, 'offline');
   await page.getByRole('searchbox').fill(name.slice(0, 6));
   await captureScreen(page, 'search-offline');
@@ -146,4 +149,6 @@ test('desktop', async ({ openApp }) => {
   await captureScreen(page, 'desktop-search');
   await page.getByRole('button', { name }).last().click();
   await captureScreen(page, 'desktop-brigade');
+  await pressButton(page, 'ui.back');
+  await captureScreen(page, 'desktop');
 });

@@ -12,6 +12,16 @@ import { LeafletPolyline } from './LeafletPolyline';
 import { LeafletTileLayer } from './LeafletTileLayer';
 import { useLeafletCamera } from './useLeafletCamera';
 
+/** Leaflet throws at the end of a zoom animation when its map has been removed meanwhile. */
+function createMapRemover(map: LeafletMap): () => void {
+  let isZooming = false;
+  map.on({ zoomanim: () => (isZooming = true), zoomend: () => (isZooming = false) });
+  return () => {
+    if (isZooming) map.once('moveend', () => map.remove());
+    else map.remove();
+  };
+}
+
 function LeafletContent({ map, ...props }: MapViewProps & { map: LeafletMap }) {
   useLeafletCamera(map, props);
 
@@ -62,7 +72,7 @@ export function LeafletMapView(props: MapViewProps) {
         keyboard: isInteractive,
       });
       setMap(leafletMap);
-      return () => void leafletMap.remove();
+      return createMapRemover(leafletMap);
     },
     [initialMove, isInteractive],
   );

@@ -10,7 +10,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   rotate: calc(-1 * var(--map-heading, 0deg));
   transition: rotate var(--map-rotation-duration, 0ms) linear;
   background: none;

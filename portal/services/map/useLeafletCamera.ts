@@ -8,9 +8,12 @@ const GESTURE_EVENT_TYPES = ['pointerdown', 'wheel', 'keydown'];
 /** Leaflet cannot rotate a map, so CSS rotates a square container that covers the frame. */
 function layOutContainer(map: LeafletMap, size: MapViewProps['size'], isRotated: boolean): void {
   const diagonal = Math.ceil(Math.hypot(size.width, size.height));
+  const { width, height } = isRotated ? { width: diagonal, height: diagonal } : size;
   const { style } = map.getContainer();
-  style.width = `${isRotated ? diagonal : size.width}px`;
-  style.height = `${isRotated ? diagonal : size.height}px`;
+  style.width = `${width}px`;
+  style.height = `${height}px`;
+  // Margins snap to pixels. A translation by half a pixel shows seams between the tiles.
+  style.margin = `${-height / 2}px 0 0 ${-width / 2}px`;
   map.invalidateSize();
 }
 

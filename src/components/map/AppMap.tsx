@@ -82,7 +82,7 @@ export function AppMap({
     lat: feature.lat,
     lng: feature.lng,
     label: getFeatureName(feature, t),
-    zIndex: MARKER_Z_INDEXES.feature,
+    zIndex: MARKER_Z_INDEXES[feature.kind],
     onPress: onFeaturePress && (() => onFeaturePress(feature)),
   }));
   if (selectedFeature) {

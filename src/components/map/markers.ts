@@ -7,11 +7,12 @@ import type { MapFeature } from '@/services/mapService';
 
 export const MARKER_Z_INDEXES = {
   selection: 0,
-  feature: 1,
-  station: 2,
-  responder: 3,
-  destination: 4,
-  ownPosition: 5,
+  hydrant: 1,
+  kmPost: 2,
+  station: 3,
+  responder: 4,
+  destination: 5,
+  ownPosition: 6,
 };
 
 export function getStationIcon({

@@ -33,7 +33,13 @@ export function SummaryStrip({ items, unknownLabel = '—' }: SummaryStripProps)
           ]}
         >
           {value === null ? (
-            <AppText variant="meta" color="textSecondary" align="center" style={styles.unknown}>
+            <AppText
+              variant="meta"
+              weight="semibold"
+              color="textSecondary"
+              align="center"
+              style={styles.unknown}
+            >
               {unknownLabel}
             </AppText>
           ) : (

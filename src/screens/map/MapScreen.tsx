@@ -73,6 +73,11 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
     openBrigade(pin.id);
   }
 
+  function dismissOverlays() {
+    selection.selectFeature(null);
+    setPanelMode('closed');
+  }
+
   async function showOwnPosition() {
     const position = await ownPosition.locate();
     if (position) moveTo(position, Math.max(region?.zoom ?? 0, OWN_POSITION_ZOOM));
@@ -98,7 +103,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
           selectedFeature={selection.feature}
           onRegionChange={setRegion}
           onFeaturePress={selection.selectFeature}
-          onPress={() => selection.selectFeature(null)}
+          onPress={dismissOverlays}
         />
         <MapFooter
           card={

@@ -1,11 +1,15 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { createStyles, radii, sizes, spacing, useTheme } from '@/constants/theme';
 
 import { AppText } from '../AppText';
 import { subscribeToDismissal } from './overlayStore';
+
+/** Leaves a strip of the backdrop above a long sheet, so that a tap can always close it. */
+const MAX_HEIGHT_RATIO = 0.85;
 
 export interface SheetProps {
   visible: boolean;
@@ -25,6 +29,7 @@ export function SheetFrame({
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   const hideSheet = useCallback(() => {
@@ -51,7 +56,11 @@ export function SheetFrame({
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={overlay}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {title ? (
           <AppText variant="section" role="heading" aria-level={2}>
             {title}

@@ -12,6 +12,7 @@ import { BrigadeBanner } from './BrigadeBanner';
 import { BrigadeContact } from './BrigadeContact';
 import { BrigadeSummary } from './BrigadeSummary';
 import { BrigadeVehicles } from './BrigadeVehicles';
+import { ContactButtons } from './ContactButtons';
 import { JoinButton, useJoinState } from './JoinButton';
 import { useShareBrigade } from './useShareBrigade';
 
@@ -59,8 +60,9 @@ export function BrigadeCardScreen({ navigation, route }: ScreenProps<'BrigadeCar
           {(card) => (
             <>
               <BrigadeSummary brigade={card} />
-              <BrigadeContact brigade={card} />
+              <ContactButtons brigade={card} />
               <BrigadeVehicles vehicles={card.vehicles} />
+              <BrigadeContact brigade={card} />
               <AppText variant="caption" color="textSecondary">
                 {t('brigade.updatedAt', { date: formatDate(card.updatedAt) })}
               </AppText>

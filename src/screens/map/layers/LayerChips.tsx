@@ -32,7 +32,7 @@ export function LayerChips({ layers }: { layers: MapLayersState }) {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 1 },
+  scroll: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
   // The vertical padding keeps the chips' shadows inside the scroll view.
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

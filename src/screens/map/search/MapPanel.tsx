@@ -76,7 +76,7 @@ export function MapPanel({ mode, onModeChange, mapCenter, ...handlers }: MapPane
       <View style={styles.field}>
         <SearchField
           ref={inputRef}
-          floating={!isOpen || isWide}
+          floating
           aria-label={t('map.search.label')}
           placeholder={t('map.search.placeholder')}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
@@ -120,6 +120,8 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.lg,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
   },
