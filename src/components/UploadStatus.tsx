@@ -37,9 +37,9 @@ export function UploadStatus({ upload }: { upload: Upload }) {
         </Stack>
       </Stack>
       {error && (
-        <Stack direction="row" gap="sm" justify="flex-end" wrap>
-          <Button variant="plain" label={t('unit.upload.discard')} onPress={upload.discard} />
+        <Stack gap="xs">
           <Button variant="tonal" label={t('unit.upload.retry')} onPress={upload.retry} />
+          <Button variant="plain" label={t('unit.upload.discard')} onPress={upload.discard} />
         </Stack>
       )}
     </Card>

@@ -34,18 +34,18 @@ const VEHICLES = [
 const PHOTOS = [
   {
     caption: 'Nasza remiza',
-    svg: drawScene('day', drawStation({ isLit: false }) + positionShape(900, 850, 0.6, engine)),
+    svg: drawScene('day', drawStation({ isLit: false }) + positionShape(860, 830, 0.55, engine)),
   },
   {
     caption: 'Po ćwiczeniach gminnych',
     svg: drawScene(
       'dusk',
-      positionShape(80, 780, 0.75, van) + positionShape(620, 850, 0.9, engine),
+      positionShape(170, 760, 0.68, van) + positionShape(620, 830, 0.8, engine),
     ),
   },
   {
     caption: 'Nocny wyjazd',
-    svg: drawScene('night', drawStation({ isLit: true }) + positionShape(140, 860, 0.62, van)),
+    svg: drawScene('night', drawStation({ isLit: true }) + positionShape(180, 840, 0.58, van)),
   },
   { caption: 'Nowy wóz bojowy', svg: drawScene('dusk', positionShape(190, 830, 1.2, engine)) },
 ];

@@ -72,6 +72,11 @@ describe('marks', () => {
     expect((await crew.getMember()).marks).toEqual([]);
   });
 
+  test("a requirement takes the brigade's spelling of a custom type", async () => {
+    await crew.addQualification('Pilarz');
+    expect((await createMark(['pilarz '])).requiredQualTypes).toEqual(['Pilarz']);
+  });
+
   test('a label is unique in the brigade', async () => {
     await createMark();
     expect(await createMark()).toMatchObject({ code: 'MARK_LABEL_TAKEN' });

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { BrigadeSwitcher } from '@/components/BrigadeSwitcher';
 import { QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
@@ -12,12 +14,13 @@ import { UnitSections } from './UnitSections';
 export function UnitScreen() {
   const { brigadeId, isCommander } = useActiveMembership();
   const summaryQuery = useUnitSummary(brigadeId);
+  const queryClient = useQueryClient();
 
   return (
     <Screen
       header={<BrigadeSwitcher />}
       footer={isCommander && <NewAlarmButton />}
-      onRefresh={summaryQuery.refetch}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: ['brigades', brigadeId] })}
     >
       <AlertWarning />
       <QueryView query={summaryQuery}>

@@ -11,8 +11,7 @@ function drawGate(x: number, windowFill: string) {
       `<rect x="${16 + index * 52}" y="50" width="42" height="56" rx="5" fill="${windowFill}"/>`,
   );
   return `<g transform="translate(${x} -230)"><rect x="-12" y="-12" width="254" height="242" fill="#59616a"/>
-    <rect width="230" height="230" fill="url(#paint)"/>${panels}${windows}
-    <path d="M0 230l-70 310M230 230l70 310" stroke="#f4d35e" stroke-width="7" opacity=".55"/></g>`;
+    <rect width="230" height="230" fill="url(#paint)"/>${panels}${windows}</g>`;
 }
 
 /** A two-bay station with a hose tower, a siren and a flag, centred on the horizon. */
@@ -33,6 +32,7 @@ export function drawStation({ isLit }: { isLit: boolean }) {
     <rect y="-340" width="670" height="340" fill="${wall}"/><path d="M-36-336l96-122h610v122z" fill="${roof}"/>
     <rect y="-336" width="670" height="12" opacity=".14"/><rect y="-30" width="670" height="30" opacity=".2"/>
     <text x="335" y="-270" font-size="33" fill="#b01c12">OCHOTNICZA STRAŻ POŻARNA</text>
+    <path d="M50 0l-150 290M335 0v290M620 0l150 290" stroke="#f4d35e" stroke-width="7" opacity=".55"/>
     ${drawGate(70, windowFill)}${drawGate(370, windowFill)}
     <path d="M-170 0v-420" stroke="#dfe3e6" stroke-width="7"/>
     <path d="M-166-416q30-14 60 0t60 0v36q-30 14-60 0t-60 0z" fill="white"/>

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { listMarks } from '../marks/marks.ts';
-import { CATALOGUE, getTypeName, removeDuplicateTypes } from './qualification-types.ts';
+import { functionMarks } from '../marks/tables.ts';
+import { CATALOGUE, getTypeKey, getTypeName, removeDuplicateTypes } from './qualification-types.ts';
 import { qualifications } from './tables.ts';
 
 /** Returns the catalogue, then the custom types that the brigade's records and marks use. */
@@ -11,7 +11,11 @@ export async function listQualificationTypes(executor: Executor, brigadeId: stri
     .from(qualifications)
     .where(eq(qualifications.brigadeId, brigadeId))
     .orderBy(qualifications.type);
-  const marks = await listMarks(executor, brigadeId);
+  const marks = await executor
+    .select()
+    .from(functionMarks)
+    .where(eq(functionMarks.brigadeId, brigadeId))
+    .orderBy(functionMarks.createdAt);
   const types = removeDuplicateTypes([
     ...CATALOGUE.map((entry) => entry.type),
     ...marks.flatMap((mark) => mark.requiredQualTypes),
@@ -22,4 +26,11 @@ export async function listQualificationTypes(executor: Executor, brigadeId: stri
     name: getTypeName(type),
     validityYears: CATALOGUE.find((entry) => entry.type === type)?.validityYears ?? null,
   }));
+}
+
+/** Returns a function that maps a type to the spelling that the brigade already uses, if any. */
+export async function loadTypeResolver(executor: Executor, brigadeId: string) {
+  const knownTypes = (await listQualificationTypes(executor, brigadeId)).map(({ type }) => type);
+  return (type: string) =>
+    knownTypes.find((known) => getTypeKey(known) === getTypeKey(type)) ?? type;
 }

@@ -5,6 +5,7 @@ import { checkRowLimit } from '../../lib/row-limit.ts';
 import { requireOwnMedia } from '../media/media.ts';
 import { media } from '../media/tables.ts';
 import { memberships } from '../memberships/tables.ts';
+import { loadTypeResolver } from './brigade-qualification-types.ts';
 import { getExpiry } from './expiry.ts';
 import type { RecordOwner } from './members.ts';
 import { getTypeKey, getTypeName } from './qualification-types.ts';
@@ -65,9 +66,15 @@ export function createQualification(
     const mediaId = fields.documentId;
     if (mediaId)
       await requireOwnMedia(transaction, { mediaId, userId: editorId, kind: 'document' });
+    const resolveType = await loadTypeResolver(transaction, owner.brigadeId);
     const rows = await transaction
       .insert(qualifications)
-      .values({ ...fields, brigadeId: owner.brigadeId, userId: owner.userId })
+      .values({
+        ...fields,
+        type: resolveType(fields.type),
+        brigadeId: owner.brigadeId,
+        userId: owner.userId,
+      })
       .returning();
     return requireRow(rows, 'Qualification');
   });
@@ -92,9 +99,10 @@ export function updateQualification(
       await requireOwnMedia(transaction, { mediaId, userId: editorId, kind: 'document' });
     }
     const remindedStage = fields.validUntil === current.validUntil ? undefined : null;
+    const resolveType = await loadTypeResolver(transaction, owner.brigadeId);
     await transaction
       .update(qualifications)
-      .set({ ...fields, remindedStage })
+      .set({ ...fields, type: resolveType(fields.type), remindedStage })
       .where(eq(qualifications.id, id));
   });
 }

@@ -2,6 +2,7 @@ import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { ApiError, getErrorCode, NotFoundError } from '../../lib/errors.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
+import { loadTypeResolver } from '../crew/brigade-qualification-types.ts';
 import { type MemberKey, requireMember } from '../crew/members.ts';
 import { getTypeName } from '../crew/qualification-types.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -28,6 +29,11 @@ function rejectDuplicateLabel(error: unknown): never {
   throw new ApiError(409, 'MARK_LABEL_TAKEN', 'The brigade already has a mark with this label.');
 }
 
+async function resolveRequiredTypes(executor: Executor, brigadeId: string, fields: MarkFields) {
+  const resolveType = await loadTypeResolver(executor, brigadeId);
+  return { ...fields, requiredQualTypes: fields.requiredQualTypes.map(resolveType) };
+}
+
 export async function listMarks(executor: Executor, brigadeId: string) {
   const rows = await executor
     .select()
@@ -40,18 +46,20 @@ export async function listMarks(executor: Executor, brigadeId: string) {
 export async function createMark(executor: Executor, brigadeId: string, fields: MarkFields) {
   const markCount = await executor.$count(functionMarks, eq(functionMarks.brigadeId, brigadeId));
   checkRowLimit('marks', markCount, MAX_MARK_COUNT);
+  const values = await resolveRequiredTypes(executor, brigadeId, fields);
   const rows = await executor
     .insert(functionMarks)
-    .values({ ...fields, brigadeId })
+    .values({ ...values, brigadeId })
     .returning()
     .catch(rejectDuplicateLabel);
   return addTypeNames(requireRow(rows, 'Mark'));
 }
 
 export async function updateMark(executor: Executor, key: MarkKey, fields: MarkFields) {
+  const values = await resolveRequiredTypes(executor, key.brigadeId, fields);
   const rows = await executor
     .update(functionMarks)
-    .set(fields)
+    .set(values)
     .where(matchMark(key))
     .returning()
     .catch(rejectDuplicateLabel);

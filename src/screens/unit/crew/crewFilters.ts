@@ -2,7 +2,7 @@ import type { CrewMember } from '@/services/crewService';
 
 import { listMemberFlags } from './memberFlags';
 
-export const CREW_FILTERS = ['all', 'available', 'drivers', 'needsAttention'] as const;
+export const CREW_FILTERS = ['all', 'needsAttention', 'available', 'drivers'] as const;
 export type CrewFilter = (typeof CREW_FILTERS)[number];
 
 const FILTER_PREDICATES: Record<CrewFilter, (member: CrewMember) => boolean> = {

@@ -1,22 +1,34 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Row } from '@/components/ui';
+import { Chip, Icon, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { Qualification } from '@/services/crewService';
 
 type Expiry = Pick<Qualification, 'status' | 'remainingDays'>;
 
+const STATUS_ICONS = {
+  valid: { icon: faCircleCheck, color: 'success' },
+  expiring: { icon: faClock, color: 'warning' },
+  expired: { icon: faCircleXmark, color: 'danger' },
+  replaced: { icon: faClockRotateLeft, color: 'textSecondary' },
+} as const;
+
 interface ExpiryRowProps {
   title: string;
   subtitle: string;
-  /** Omitted for a record whose expiry no longer matters. */
+  /** Omitted for a record that a later one replaces. */
   expiry?: Expiry;
+  chevron?: boolean;
   onPress?: () => void;
 }
 
 /** Adds an amber chip to a record that expires soon, and a red one to an expired record. */
-export function ExpiryRow({ title, subtitle, expiry, onPress }: ExpiryRowProps) {
+export function ExpiryRow({ title, subtitle, expiry, ...rowProps }: ExpiryRowProps) {
   const { t } = useTranslation();
 
   const getWarning = ({ status, remainingDays: count }: Expiry) => {
@@ -32,8 +44,8 @@ export function ExpiryRow({ title, subtitle, expiry, onPress }: ExpiryRowProps) 
       title={title}
       subtitle={subtitle}
       label={warning && `${title}, ${subtitle}, ${warning.label}`}
-      chevron={false}
-      onPress={onPress}
+      leading={<Icon size={20} {...STATUS_ICONS[expiry?.status ?? 'replaced']} />}
+      {...rowProps}
     >
       {warning && (
         <View style={styles.warning}>

@@ -21,23 +21,23 @@ export function MemberHeader({ member }: { member: MemberDetails }) {
 
   return (
     <Stack>
-      <Stack direction="row" gap="lg">
-        <Avatar size={72} name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
-        <Stack fill gap="xxs">
-          <AppText variant="section" role="heading">
+      <Stack align="center" gap="sm">
+        <Avatar size={80} name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
+        <Stack gap="xxs">
+          <AppText variant="section" align="center" role="heading">
             {displayName}
           </AppText>
-          <AppText variant="meta" weight="semibold" color="textSecondary">
+          <AppText variant="meta" weight="semibold" align="center" color="textSecondary">
             {shownRoles.map((role) => t(`auth.roles.${role}`)).join(' · ')}
           </AppText>
           {joinedAt && (
-            <AppText variant="meta" color="textSecondary">
+            <AppText variant="meta" align="center" color="textSecondary">
               {t('unit.member.joined', { date: formatDate(joinedAt) })}
             </AppText>
           )}
         </Stack>
       </Stack>
-      <Stack direction="row" gap="sm" wrap>
+      <Stack direction="row" gap="sm" justify="center" wrap>
         {member.isQualifiedDriver && (
           <Chip icon={faTruck} tone="accent" label={t('unit.member.driver')} />
         )}

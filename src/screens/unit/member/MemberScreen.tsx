@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EngagementCard } from '@/components/EngagementCard';
 import { MembershipActions } from '@/components/MembershipActions';
 import { QueryView, Screen, StackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
@@ -28,6 +29,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
               <MedicalChecksSection membershipId={membershipId} checks={member.medicalChecks} />
             )}
             <QualificationsSection member={member} />
+            <EngagementCard membershipId={membershipId} />
             <MembershipActions member={member} />
           </>
         )}

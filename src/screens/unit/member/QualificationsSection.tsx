@@ -1,7 +1,9 @@
 import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, RowGroup, Section, Stack } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDocumentDownload } from '@/hooks/useDocumentDownload';
@@ -34,23 +36,25 @@ function QualificationRow({ membershipId, qualification }: QualificationRowProps
 
   // The button is a sibling of the row, because screen readers skip a button inside another.
   return (
-    <Stack direction="row" gap="sm">
+    <Stack direction="row" gap="none">
       <Stack fill>
         <ExpiryRow
           title={name}
           subtitle={subtitle}
           expiry={qualification}
+          chevron={isCommander && !document}
           onPress={isCommander ? openForm : undefined}
         />
       </Stack>
       {document && (
-        <IconButton
-          icon={faPaperclip}
-          variant="filled"
-          label={t('unit.qualifications.openDocument', { name })}
-          disabled={download.isPending}
-          onPress={() => download.mutate(document)}
-        />
+        <View style={styles.documentButton}>
+          <IconButton
+            icon={faPaperclip}
+            label={t('unit.qualifications.openDocument', { name })}
+            disabled={download.isPending}
+            onPress={() => download.mutate(document)}
+          />
+        </View>
       )}
     </Stack>
   );
@@ -87,3 +91,6 @@ export function QualificationsSection({ member }: { member: MemberDetails }) {
     </Section>
   );
 }
+
+// Aligns the icon with the chevrons of the other rows.
+const styles = StyleSheet.create({ documentButton: { marginRight: -spacing.lg } });
