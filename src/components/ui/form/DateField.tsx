@@ -74,4 +74,4 @@ function DateInputField<Values extends FieldValues, Name extends FieldPath<Value
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1 } });
+const styles = StyleSheet.create({ input: { flex: 1, paddingHorizontal: 14 } });

@@ -1,7 +1,8 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, RowGroup } from '@/components/ui';
+import { AppText, Icon, RowGroup } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember } from '@/hooks/useCrew';
 import { useMarks } from '@/hooks/useMarks';
@@ -47,6 +48,9 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
               subtitle={getRequirementsText(mark)}
               checkRole="checkbox"
               checked={field.value.includes(mark.id)}
+              trailing={
+                !field.value.includes(mark.id) && <Icon icon={faPlus} color="textSecondary" />
+              }
               onPress={() => toggleMark(mark.id)}
             />
           ))}
