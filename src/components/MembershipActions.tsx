@@ -2,7 +2,7 @@ import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFro
 import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction, RowGroup, showToast, SwitchRow } from '@/components/ui';
+import { Button, confirmAction, RowGroup, Section, showToast, SwitchRow } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLeaveBrigade, useRemoveMember, useSetMemberRoles } from '@/hooks/useMembershipChanges';
@@ -51,18 +51,20 @@ function RoleSwitches({ member }: MemberProps) {
   }
 
   return (
-    <RowGroup title={t('auth.membership.roles')} footer={isOnline ? undefined : t('ui.offline.editing')}>
-      {GRANTABLE_ROLES.map((role) => (
-        <SwitchRow
-          key={role}
-          title={t(`auth.roles.${role}`)}
-          subtitle={t(`auth.roleDescriptions.${role}`)}
-          value={roles.includes(role)}
-          disabled={!isOnline || setRoles.isPending}
-          onValueChange={(isGranted) => void changeRole(role, isGranted)}
-        />
-      ))}
-    </RowGroup>
+    <Section title={t('auth.membership.roles')}>
+      <RowGroup footer={isOnline ? undefined : t('ui.offline.editing')}>
+        {GRANTABLE_ROLES.map((role) => (
+          <SwitchRow
+            key={role}
+            title={t(`auth.roles.${role}`)}
+            subtitle={t(`auth.roleDescriptions.${role}`)}
+            value={roles.includes(role)}
+            disabled={!isOnline || setRoles.isPending}
+            onValueChange={(isGranted) => void changeRole(role, isGranted)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 
