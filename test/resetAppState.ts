@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act } from 'react';
 
 import { useOverlayStore } from '@/components/ui/overlay/overlayStore';
 import { configureApp } from '@/constants/config';
@@ -8,13 +9,8 @@ import { useSavedAreaStore } from '@/services/local/savedAreaStore';
 import { clearSession } from '@/services/local/sessionStore';
 import { useSettingsStore } from '@/services/local/settingsStore';
 
-// A query with a `gcTime` of its own leaves a timer behind, which must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// TanStack Query notifies components from a timer, outside the act() of the step that caused it.
+notifyManager.setNotifyFunction((notify) => Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') ? act(notify) : notify());
 
 beforeEach(async () => {
   configureApp({ apiUrl: 'https://zastep.test' });
