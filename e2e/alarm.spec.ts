@@ -1,52 +1,77 @@
 import type { Page } from '@playwright/test';
 
 import type { AlarmDetail } from '../src/models/alarm';
-import { callApi, createBrigade, getDemoBrigade, type StaffedBrigade, type TestBrigade } from './support/api';
+import {
+  callApi,
+  createBrigade,
+  getDemoBrigade,
+  type StaffedBrigade,
+  type TestBrigade,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 
 /** Longer than two intervals of the preview's location updates. */
 const SILENCE_DURATION_MS = 4500;
 const ASSIGNMENT_TIMEOUT_MS = 3000;
 
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
-const getRow = (page: Page, label: RegExp) => page.getByLabel(label).filter({ hasText: /min|station/ });
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+const getRow = (page: Page, label: RegExp) =>
+  page.getByLabel(label).filter({ hasText: /min|station/ });
 const getLivePath = (alarm: AlarmDetail) => `/app/alarms/${alarm.id}/live`;
-const getHomePosition = ({ lat, lng }: TestBrigade) => ({ latitude: lat + 0.004, longitude: lng + 0.006 });
+const getHomePosition = ({ lat, lng }: TestBrigade) => ({
+  latitude: lat + 0.004,
+  longitude: lng + 0.006,
+});
 
 function raiseAlarm({ brigade, commander }: StaffedBrigade) {
-  const alarm = { type: 'Pożar traw', address: 'Polna 3', lat: brigade.lat + 0.002, lng: brigade.lng };
+  const alarm = {
+    type: 'Pożar traw',
+    address: 'Polna 3',
+    lat: brigade.lat + 0.002,
+    lng: brigade.lng,
+  };
   return callApi<AlarmDetail>(commander, 'POST', `/brigades/${brigade.id}/alarms`, alarm);
 }
 
 /** Collects every position that leaves the page, by HTTP or by socket. */
 function recordPositions(page: Page, positions: unknown[]) {
-  page.on('request', (request) => request.url().endsWith('/position') && positions.push(request.url()));
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/position') && positions.push(request.url()),
+  );
   page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => payload.includes('"position"') && positions.push(payload)),
+    socket.on(
+      'framesent',
+      ({ payload }) => payload.includes('"position"') && positions.push(payload),
+    ),
   );
 }
 
-test('a visitor finds the station', async ({ openApp }) => {
-  const { name } = await getDemoBrigade();
-  const page = await openApp();
-
-  await page.getByRole('button', { name }).first().click();
-
-  await expect(page.getByRole('heading', { name })).toBeVisible();
-});
-
-test('a commander signs in and runs an alarm that a member answers', async ({ openApp }) => {
+test('from the public map to an answered and closed alarm', async ({ openApp }) => {
   const { brigade, commander, member } = await createBrigade();
   const memberPage = await openApp({ user: member, geolocation: getHomePosition(brigade) });
-  const commanderPage = await openApp({ path: '/app/unit' });
+  const commanderPage = await openApp();
+
+  await test.step('a visitor taps the station on the map', async () => {
+    const { name } = await getDemoBrigade();
+    await commanderPage.getByRole('button', { name }).first().click();
+    await expect(commanderPage.getByRole('heading', { name })).toBeVisible();
+    await pressButton(commanderPage, 'Back');
+  });
 
   await test.step('the commander signs in with an e-mailed code', async () => {
+    await commanderPage.getByRole('tab', { name: 'Unit' }).click();
     await pressButton(commanderPage, 'Sign in');
     await commanderPage.getByRole('textbox', { name: /e-mail/i }).fill(commander.email);
     await commanderPage.keyboard.press('Enter');
     const codeField = commanderPage.getByRole('textbox', { name: /code/i });
     await codeField.waitFor();
-    const { code } = await callApi<{ code: string }>(null, 'GET', `/dev/last-code?email=${commander.email}`);
+    const { code } = await callApi<{ code: string }>(
+      null,
+      'GET',
+      `/dev/last-code?email=${commander.email}`,
+    );
     await codeField.fill(code);
   });
 
@@ -80,7 +105,9 @@ test('a commander signs in and runs an alarm that a member answers', async ({ op
   });
 });
 
-test('acceptance 05: an alarm sounds on the locked phone, and "≤5 min" lists the member', async ({ openApp }) => {
+test('acceptance 05: an alarm sounds on the locked phone, and "≤5 min" lists the member', async ({
+  openApp,
+}) => {
   const crew = await createBrigade();
   const page = await openApp({ user: crew.member, path: '/app/alert-check', showsDevPanel: true });
   await expect(page.getByText('This phone is registered for alarms')).toBeVisible();
@@ -89,7 +116,9 @@ test('acceptance 05: an alarm sounds on the locked phone, and "≤5 min" lists t
 
   await raiseAlarm(crew);
   const lockScreen = page.getByRole('dialog', { name: 'Lock screen' });
-  await expect(lockScreen.getByRole('button', { name: /siren sounding.*Pożar traw/ })).toBeVisible();
+  await expect(
+    lockScreen.getByRole('button', { name: /siren sounding.*Pożar traw/ }),
+  ).toBeVisible();
   await lockScreen.getByRole('button', { name: '≤5 min' }).click();
 
   await expect(getRow(page, /Piotr Nowak, ≤5 min/)).toBeVisible();
@@ -132,7 +161,9 @@ test('acceptance 07: the driver badge shows on every device within 3 s', async (
 
   await Promise.all(
     [commanderPage, memberPage].map((page) =>
-      expect(getRow(page, /Marek Kowalczyk/)).toContainText('Driver', { timeout: ASSIGNMENT_TIMEOUT_MS }),
+      expect(getRow(page, /Marek Kowalczyk/)).toContainText('Driver', {
+        timeout: ASSIGNMENT_TIMEOUT_MS,
+      }),
     ),
   );
 });

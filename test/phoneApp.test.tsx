@@ -16,11 +16,14 @@ import { ALARM_ID, createAlarm, createResponse } from './alarmFixtures';
 import { installFakeApi, NETWORK_FAILURE } from './fakeApi';
 import { installFakeSocket } from './fakeSocket';
 
-jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return { __esModule: true, default: () => null, Marker: View, Polyline: View, UrlTile: View };
 });
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => 'stored-token',
@@ -36,11 +39,11 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-DEFAULT_ACTION_IDENTIFIER: 'default',
-addPushTokenListener: () => ({ remove: jest.fn() }),
-addNotificationReceivedListener: () => ({ remove: jest.fn() }),
-addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-setNotificationHandler: jest.fn(),
+  DEFAULT_ACTION_IDENTIFIER: 'default',
+  addPushTokenListener: () => ({ remove: jest.fn() }),
+  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  setNotificationHandler: jest.fn(),
   getPermissionsAsync: async () => ({
     granted: true,
     ios: { allowsSound: true, allowsDisplayOnLockScreen: true },
@@ -56,7 +59,6 @@ setNotificationHandler: jest.fn(),
 
 const RESPONSE_ROUTE = `PUT /alarms/${ALARM_ID}/response`;
 const isAndroid = Platform.OS === 'android';
-const testOnAndroid = isAndroid ? test : test.skip;
 const pushData = {
   kind: 'alarm',
   alarmId: ALARM_ID,
@@ -68,7 +70,9 @@ let api: ReturnType<typeof installFakeApi>;
 
 async function launchApp(actionIdentifier?: string) {
   const response = { actionIdentifier, notification: { request: { content: { data: pushData } } } };
-  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue(actionIdentifier ? (response as never) : null);
+  jest
+    .mocked(Notifications.getLastNotificationResponse)
+    .mockReturnValue(actionIdentifier ? (response as never) : null);
   await render(<App services={phoneServices} />);
 }
 
@@ -97,7 +101,11 @@ test('registers the native push token', async () => {
   await launchApp();
 
   await waitFor(() =>
-    expect(api.getRequests('PUT /devices')[0]?.body).toMatchObject({ token: 'native-token', platform: Platform.OS, canRing: true }),
+    expect(api.getRequests('PUT /devices')[0]?.body).toMatchObject({
+      token: 'native-token',
+      platform: Platform.OS,
+      canRing: true,
+    }),
   );
 });
 
@@ -106,7 +114,9 @@ test("offers the platform's number of buttons on the notification", async () => 
 
   const [, actions] = jest.mocked(Notifications.setNotificationCategoryAsync).mock.lastCall!;
   expect(actions.map(({ buttonTitle }) => buttonTitle)).toEqual(
-    isAndroid ? ['≤5 min', '≤10 min', 'Not coming'] : ['≤5 min', '≤10 min', '≤15 min', 'Not coming'],
+    isAndroid
+      ? ['≤5 min', '≤10 min', 'Not coming']
+      : ['≤5 min', '≤10 min', '≤15 min', 'Not coming'],
   );
 });
 
@@ -119,7 +129,10 @@ test('a button that launches the app records the response and starts sharing', a
 });
 
 test('a tap that launches the app allows a response without the server', async () => {
-  api.setRoutes({ [`GET /alarms/${ALARM_ID}`]: NETWORK_FAILURE, [RESPONSE_ROUTE]: NETWORK_FAILURE });
+  api.setRoutes({
+    [`GET /alarms/${ALARM_ID}`]: NETWORK_FAILURE,
+    [RESPONSE_ROUTE]: NETWORK_FAILURE,
+  });
   await launchApp(Notifications.DEFAULT_ACTION_IDENTIFIER);
 
   await userEvent.press(await screen.findByRole('button', { name: '≤5 min' }));
@@ -136,25 +149,34 @@ test('the location task ends itself when the system starts it without a grant', 
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalled();
 });
 
-testOnAndroid('the alarm channel plays the siren through Do Not Disturb', async () => {
-  await phoneServices.push?.configure();
+if (isAndroid) {
+  test('the alarm channel plays the siren through Do Not Disturb', async () => {
+    await phoneServices.push?.configure();
 
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-    'alarm-v1',
-    expect.objectContaining({ bypassDnd: true, sound: 'siren.wav', importance: Notifications.AndroidImportance.MAX }),
-  );
-});
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+      'alarm-v1',
+      expect.objectContaining({
+        bypassDnd: true,
+        sound: 'siren.wav',
+        importance: Notifications.AndroidImportance.MAX,
+      }),
+    );
+  });
 
-testOnAndroid('"Not coming" is sent without opening the app', async () => {
-  const content = { dataString: JSON.stringify(pushData) };
+  test('"Not coming" is sent without opening the app', async () => {
+    const content = { dataString: JSON.stringify(pushData) };
 
-  await runTask('zastep-notification', { actionIdentifier: 'no', notification: { request: { content } } });
+    await runTask('zastep-notification', {
+      actionIdentifier: 'no',
+      notification: { request: { content } },
+    });
 
-  expect(api.requests).toMatchObject([{ route: RESPONSE_ROUTE, body: { choice: 'no' } }]);
-});
+    expect(api.requests).toMatchObject([{ route: RESPONSE_ROUTE, body: { choice: 'no' } }]);
+  });
 
-testOnAndroid('a push to the closed app is confirmed as delivered', async () => {
-  await runTask('zastep-notification', { data: { dataString: JSON.stringify(pushData) } });
+  test('a push to the closed app is confirmed as delivered', async () => {
+    await runTask('zastep-notification', { data: { dataString: JSON.stringify(pushData) } });
 
-  expect(api.requests).toMatchObject([{ route: `POST /alarms/${ALARM_ID}/receipt` }]);
-});
+    expect(api.requests).toMatchObject([{ route: `POST /alarms/${ALARM_ID}/receipt` }]);
+  });
+}
