@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { createStyles, radii, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
@@ -14,6 +15,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const hasUnreadNotifications = useUnreadNotificationCount() > 0;
 
   function selectTab(name: string, index: number) {
@@ -53,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
-                style={styles.label}
+                style={isNarrow ? styles.narrowLabel : styles.label}
               >
                 {t(labelKey)}
               </AppText>
@@ -84,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.background,
     backgroundColor: colors.accent,
   },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.1 },
   label: { fontSize: 11, letterSpacing: -0.1 },
 }));

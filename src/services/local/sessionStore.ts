@@ -7,13 +7,15 @@ export const SESSION_TOKEN_KEY = 'zastep.sessionToken';
 export const useSessionStore = create<{ token: string | null }>(() => ({ token: null }));
 
 let tokenStorage: SecureStorage | undefined;
+let isTokenLoaded = false;
 
 /** Loads the stored token. Later changes of the session are written to the same storage. */
 export async function restoreSession(secureStorage: SecureStorage): Promise<void> {
-  if (tokenStorage === secureStorage) return;
-  const token = await secureStorage.getItem(SESSION_TOKEN_KEY);
+  // Set before the read, so that a new sign-in is stored even when the old token is unreadable.
   tokenStorage = secureStorage;
-  useSessionStore.setState({ token });
+  if (isTokenLoaded) return;
+  useSessionStore.setState({ token: await secureStorage.getItem(SESSION_TOKEN_KEY) });
+  isTokenLoaded = true;
 }
 
 export function getSessionToken(): string | null {

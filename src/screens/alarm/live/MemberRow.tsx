@@ -9,6 +9,7 @@ import { AppText, Avatar, Chip, Stack, Touchable } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { sizes, spacing } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { selectRosterEntry, type RosterEntry } from './rosterEntry';
 import { useMemberMenu } from './useMemberMenu';
@@ -43,6 +44,7 @@ function MemberBadges({ entry }: { entry: RosterEntry }) {
 function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: RosterEntry }) {
   const { t } = useTranslation();
   const { headline, detail, note } = useMemberStatus(entry);
+  const isNarrow = useIsNarrowWindow();
   const showMenu = useMemberMenu(alarmId, entry);
   const { displayName, avatarUrl, marks } = entry.member;
   const labelParts = [
@@ -58,7 +60,11 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
 
   const content = (
     <>
-      <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
+      <Avatar
+        name={displayName}
+        imageUrl={avatarUrl && resolveApiUrl(avatarUrl)}
+        size={isNarrow ? 32 : 44}
+      />
       <Stack gap="xxs" fill>
         <AppText variant="label">{displayName}</AppText>
         <MemberBadges entry={entry} />
@@ -105,7 +111,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.largeTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: 10,
     paddingVertical: spacing.sm,
   },
   eta: { maxWidth: '40%' },

@@ -1,18 +1,20 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton, Stack } from '@/components/ui';
 import { createStyles, incidentClassColors, sizes, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Alarm } from '@/models/alarm';
 
 import { ElapsedTime } from '../ElapsedTime';
 
-const NARROW_WINDOW_WIDTH = 360;
 const LONG_TYPE_LENGTH = 40;
+const TITLE_VARIANTS = ['display', 'title', 'section'] as const;
+const ADDRESS_VARIANTS = ['section', 'rowTitle', 'label'] as const;
 
 /** `alarm` is undefined until it has loaded. */
 export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): void }) {
@@ -20,8 +22,9 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
   const { formatTime } = useDateFormat();
   const styles = useStyles();
   const title = alarm?.type ?? t('alarm.title');
-  const isCompact =
-    useWindowDimensions().width < NARROW_WINDOW_WIDTH || title.length > LONG_TYPE_LENGTH;
+  const isNarrow = useIsNarrowWindow();
+  // A narrow window and a long text each take one step down, to keep the address in view.
+  const reductionCount = Number(isNarrow) + Number(title.length > LONG_TYPE_LENGTH);
   const isClosed = alarm?.status === 'closed';
 
   return (
@@ -56,12 +59,16 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
             onPress={onClose}
           />
         </Stack>
-        {alarm?.isTest && (<AppText variant="section" color="onFill">{t('alarm.test').toUpperCase()}</AppText>)}
-<AppText role="heading" variant={isCompact ? 'title' : 'display'} color="onFill">
+        {alarm?.isTest && (
+          <AppText variant="section" color="onFill">
+            {t('alarm.test').toUpperCase()}
+          </AppText>
+        )}
+        <AppText role="heading" variant={TITLE_VARIANTS[reductionCount]} color="onFill">
           {title}
         </AppText>
         {alarm && (
-          <AppText variant={isCompact ? 'rowTitle' : 'section'} weight="semibold" color="onFill">
+          <AppText variant={ADDRESS_VARIANTS[reductionCount]} weight="semibold" color="onFill">
             {alarm.address || t('alarm.noAddress')}
           </AppText>
         )}

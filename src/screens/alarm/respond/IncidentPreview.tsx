@@ -1,9 +1,8 @@
-import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMap } from '@/components/map';
-import { AppText, EmptyState } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import type { Alarm } from '@/models/alarm';
 
@@ -30,7 +29,10 @@ export function IncidentPreview({ alarm }: { alarm: Alarm }) {
             markers={alarm.isApproximate ? [incident] : [...waterSources, incident]}
             isInteractive={false}
           />
-        </View>) : (<EmptyState icon={faLocationCrosshairs} tone="neutral" title={t('alarm.respond.detailsAtStation')} />)}
+        </View>
+      ) : (
+        <AppText color="textSecondary">{t('alarm.respond.detailsAtStation')}</AppText>
+      )}
     </>
   );
 }
