@@ -15,13 +15,13 @@ interface Script {
   startKilometers?: number;
 }
 
-/** The remaining crew members do not answer. */
+/** In the order of the seeded crew, so that a driver and a commander come. The rest stay silent. */
 const SCRIPTS: Script[] = [
   { choice: '5', startKilometers: 0.6 },
   { choice: '5', startKilometers: 1.1 },
   { choice: '10', startKilometers: 1.8 },
-  { choice: '5', startKilometers: 0.9 },
   { choice: 'no' },
+  { choice: '5', startKilometers: 0.9 },
   { choice: '10' },
   { choice: '15', startKilometers: 2.4 },
   { choice: 'later' },
