@@ -1,5 +1,6 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { OperatorError } from '../../lib/errors.ts';
 import { brigadesChangedEvent } from '../brigades/events.ts';
 import { brigades } from '../brigades/tables.ts';
 import type { ImportContext } from '../imports/run-import.ts';
@@ -88,6 +89,7 @@ export async function importKsrg(context: ImportContext, options: TextOptions = 
   const { database, filePath, progress, summary } = context;
   const counts = summary.getCounts('KSRG brigades');
   const listings = await readListings(filePath, options, counts);
+  if (listings.length === 0) throw new OperatorError('No row has both a name and a gmina.');
   progress.startStage('Matching stations', listings.length);
   await database.transaction(async (transaction) => {
     const stations = await transaction.select().from(brigades).where(eq(brigades.kind, 'OSP'));

@@ -35,7 +35,7 @@ function buildCandidates({ spellings }: SpelledQuery, near?: Position) {
   return sql.join(subsets, sql` union all `);
 }
 
-function buildScore({ spellings, numbers, streetTypes, areaWords }: SpelledQuery, near?: Position) {
+function buildTextScore({ spellings, numbers, streetTypes, areaWords }: SpelledQuery) {
   const words = buildTextArray(spellings.flat());
   const tokens = buildTextArray([...spellings.flat(), ...numbers, ...streetTypes]);
   const criteria: [SQL, number][] = [
@@ -50,21 +50,27 @@ function buildScore({ spellings, numbers, streetTypes, areaWords }: SpelledQuery
     criteria.push([sql`${area} && ${buildTextArray(areaWords)}`, SCORES.areaTyped]);
   }
   const terms = criteria.map(([condition, score]) => sql`(${condition})::int * ${score}::float8`);
-  return sql.join([sql`importance`, buildProximityScore(near), ...terms], sql` + `);
+  return sql.join(terms, sql` + `);
 }
 
 async function findPlaces(executor: Executor, query: SpelledQuery, near?: Position) {
   // A row can occur once in each of the three subsets.
-  const { rows } = await executor.execute<Place & { score: number }>(sql`
+  const { rows } = await executor.execute<Place & { textScore: number; score: number }>(sql`
     select distinct * from (
-      select ${PLACE_COLUMNS}, ${buildScore(query, near)} as score
-      from (${buildCandidates(query, near)}) as candidate
+      select ${PLACE_COLUMNS}, text_score as "textScore",
+        text_score + importance + ${buildProximityScore(near)} as score
+      from (
+        select *, ${buildTextScore(query)} as text_score
+        from (${buildCandidates(query, near)}) as candidate
+      ) as scored_candidate
       order by score desc, id
       limit ${MAX_RESULT_COUNT * 3}
     ) as best
     order by score desc, id
     limit ${MAX_RESULT_COUNT}`);
-  return rows;
+  // A house number belongs to the place that was named, not to others that start like it.
+  const minTextScore = query.numbers.length > 0 ? (rows[0]?.textScore ?? 0) : 0;
+  return rows.filter(({ textScore }) => textScore >= minTextScore);
 }
 
 /** Finds localities and streets, or addresses in them when the query has a house number. */

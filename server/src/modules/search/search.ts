@@ -12,6 +12,7 @@ import { searchPlaces } from './search-places.ts';
 import { correctSpelling } from './spelling.ts';
 
 const MIN_LETTER_COUNT = 2;
+const PLACE_KINDS: SearchKind[] = ['locality', 'street', 'address'];
 const PATRON_WORDS = new Set([...TITLES, ...FIRST_NAMES]);
 
 const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
@@ -29,11 +30,13 @@ async function* generateSpellings(executor: Executor, words: string[]) {
 async function searchNames(executor: Executor, request: SearchQuery) {
   const { words, ...query } = parseAddressQuery(request.q);
   if (words.join('').length < MIN_LETTER_COUNT) return [];
+  const includesPlaces = PLACE_KINDS.some((kind) => isRequested(request, kind));
+  const includesBrigades = isRequested(request, 'brigade');
   for await (const spellings of generateSpellings(executor, words)) {
     const spelledQuery = { ...query, spellings };
     const matches = [
-      ...(await searchPlaces(executor, spelledQuery, request.near)),
-      ...(await searchBrigades(executor, spelledQuery, request.near)),
+      ...(includesPlaces ? await searchPlaces(executor, spelledQuery, request.near) : []),
+      ...(includesBrigades ? await searchBrigades(executor, spelledQuery, request.near) : []),
     ].filter(({ result }) => isRequested(request, result.kind));
     if (matches.length > 0) {
       return matches.sort((left, right) => right.score - left.score).map(({ result }) => result);

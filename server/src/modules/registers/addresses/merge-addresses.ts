@@ -76,7 +76,9 @@ const deleteAbsentAddresses = sql`
 
 /** Applies `staged_features` to `register_addresses` and returns the number of valid addresses. */
 export async function mergeAddresses(transaction: Executor, counts: RowCounts) {
-  await transaction.execute(sql`set local work_mem = '256MB'; analyze staged_features`);
+  await transaction.execute(
+    sql`set local work_mem = '256MB'; set local jit = off; analyze staged_features`,
+  );
   await transaction.execute(createResolvedAddresses);
   await transaction.execute(sql`analyze resolved_addresses`);
 

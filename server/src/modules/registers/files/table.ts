@@ -35,7 +35,7 @@ async function readSheets(filePath: string, layout: TableLayout<string>, options
 
 export function normalizeValue(text: string) {
   const value = text
-    .normalize('NFC')
+    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

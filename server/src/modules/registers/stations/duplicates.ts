@@ -6,7 +6,8 @@ const SAME_SITE_METERS = 100;
 const SAME_NAME_METERS = 500;
 /** For a position that was geocoded only to its street or locality. */
 const APPROXIMATE_METERS = 8000;
-const MAX_LATITUDE_DELTA = APPROXIMATE_METERS / 111_000;
+/** At least `APPROXIMATE_METERS` in both directions, everywhere in Poland. */
+const CELL_DEGREES = 0.13;
 
 type Candidate = Pick<Station, 'name' | 'officialName' | 'kind' | 'lat' | 'lng'> & {
   isApproximate: boolean;
@@ -49,10 +50,30 @@ function isDuplicate(left: Candidate, right: Candidate) {
   );
 }
 
-/** Returns the nearest of `candidates` that is the same station as `station`. */
-export function findDuplicate<Match extends Candidate>(station: Candidate, candidates: Match[]) {
-  return candidates
-    .filter((other) => Math.abs(other.lat - station.lat) < MAX_LATITUDE_DELTA)
-    .filter((other) => isDuplicate(station, other))
-    .sort((left, right) => getDistanceMeters(station, left) - getDistanceMeters(station, right))[0];
+function getCell({ lat, lng }: Candidate) {
+  return { row: Math.floor(lat / CELL_DEGREES), column: Math.floor(lng / CELL_DEGREES) };
+}
+
+/** A grid of stations, so that each is compared only with its neighbours. */
+export class DuplicateIndex<Match extends Candidate> {
+  private readonly cells = new Map<string, Match[]>();
+
+  add(station: Match) {
+    const { row, column } = getCell(station);
+    this.cells.set(`${row},${column}`, [...this.getStations(row, column), station]);
+  }
+
+  /** Returns the nearest added station that is the same as `station`. */
+  findDuplicate(station: Candidate): Match | undefined {
+    const { row, column } = getCell(station);
+    const getDistance = (other: Match) => getDistanceMeters(station, other);
+    return [row - 1, row, row + 1]
+      .flatMap((y) => [column - 1, column, column + 1].flatMap((x) => this.getStations(y, x)))
+      .filter((other) => isDuplicate(station, other))
+      .sort((left, right) => getDistance(left) - getDistance(right))[0];
+  }
+
+  private getStations(row: number, column: number) {
+    return this.cells.get(`${row},${column}`) ?? [];
+  }
 }

@@ -28,19 +28,16 @@ const COLUMNS = {
 };
 type Values = TableRecord<keyof typeof COLUMNS>['values'];
 
-const YES_PATTERN = /^(tak|t|yes|y|true|prawda|1|x)$/i;
-const NO_PATTERN = /^(nie|n|no|false|fałsz|0)$/i;
+const YES_PATTERN = /^(tak|t|yes|y|true|prawda|1|x)\.?$/i;
+const NO_PATTERN = /^(nie|n|no|false|fałsz|0)\.?$/i;
 const POSTCODE_PATTERN = /(\d{2}-\d{3})\s*([^,]*)/;
 
-/** Returns null if the row has coordinates that cannot be read. */
 function parsePosition({ lat, lng, coordinates }: Values) {
   const text = coordinates ?? [lat, lng].filter(Boolean).join(' ');
-  if (!text) return undefined;
+
   // A spreadsheet drops trailing zeros, which the search's parser requires.
   const padDecimals = (value = '') => Number(value.replace(',', '.')).toFixed(7);
-  return (
-    parseCoordinates(`${padDecimals(lat)} ${padDecimals(lng)}`) ?? parseCoordinates(text) ?? null
-  );
+  return parseCoordinates(`${padDecimals(lat)} ${padDecimals(lng)}`) ?? parseCoordinates(text);
 }
 
 function parseRescueSystemTag(value = '') {
@@ -80,9 +77,22 @@ function toTags(values: Values): SourceStation['tags'] {
     county: values.county && normalizeCountyName(values.county),
     phone: values.phone,
     email: values.email,
-    start_date: values.foundedYear,
+    // A spreadsheet may format a year with a thousands separator.
+    start_date: values.foundedYear?.replace(/^(\d)[ .,](\d{3})$/, '$1$2'),
     ksrg: parseRescueSystemTag(values.inRescueSystem),
   };
+}
+
+const isStation = (values: Values) => values.name && parseService(getFullName(values));
+
+function findProblem(values: Values) {
+  const { lat, lng, coordinates, inRescueSystem } = values;
+  if (!isStation(values)) return 'the row does not name a fire brigade';
+  if ((lat ?? lng ?? coordinates) && !parsePosition(values))
+    return 'the coordinates are not degrees in Poland';
+  if (inRescueSystem && !parseRescueSystemTag(inRescueSystem))
+    return 'the KSRG column is neither "tak" nor "nie"';
+  return undefined;
 }
 
 export async function readTableStations(
@@ -99,19 +109,16 @@ export async function readTableStations(
     },
     options,
   );
-  const isStation = (values: Values) => values.name && parseService(getFullName(values));
   if (records.filter(({ values }) => isStation(values)).length < records.length / 2) {
     throw new OperatorError(
       'Most rows do not name a fire brigade. Start names with OSP or JRG, or add a column "Rodzaj" with OSP or PSP.',
     );
   }
   return records.flatMap(({ location, values }) => {
-    const row = `${location}: ${values.name ?? 'no name'}`;
-    const position = parsePosition(values);
-    if (!isStation(values)) counts.skipped.add('the row does not name a fire brigade', row);
-    else if (position === null)
-      counts.skipped.add('the coordinates are not degrees in Poland', row);
-    else return { location, id: values.id, tags: toTags(values), position };
+    const problem = findProblem(values);
+    if (!problem)
+      return { location, id: values.id, tags: toTags(values), position: parsePosition(values) };
+    counts.skipped.add(problem, `${location}: ${values.name ?? 'no name'}`);
     return [];
   });
 }

@@ -41,6 +41,8 @@ function buildBoundaryName(adminLevel: number) {
 /** Returns one entry for each position, in the same order. */
 export async function loadSurroundings(executor: Executor, positions: Position[]) {
   const coordinates = positions.map(({ lat, lng }, index) => ({ index, lat, lng }));
+  // PostGIS's cost estimates trigger JIT compilation, which takes longer than the query.
+  await executor.execute(sql`set local jit = off`);
   const { rows } = await executor.execute<Surroundings>(sql`
     with outline as materialized (
       select geom, ST_Boundary(geom)::geography as border

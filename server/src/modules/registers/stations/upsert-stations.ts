@@ -5,7 +5,7 @@ import { brigades } from '../../brigades/tables.ts';
 import type { RowCounts } from '../../imports/summary.ts';
 import { indexBrigadeWords } from '../../search/indexing/rebuild-index.ts';
 import { brigadeSources, ksrgListings } from '../tables.ts';
-import { findDuplicate } from './duplicates.ts';
+import { DuplicateIndex } from './duplicates.ts';
 import { isForeignStation } from './foreign-stations.ts';
 import { getChangedFields, getSourceRank, type StoredBrigade } from './merge-fields.ts';
 import { describeStation, type Station, type StationRecord } from './station.ts';
@@ -56,13 +56,14 @@ async function groupStations(executor: Executor, stations: Station[], stored: St
     ...sources.map(({ sourceId, brigadeId }) => [sourceId, brigadesById.get(brigadeId)] as const),
     ...stored.map((brigade) => [brigade.registryId, brigade] as const),
   ]);
-  const candidates = [...stored];
+  const index = new DuplicateIndex<StoredBrigade>();
+  for (const brigade of stored) index.add(brigade);
   const groups = new Map<StoredBrigade, StationGroup>();
   for (const station of stations) {
-    let brigade = brigadesBySourceId.get(station.sourceId) ?? findDuplicate(station, candidates);
+    let brigade = brigadesBySourceId.get(station.sourceId) ?? index.findDuplicate(station);
     if (!brigade) {
       brigade = { ...station, registryId: station.sourceId, lockedFields: [] };
-      candidates.push(brigade);
+      index.add(brigade);
     }
     brigadesBySourceId.set(station.sourceId, brigade);
     const group = groups.get(brigade);

@@ -6,7 +6,7 @@ const LOCATIVE_RULES: [RegExp, string[]][] = [
   [/ka$/, ['ce']],
   [/ga$/, ['dze']],
   [/cha$/, ['sze']],
-  [/[eiy]$/, ['ach']],
+  [/[aeiy]$/, ['ach']],
   [/e$/, ['u', 'ym', 'em', 'm', 'ych', 'ch']],
   [/(?<=[iy])$/, ['m']],
   [/(?<![aeiy])o?$/, ['u', 'iu', 'ie', 'e', 'i', 'y']],

@@ -4,7 +4,7 @@ import { foldText, splitWords } from './words.ts';
 const MAX_TOKEN_COUNT = 12;
 
 const POSTCODE_PATTERN = /\b\d{2}-\d{3}\b/g;
-const APARTMENT_PATTERN = /(?<=\d[a-z]?)[\s,]+(?:m|lok|lokal)\.?\s*\d+\b(?![a-z])/g;
+const APARTMENT_PATTERN = /(?<=\d(?: ?[a-z])?)[\s,]+(?:m|lok|lokal)\.?\s*\d+\b(?![a-z])/g;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-?(?:go|ego)\b/g;
 const NUMBER_LABEL_PATTERN = /\b(?:nr|numer)\b/g;
 const AREA_PATTERN = /\b(?:gm|gmina|pow|powiat|woj|wojewodztwo)[.\s]+([a-z][a-z\s-]*)/g;
