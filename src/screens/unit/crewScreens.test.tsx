@@ -45,9 +45,12 @@ describe('Crew', () => {
 
 describe('Member', () => {
   async function renderMember(overrides: Partial<MemberDetails>) {
-    const routes = { [`GET ${MEMBER_PATH}`]: createMemberDetails(overrides) };
+    const routes = {
+      [`GET ${MEMBER_PATH}`]: createMemberDetails(overrides),
+      [`GET ${BRIGADE_PATH}/members/${MEMBERSHIP_ID}/engagement`]: { percent: null },
+    };
     const rendered = await renderUnitScreen(MemberScreen, 'member', { params, routes });
-    await screen.findByText('Łukasz Bąk');
+    await screen.findByText('Engagement');
     return rendered;
   }
 
