@@ -61,7 +61,10 @@ export function ReadinessCard({ alarmId }: { alarmId: string }) {
       </AppText>
       <View style={styles.requirements}>
         <Requirement
-          label={t('alarm.readiness.crew', { crewCount, minimumCrewCount })}
+          label={t(
+            crewCount > minimumCrewCount ? 'alarm.readiness.largeCrew' : 'alarm.readiness.crew',
+            { crewCount, minimumCrewCount },
+          )}
           isMet={missingCrewCount === 0}
           color={text}
         />
