@@ -48,7 +48,7 @@ test('acceptance 01: a visitor opens a Brigade Card from its pin, with no sign-i
 
   await expect(page.getByRole('heading', { name })).toBeVisible();
   await expect(page.getByText('Volunteer', { exact: true })).toBeVisible();
-  await expect(page.getByText(/rescue system \(KSRG\)/i)).toBeVisible();
+  await expect(page.getByText('In rescue system', { exact: true })).toBeVisible();
   await expect(page.getByText(/sign in|request to join/i)).toHaveCount(0);
 });
 
@@ -122,4 +122,15 @@ test('a saved area shows its map and hydrants offline', async ({ openApp }) => {
   await expect(page.getByText('Offline – showing the saved map')).toBeVisible();
   await expect(page.locator('[aria-label="Hydrant"]').first()).toBeAttached();
   await expect(page.locator('img[src^="blob:"]').first()).toBeVisible();
+});
+
+test("the pager shows a brigade's next photo", async ({ openApp }) => {
+  const page = await openApp({ path: `/app/brigades/${(await getDemoBrigade()).id}` });
+  const firstPhoto = page.getByRole('img', { name: 'Nasza remiza' });
+  await expect(firstPhoto).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Next photo' }).click();
+
+  await expect(page.getByText(/^2\/\d+$/)).toBeVisible();
+  await expect(firstPhoto).not.toBeInViewport({ ratio: 0.1 });
 });

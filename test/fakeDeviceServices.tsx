@@ -64,6 +64,7 @@ export function createFakeDeviceServices(): DeviceServices {
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     MapView: FakeMapView,
+    Pager: ({ pages }) => pages,
     push: {
       configure: jest.fn().mockResolvedValue(undefined),
       checkAlerts: jest

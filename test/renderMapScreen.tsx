@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { isInBoundingBox } from '@/models/geo';
 import type { MapCamera } from '@/models/mapCamera';
@@ -20,8 +20,8 @@ export const HYDRANT = {
   roadRef: null,
 };
 
-export function renderMapScreen(options: Parameters<typeof renderScreen>[1] = {}) {
-  return renderScreen(MapScreen, {
+export async function renderMapScreen(options: Parameters<typeof renderScreen>[1] = {}) {
+  const view = await renderScreen(MapScreen, {
     destinations: ['BrigadeCard'],
     ...options,
     routes: {
@@ -37,6 +37,8 @@ export function renderMapScreen(options: Parameters<typeof renderScreen>[1] = {}
       ...options.routes,
     },
   });
+  await waitFor(() => expect(screen.queryByText('Loading brigades…')).toBeNull());
+  return view;
 }
 
 export function getMapProps() {

@@ -6,6 +6,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles } from './browserFiles';
 import { browserLinks } from './browserLinks';
 import { browserLocation } from './browserLocation';
+import { BrowserPager } from './BrowserPager';
 import { browserScreen } from './browserScreen';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSpeech } from './browserSpeech';
@@ -23,6 +24,7 @@ export const browserServices: DeviceServices = {
   links: browserLinks,
   location: browserLocation,
   MapView: LeafletMapView,
+  Pager: BrowserPager,
   push: null,
   screen: browserScreen,
   secureStorage: browserSecureStorage,

@@ -1,5 +1,8 @@
 import { AppText, Stack } from '@/components/ui';
 
+/** At the size of a title, a small phone would break such a word in the middle. */
+const LONG_WORD_PATTERN = /[^\s-]{16}/;
+
 interface BrigadeHeadingProps {
   brigade: { name: string; gmina: string | null; county: string | null };
 }
@@ -9,7 +12,7 @@ export function BrigadeHeading({ brigade: { name, gmina, county } }: BrigadeHead
 
   return (
     <Stack gap="xxs">
-      <AppText variant="title" role="heading">
+      <AppText variant={LONG_WORD_PATTERN.test(name) ? 'section' : 'title'} role="heading">
         {name}
       </AppText>
       {area.some(Boolean) && (

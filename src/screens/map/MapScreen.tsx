@@ -92,7 +92,8 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const isMapCovered = panelMode !== 'closed' && !isWide;
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isMapCovered}>
+      {/* Not collapsable: un-flattening it for `aria-hidden` would detach the native map. */}
+      <View style={styles.fill} aria-hidden={isMapCovered} collapsable={false}>
         <AppMap
           ref={mapRef}
           label={t('map.label')}

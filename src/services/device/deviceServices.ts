@@ -7,6 +7,7 @@ import type { HapticsService } from './haptics';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
+import type { PagerProps } from './pager';
 import type { PushService } from './push';
 import type { ScreenService } from './screen';
 import type { SecureStorage } from './secureStorage';
@@ -24,6 +25,7 @@ export interface DeviceServices {
   links: LinkService;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
+  Pager: ComponentType<PagerProps>;
   /** Null where no push can arrive, as in the portal. */
   push: PushService | null;
   screen: ScreenService;

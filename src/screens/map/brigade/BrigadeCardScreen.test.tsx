@@ -2,10 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { BrigadeCard } from '@/services/brigadeCardService';
+import { PhonePager } from '@/services/device/phone/PhonePager';
 import { useFavoritesStore } from '@/services/local/favoritesStore';
 
 import { BRIGADE_ID, createMe, createMembership } from '../../../../test/accountFixtures';
 import { failWith } from '../../../../test/fakeApi';
+import { createFakeDeviceServices } from '../../../../test/fakeDeviceServices';
 import { createPin } from '../../../../test/mapFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { BrigadeCardScreen } from './BrigadeCardScreen';
@@ -34,6 +36,7 @@ async function renderCard(overrides: Partial<BrigadeCard> = {}, me?: ReturnType<
   const view = await renderScreen(BrigadeCardScreen, {
     params,
     me,
+    services: { ...createFakeDeviceServices(), Pager: PhonePager },
     destinations: ['Join'],
     routes: {
       [route]: { ...CARD, ...overrides },
@@ -46,7 +49,7 @@ async function renderCard(overrides: Partial<BrigadeCard> = {}, me?: ReturnType<
 
 it('shows unknown facts as unknown, never as zero or no', async () => {
   await renderCard();
-  expect(screen.getByText('Rescue system (KSRG): unknown')).toBeOnTheScreen();
+  expect(screen.getByText('Rescue system: unknown')).toBeOnTheScreen();
   expect(screen.getAllByText('Unknown')).toHaveLength(5);
 });
 

@@ -56,5 +56,5 @@ export function BrigadeVehicles({ vehicles }: { vehicles: Vehicle[] }) {
 
 const useStyles = createStyles(({ colors }) => ({
   thumbnail: { width: 56, height: 42, borderRadius: radii.tile, backgroundColor: colors.divider },
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: colors.surface },
+  photo: { aspectRatio: 16 / 10, borderRadius: radii.card, backgroundColor: colors.surface },
 }));

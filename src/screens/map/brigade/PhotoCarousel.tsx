@@ -4,15 +4,13 @@ import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { AppText, GlassSurface, IconButton } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { createStyles, radii, spacing } from '@/constants/theme';
 import type { BrigadeCard } from '@/services/brigadeCardService';
-
-/** A drag must be this horizontal before it belongs to the carousel and not to the page. */
-const PAN_ACTIVATION_OFFSET = 10;
+import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+import type { PagerHandle } from '@/services/device/pager';
 
 interface PhotoCarouselProps {
   photos: BrigadeCard['photos'];
@@ -22,33 +20,32 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ photos, height }: PhotoCarouselProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const carouselRef = useRef<CarouselRef>(null);
+  const { Pager } = useDeviceServices();
+  const pagerRef = useRef<PagerHandle>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
   const hasSeveral = photos.length > 1;
   const caption = photos[currentIndex]?.caption;
 
+  function stepBy(step: number) {
+    pagerRef.current?.showPage((currentIndex + step + photos.length) % photos.length);
+  }
+
   return (
     <View style={[styles.frame, { height }]}>
-      <Carousel
-        ref={carouselRef}
-        data={photos}
-        loop={hasSeveral}
-        scrollEnabled={hasSeveral}
-        renderWindowSize={3}
-        style={{ width: '100%', height }}
-        onSnapToItem={setCurrentIndex}
-        onConfigurePanGesture={(gesture) =>
-          gesture.activeOffsetX([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])
-        }
-        renderItem={({ item, index }) => (
+      <Pager
+        ref={pagerRef}
+        height={height}
+        onIndexChange={setCurrentIndex}
+        pages={photos.map((photo, index) => (
           <Image
-            source={resolveApiUrl(item.url)}
+            key={photo.id}
+            source={resolveApiUrl(photo.url)}
             accessible
-            accessibilityLabel={item.caption ?? t('brigade.photo', { number: index + 1 })}
+            accessibilityLabel={photo.caption ?? t('brigade.photo', { number: index + 1 })}
             transition={150}
             style={StyleSheet.absoluteFill}
           />
-        )}
+        ))}
       />
       <View style={styles.controls}>
         {caption ? (
@@ -64,7 +61,7 @@ export function PhotoCarousel({ photos, height }: PhotoCarouselProps) {
               icon={faChevronLeft}
               color="text"
               label={t('brigade.previousPhoto')}
-              onPress={() => carouselRef.current?.prev()}
+              onPress={() => stepBy(-1)}
             />
             <AppText variant="meta" weight="semibold" tabular aria-live="polite">
               {`${currentIndex + 1}/${photos.length}`}
@@ -73,7 +70,7 @@ export function PhotoCarousel({ photos, height }: PhotoCarouselProps) {
               icon={faChevronRight}
               color="text"
               label={t('brigade.nextPhoto')}
-              onPress={() => carouselRef.current?.next()}
+              onPress={() => stepBy(1)}
             />
           </GlassSurface>
         )}

@@ -12,7 +12,7 @@ import type { BrigadePin } from '@/models/brigadePins';
 import type { Coordinates } from '@/models/geo';
 import { MAX_SEARCH_TEXT_LENGTH, type SearchResult } from '@/services/searchService';
 
-import { PANEL_WIDTH, useIsWideLayout } from '../mapLayout';
+import { PANEL_WIDTH, useIsCompactLayout, useIsWideLayout } from '../mapLayout';
 import { useAndroidBack } from '../useAndroidBack';
 import { NearbyBrigades } from './NearbyBrigades';
 import { SearchResults } from './SearchResults';
@@ -33,6 +33,7 @@ export function MapPanel({ mode, onModeChange, mapCenter, ...handlers }: MapPane
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isCompact = useIsCompactLayout();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   const { query, isCurrent } = useSearch({ text, near: useHomeStation() });
@@ -78,7 +79,7 @@ export function MapPanel({ mode, onModeChange, mapCenter, ...handlers }: MapPane
           ref={inputRef}
           floating
           aria-label={t('map.search.label')}
-          placeholder={t('map.search.placeholder')}
+          placeholder={t(isCompact ? 'map.search.shortPlaceholder' : 'map.search.placeholder')}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           leading={isOpen ? backButton : undefined}
           value={text}

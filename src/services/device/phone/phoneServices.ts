@@ -9,6 +9,7 @@ import { phoneFiles } from './phoneFiles';
 import { phoneHaptics } from './phoneHaptics';
 import { phoneLinks } from './phoneLinks';
 import { phoneLocation } from './phoneLocation';
+import { PhonePager } from './PhonePager';
 import { phonePush } from './phonePush';
 import { phoneScreen } from './phoneScreen';
 import { phoneSecureStorage } from './phoneSecureStorage';
@@ -23,6 +24,7 @@ export const phoneServices: DeviceServices = {
   links: phoneLinks,
   location: phoneLocation,
   MapView: PhoneMapView,
+  Pager: PhonePager,
   push: phonePush,
   screen: phoneScreen,
   secureStorage: phoneSecureStorage,
