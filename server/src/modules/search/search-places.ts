@@ -68,8 +68,13 @@ async function findPlaces(executor: Executor, query: SpelledQuery, near?: Positi
     ) as best
     order by score desc, id
     limit ${MAX_RESULT_COUNT}`);
-  // A house number belongs to the place that was named, not to others that start like it.
-  const minTextScore = query.numbers.length > 0 ? (rows[0]?.textScore ?? 0) : 0;
+  if (query.numbers.length === 0) return rows;
+  // A house number belongs to the place that was named, not to others that start like it. A typo
+  // in a mere prefix fits too many names to place an address by.
+  const minTextScore = Math.max(
+    rows[0]?.textScore ?? 0,
+    query.isCorrected ? SCORES.nameWordTyped : 0,
+  );
   return rows.filter(({ textScore }) => textScore >= minTextScore);
 }
 

@@ -17,14 +17,18 @@ const PATRON_WORDS = new Set([...TITLES, ...FIRST_NAMES]);
 
 const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
 
+function keepSpelling(words: string[]) {
+  return { spellings: words.map((word) => [word]), isCorrected: false };
+}
+
 /** Yields the words as typed, then without a patron's titles and first names, then corrected. */
 async function* generateSpellings(executor: Executor, words: string[]) {
-  yield words.map((word) => [word]);
+  yield keepSpelling(words);
   const requiredWords = words.filter((word) => word.length > 1 && !PATRON_WORDS.has(word));
   if (requiredWords.length === 0) return;
-  if (requiredWords.length < words.length) yield requiredWords.map((word) => [word]);
+  if (requiredWords.length < words.length) yield keepSpelling(requiredWords);
   const correctedSpellings = await correctSpelling(executor, requiredWords);
-  if (correctedSpellings) yield correctedSpellings;
+  if (correctedSpellings) yield { spellings: correctedSpellings, isCorrected: true };
 }
 
 async function searchNames(executor: Executor, request: SearchQuery) {
@@ -32,8 +36,8 @@ async function searchNames(executor: Executor, request: SearchQuery) {
   if (words.join('').length < MIN_LETTER_COUNT) return [];
   const includesPlaces = PLACE_KINDS.some((kind) => isRequested(request, kind));
   const includesBrigades = isRequested(request, 'brigade');
-  for await (const spellings of generateSpellings(executor, words)) {
-    const spelledQuery = { ...query, spellings };
+  for await (const spelling of generateSpellings(executor, words)) {
+    const spelledQuery = { ...query, ...spelling };
     const matches = [
       ...(includesPlaces ? await searchPlaces(executor, spelledQuery, request.near) : []),
       ...(includesBrigades ? await searchBrigades(executor, spelledQuery, request.near) : []),

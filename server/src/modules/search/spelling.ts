@@ -11,6 +11,7 @@ const MAX_CORRECTED_WORD_COUNT = 5;
 export interface SpelledQuery extends Omit<AddressQuery, 'words'> {
   /** For each typed word, the spellings of which one must match. */
   spellings: string[][];
+  isCorrected: boolean;
 }
 
 export function buildPrefixCondition(column: SQL, spellings: string[][]) {

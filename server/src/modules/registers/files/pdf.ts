@@ -21,6 +21,14 @@ interface TextItem extends Span {
   height: number;
 }
 
+/** The item type of PDF.js. The typings of unpdf do not resolve under NodeNext. */
+interface PdfTextItem {
+  str: string;
+  transform: number[];
+  width: number;
+  height: number;
+}
+
 async function readPages(filePath: string) {
   const data = new Uint8Array(await readFile(filePath));
   const document = await getDocumentProxy(data, { stopAtErrors: true, verbosity: 0 });
@@ -28,10 +36,10 @@ async function readPages(filePath: string) {
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     const page = await document.getPage(pageNumber);
     const viewport = page.getViewport({ scale: 1 });
-    const { items } = await page.getTextContent();
+    const { items }: { items: PdfTextItem[] } = await page.getTextContent();
     pages.push(
       items.flatMap((item) => {
-        if (!('str' in item) || item.str.trim() === '') return [];
+        if (item.str.trim() === '') return [];
         const [left, baseline] = viewport.convertToViewportPoint(
           item.transform[4],
           item.transform[5],

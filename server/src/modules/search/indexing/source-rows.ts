@@ -3,40 +3,57 @@ import { sql } from 'drizzle-orm';
 /** About 2.2 by 1.4 km. */
 const CELL_DEGREES = sql.raw('0.02');
 
+/** About 500 by 350 m. */
+const SEGMENT_DEGREES = sql.raw('0.005');
+
+/** Short stretches of streets whose OSM addresses state their locality. */
+const createLocatedSegments = sql`
+  create temporary table located_segments on commit drop as
+  select coalesce(city, place) as locality, street, avg(lng) as lng,
+    ST_SetSRID(ST_MakePoint(avg(lng), avg(lat)), 4326) as location
+  from osm_addresses where coalesce(city, place) is not null
+  group by 1, street, floor(lng / ${SEGMENT_DEGREES}), floor(lat / ${SEGMENT_DEGREES})`;
+
 /**
- * Named roads and OSM addresses without a locality. Each takes the locality of an address nearby,
- * preferably on the same street, or else that of the nearest settlement.
+ * Named roads, and OSM addresses without a locality. Each takes the locality of the same street
+ * nearby, else that of the nearest addresses, else that of the nearest settlement.
  */
 const createUnlocatedRows = sql`
   create temporary table unlocated_rows on commit drop as
-  with road as (
-    select distinct on (name, ST_SnapToGrid(midpoint, 800)) name, ST_Transform(midpoint, 4326) as location
-    from osm_roads, ST_LineInterpolatePoint(geom, 0.5) as midpoint
+  with item as (
+    select name as street, null as house_number, ST_Y(midpoint) as lat, ST_X(midpoint) as lng
+    from osm_roads, ST_Transform(ST_LineInterpolatePoint(geom, 0.5), 4326) as midpoint
     where name is not null and class not in ('motorway', 'path')
-    order by name, ST_SnapToGrid(midpoint, 800), ST_Length(geom) desc
-  ),
-  item as (
-    select name as street, null as house_number, location from road
     union all
-    select street, house_number, location from osm_addresses where city is null and place is null
+    select street, house_number, lat, lng from osm_addresses where city is null and place is null
+  ),
+  segment as (
+    select street, array_agg(house_number) as house_numbers, array_agg(lat) as lats,
+      array_agg(lng) as lngs, ST_SetSRID(ST_MakePoint(avg(lng), avg(lat)), 4326) as center
+    from item group by street, floor(lng / ${SEGMENT_DEGREES}), floor(lat / ${SEGMENT_DEGREES})
+  ),
+  located_segment as materialized (
+    select *, coalesce(
+      (
+        select locality from located_segments
+        where street = segment.street and lng between ST_X(center) - 0.02 and ST_X(center) + 0.02
+          and ST_Distance(location, center) < 0.02
+        order by ST_Distance(location, center) limit 1
+      ),
+      (
+        select case when location <-> center < 0.01 then locality end from located_segments
+        order by location <-> center limit 1
+      ),
+      (
+        select name from osm_localities
+        where kind in ('city', 'town', 'village') and location && ST_Expand(center, 0.15)
+        order by location <-> center limit 1
+      )
+    ) as locality
+    from segment
   )
-  select street, house_number, ST_Y(location) as lat, ST_X(location) as lng, coalesce(
-    (
-      select locality from (
-        select coalesce(city, place) as locality, street, location <-> item.location as distance
-        from osm_addresses
-        where coalesce(city, place) is not null and location && ST_Expand(item.location, 0.01)
-        order by distance limit 20
-      ) as neighbour
-      order by street is distinct from item.street, distance limit 1
-    ),
-    (
-      select name from osm_localities
-      where kind in ('city', 'town', 'village') and location && ST_Expand(item.location, 0.15)
-      order by location <-> item.location limit 1
-    )
-  ) as locality
-  from item`;
+  select locality, street, house_number, lat, lng
+  from located_segment, unnest(house_numbers, lats, lngs) as item (house_number, lat, lng)`;
 
 /**
  * All sources in one shape. Missing names are empty strings, so that they can be joined on. An OSM
@@ -76,6 +93,10 @@ const createFragments = sql`
   group by priority, locality, street, gmina, county, cell_x, cell_y`;
 
 export const SOURCE_STATEMENTS = [
+  createLocatedSegments,
+  sql`create index on located_segments (street, lng)`,
+  sql`create index on located_segments using gist (location)`,
+  sql`analyze located_segments`,
   createUnlocatedRows,
   createSourceRows,
   createFragments,
