@@ -29,9 +29,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const { file, project } = test.info();
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // A lazy image beyond the right edge, such as a pager's last photo, never starts loading.
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || image.getBoundingClientRect().left >= innerWidth,
+    ),
+  );
   await page.waitForTimeout(IMAGE_FADE_DURATION_MS);
-const feature = path.basename(file, '.shots.ts');
+  const feature = path.basename(file, '.shots.ts');
   await page.screenshot({ path: `screenshots/${feature}/${name}.${project.name}.png` });
 }
 
