@@ -90,19 +90,16 @@ export async function searchPlaces(
     places.map((place) => ({ place, houseNumber: getHouseNumber(query.numbers, place.nameWords) })),
   );
   // A road continues past its last house into the next village, and a hamlet can also be a street
-  // of its village. Such a copy without numbers adds nothing to the exact address.
-  const hasExactNamesake = (place: Place) =>
+  // of its village. Such a copy without numbers adds nothing to the one that has them.
+  const hasNumberedNamesake = (place: Place) =>
     addresses.some(
       (other) =>
-        !other.result.approximate &&
+        other.hasHouses &&
         other.place.name === place.name &&
         getDistanceMeters(place, other.place) < NAMESAKE_RADIUS_METERS,
     );
   return addresses
-    .filter(
-      ({ place, result, hasHouses }) =>
-        hasHouses || !result.approximate || !hasExactNamesake(place),
-    )
+    .filter(({ place, hasHouses }) => hasHouses || !hasNumberedNamesake(place))
     .map(({ place, result }) => ({
       result,
       score: place.score + (result.approximate ? SCORES.houseNumberMissing : 0),
