@@ -4,14 +4,17 @@ import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
 import { positionWriterPlugin } from './modules/alarms/position-writer.ts';
 import { modules } from './modules/index.ts';
+import { metricsServerPlugin } from './modules/metrics/metrics-server.ts';
 import { pushSenderPlugin } from './modules/push/push-sender.ts';
 import { alarmFeedsPlugin } from './modules/realtime/alarm-feeds.ts';
 import { socketServerPlugin } from './modules/realtime/socket-server.ts';
+import { retentionPlugin } from './modules/retention/retention.ts';
 import { routerPlugin } from './modules/routing/router.ts';
 import { accessPlugin } from './plugins/access.ts';
 import { corsPlugin } from './plugins/cors.ts';
 import { databasePlugin } from './plugins/database.ts';
-import { errorsPlugin } from './plugins/errors.ts';
+import { drainPlugin } from './plugins/drain.ts';
+import { errorsPlugin, sendConnectionError, sendError } from './plugins/errors.ts';
 import { eventsPlugin } from './plugins/events.ts';
 import { healthPlugin } from './plugins/health.ts';
 import { jobsPlugin } from './plugins/jobs.ts';
@@ -33,6 +36,10 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
+    frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
+    // A request that arrives on an open connection during the shutdown may be an alarm.
+    return503OnClosing: false,
   });
   app.decorate('config', config);
   app.decorate('clock', clock);
@@ -41,6 +48,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   app.decorate('orthophotoSource', orthophotoSource);
 
   await app.register(errorsPlugin);
+  await app.register(drainPlugin);
   await app.register(corsPlugin);
   await app.register(databasePlugin);
   await app.register(eventsPlugin);
@@ -54,21 +62,35 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(positionWriterPlugin);
   await app.register(alarmFeedsPlugin);
   await app.register(socketServerPlugin);
+  await app.register(metricsServerPlugin);
+  await app.register(retentionPlugin);
   await app.register(modules);
   return app;
 }
 
-/** Starts the event listener, the job runner and the HTTP server. Returns the server's URL. */
-export async function startApp(app: App) {
-  const { HOST, PORT } = app.config;
-  await app.ready();
-  await app.events.start();
-  await app.jobs.start();
+async function listen(server: FastifyInstance, host: string, port: number, settingName: string) {
   try {
-    return await app.listen({ host: HOST, port: PORT });
+    return await server.listen({ host, port });
+  } catch (error) {
+    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
+    throw new OperatorError(
+      `Port ${port} is in use. Stop the program that uses it, or set ${settingName}.`,
+    );
+  }
+}
+
+/** Starts the event listener, the job runner and the HTTP servers. Returns the API's URL. */
+export async function startApp(app: App) {
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT = 0 } = app.config;
+  await app.ready();
+  try {
+    await app.events.start();
+    await app.jobs.start();
+    if (app.metricsServer)
+      await listen(app.metricsServer, METRICS_HOST, METRICS_PORT, 'METRICS_PORT');
+    return await listen(app, HOST, PORT, 'PORT');
   } catch (error) {
     await app.close();
-    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${PORT} is in use. Stop the program that uses it, or set PORT.`);
+    throw error;
   }
 }

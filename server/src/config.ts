@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { OperatorError } from './lib/errors.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -16,7 +17,9 @@ const storageConfigSchema = databaseConfigSchema.extend({
 const configSchema = storageConfigSchema
   .extend({
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
     AUTH_SECRET: z.string().min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),

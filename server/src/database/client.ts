@@ -1,7 +1,40 @@
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { Socket } from 'node:net';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { NotFoundError } from '../lib/errors.ts';
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/**
+ * For the pools of the running server. PostgreSQL releases the row locks of an instance whose host
+ * has vanished, and the instance discards a connection on which PostgreSQL has gone silent.
+ */
+export function getPoolTimeouts(timeoutMs = 15_000): pg.PoolConfig {
+  const createSocket = () => {
+    const socket = new Socket();
+    return socket.setTimeout(timeoutMs * 1.25, () => socket.destroy());
+  };
+  return {
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
+    stream: createSocket,
+  };
+}
+
+/**
+ * Drizzle does not return a connection to the pool when `begin` fails, so each database restart
+ * would shrink the pool for good. This function acquires and releases the connection itself.
+ */
+function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (callback, config) => {
+    const client = await pool.connect();
+    const database = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+    databasesByClient.set(client, database);
+    return database.transaction(callback, config).finally(() => client.release());
+  };
+}
 
 /** The pool connects on first use. Close it with `database.$client.end()`. */
 export function createDatabase(connectionString: string, poolOptions: pg.PoolConfig = {}) {
@@ -11,7 +44,9 @@ export function createDatabase(connectionString: string, poolOptions: pg.PoolCon
   const ignoreConnectionError = () => undefined;
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, ...DRIZZLE_OPTIONS });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
 export type Database = ReturnType<typeof createDatabase>;

@@ -1,10 +1,25 @@
 import type { FastifyRequest } from 'fastify';
-import { type DestinationStream, pino } from 'pino';
+import pino, { type DestinationStream } from 'pino';
 import type { Config } from '../config.ts';
 import { getErrorCode, getRootCause } from './errors.ts';
 
-const EMAIL_PATTERN = /[^\s<>"']+@[^\s<>"']+/g;
-const COORDINATE_PATTERN = /\d{1,3}\.\d{3,}/g;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+/** What the messages of Drizzle, Fastify, PostgreSQL and mail servers quote. */
+const REDACTIONS: [RegExp, string][] = [
+  [/\nparams: .*/s, ''],
+  [/(["'])\/\S*\1/g, '[path]'],
+  [/[^\s<>"'@]{1,64}@[^\s<>"']+/g, '[e-mail]'],
+  [/(?<![\d.])\d{1,3}\.\d{3,}(?!\.?\d)/g, '[number]'],
+  [/(?<![\w-])(?=[\w-]*[A-Z\d])[\w-]{40,}/g, '[token]'],
+];
+
+function redactText(text: unknown) {
+  return REDACTIONS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    String(text),
+  );
+}
 
 /** Paths and query strings hold tile numbers, coordinates and tokens; route patterns do not. */
 function serializeRequest(request: FastifyRequest) {
@@ -18,13 +33,22 @@ function serializeError(error: unknown) {
   return {
     type: cause.name,
     code: getErrorCode(cause),
-    message: cause.message
-      .replace(EMAIL_PATTERN, '[e-mail]')
-      .replace(COORDINATE_PATTERN, '[number]'),
+    message: redactText(cause.message),
     stack: cause.stack?.split('\n').filter((line) => line.startsWith('    at ')),
   };
 }
 
-export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream) {
-  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+/** Drops lines that cannot be written. A log on a full disk would otherwise end the process. */
+function createStandardOutput() {
+  return pino
+    .destination({ sync: true, maxLength: MAX_BUFFERED_BYTES })
+    .on('error', () => undefined);
+}
+
+export function createLogger(
+  level: Config['LOG_LEVEL'],
+  destination: DestinationStream = createStandardOutput(),
+) {
+  const serializers = { req: serializeRequest, err: serializeError, msg: redactText };
+  return pino({ level, serializers }, destination);
 }

@@ -32,6 +32,10 @@ declare module 'fastify' {
 
 const scopeSchema = z.union([z.object({ alarmId: z.uuid() }), z.object({ brigadeId: z.uuid() })]);
 
+export function requiresSession(access?: Access) {
+  return access === 'signedIn' || Array.isArray(access);
+}
+
 export async function requireSession(app: FastifyInstance, request: FastifyRequest) {
   const token = parseBearerToken(request.headers.authorization);
   const session = token && (await findSession(app.database, token));
@@ -60,7 +64,7 @@ export const accessPlugin = fastifyPlugin(async (app) => {
     if (Array.isArray(access) && !/:(brigadeId|alarmId)\b/.test(route.url)) {
       throw new Error(`Route ${routeName} requires a role but has no :brigadeId or :alarmId.`);
     }
-    if (access === 'signedIn' || Array.isArray(access)) {
+    if (requiresSession(access)) {
       route.schema = { ...route.schema, security: [{ bearerToken: [] }] };
     }
   });

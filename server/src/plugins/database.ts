@@ -1,5 +1,5 @@
 import fastifyPlugin from 'fastify-plugin';
-import { createDatabase, type Database } from '../database/client.ts';
+import { createDatabase, type Database, getPoolTimeouts } from '../database/client.ts';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -11,8 +11,8 @@ declare module 'fastify' {
 
 export const databasePlugin = fastifyPlugin(async (app) => {
   const { DATABASE_URL } = app.config;
-  app.decorate('database', createDatabase(DATABASE_URL, { max: 10 }));
-  app.decorate('mapDatabase', createDatabase(DATABASE_URL, { max: 4, statement_timeout: 10_000 }));
+  app.decorate('database', createDatabase(DATABASE_URL, { ...getPoolTimeouts(), max: 10 }));
+  app.decorate('mapDatabase', createDatabase(DATABASE_URL, { ...getPoolTimeouts(10_000), max: 4 }));
   app.addHook('onClose', async () => {
     await Promise.all([app.database.$client.end(), app.mapDatabase.$client.end()]);
   });

@@ -1,10 +1,18 @@
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import { type JobHelpers, Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import {
+  type JobHelpers,
+  Logger,
+  makeWorkerUtils,
+  run,
+  type Runner,
+  type TaskList,
+} from 'graphile-worker';
 import { createDatabase, type Executor } from '../database/client.ts';
 
 const WORKER_CONCURRENCY = 8;
+const RESTART_DELAY_MS = 1000;
 
 interface JobOptions {
   runAt?: Date;
@@ -42,13 +50,23 @@ class JobRunner {
   private readonly taskList: TaskList = {};
   private readonly crontabLines: string[] = [];
   private readonly pool;
+  private readonly logger = new Logger(() => (level, message) => {
+    if (level === 'error') this.log.warn(message);
+    else this.log.debug(message);
+  });
   private runner?: Runner;
+  private restartTimer?: NodeJS.Timeout;
+  private isStopped = false;
 
   constructor(
     connectionString: string,
     private readonly log: FastifyBaseLogger,
   ) {
     this.pool = createDatabase(connectionString, { max: 4 }).$client;
+  }
+
+  get isRunning() {
+    return this.runner !== undefined;
   }
 
   /** A handler that throws is retried with exponential backoff. */
@@ -79,13 +97,40 @@ class JobRunner {
       crontab: this.crontabLines.join('\n'),
       concurrency: WORKER_CONCURRENCY,
       noHandleSignals: true,
-      logger: new Logger(() => (level, message) => this.log.debug({ level }, message)),
+      logger: this.logger,
     });
+    // graphile-worker stops for good when it cannot record a job's result, as during an outage.
+    const restart = () => this.scheduleRestart();
+    this.runner.promise.then(restart, restart);
+  }
+
+  /** Deletes the jobs that have used all their attempts. Each failure is in the log. */
+  async deleteFailedJobs() {
+    const utils = await makeWorkerUtils({ pgPool: this.pool, logger: this.logger });
+    try {
+      await utils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+    } finally {
+      await utils.release();
+    }
   }
 
   async stop() {
-    await this.runner?.stop();
+    this.isStopped = true;
+    clearTimeout(this.restartTimer);
+    await this.runner
+      ?.stop()
+      .catch((error) => this.log.warn({ err: error }, 'Stopping jobs failed'));
     await this.pool.end();
+  }
+
+  private scheduleRestart() {
+    this.runner = undefined;
+    if (this.isStopped) return;
+    this.log.warn('The job runner has stopped and will restart');
+    this.restartTimer = setTimeout(
+      () => this.start().catch(() => this.scheduleRestart()),
+      RESTART_DELAY_MS,
+    );
   }
 }
 

@@ -6,13 +6,15 @@ import { emailSchema, noContentSchema } from '../../lib/schemas.ts';
 import { findOrCreateUser } from '../accounts/users.ts';
 import { deleteExpiredSignInData, deleteExpiredSignInDataJob } from './cleanup.ts';
 import { createSession, revokeSession } from './sessions.ts';
-import { enforceSharedRateLimit } from './shared-rate-limit.ts';
+import {
+  enforceSharedRateLimit,
+  enforceSignInIpLimit,
+  refundSharedRateLimit,
+} from './shared-rate-limit.ts';
 import { consumeSignInCode, issueSignInCode } from './sign-in-codes.ts';
 import { buildSignInMail } from './sign-in-mail.ts';
 
 const CODES_PER_EMAIL = { name: 'sign-in-email', maxRequestCount: 5, windowMinutes: 15 };
-/** High, because a mobile carrier puts many users behind one IP address. */
-const REQUESTS_PER_IP = { name: 'sign-in-ip', maxRequestCount: 600, windowMinutes: 15 };
 
 const codeSchema = z
   .string()
@@ -34,7 +36,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async (request, reply) => {
       const { email } = request.body;
-      await enforceSharedRateLimit(app, REQUESTS_PER_IP, request.ip);
+      await enforceSignInIpLimit(app, request.ip);
       await enforceSharedRateLimit(app, CODES_PER_EMAIL, email);
       const code = await issueSignInCode(app, email);
       const language = getRequestLanguage(request.headers['accept-language']);
@@ -44,6 +46,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
       } catch (error) {
         wasLastMailSent = false;
         request.log.error({ err: error }, 'Sending the sign-in code failed');
+        await refundSharedRateLimit(app, CODES_PER_EMAIL, email);
         throw new ApiError(503, 'MAIL_UNAVAILABLE', 'The mail server did not accept the message.');
       }
       return reply.status(204).send();
@@ -61,7 +64,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async (request) => {
       const { email, code } = request.body;
-      await enforceSharedRateLimit(app, REQUESTS_PER_IP, request.ip);
+      await enforceSignInIpLimit(app, request.ip);
       await consumeSignInCode(app, email, code);
       const language = getRequestLanguage(request.headers['accept-language']);
       const user = await findOrCreateUser(app.database, email, language);

@@ -1,15 +1,26 @@
+import { createHmac } from 'node:crypto';
+import { normalizeIP } from '@fastify/rate-limit';
 import { addMinutes, differenceInSeconds } from 'date-fns';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
-import { hashToken } from '../../lib/tokens.ts';
 import { rateLimitCounters } from './tables.ts';
+
+/** High, because a mobile carrier puts many users behind one IP address. */
+const SIGN_IN_REQUESTS_PER_IP = { name: 'sign-in-ip', maxRequestCount: 1200, windowMinutes: 15 };
 
 export interface RateLimit {
   name: string;
   maxRequestCount: number;
   windowMinutes: number;
+}
+
+/** Keyed, because IP and e-mail addresses are easy to enumerate from a plain hash. */
+function getCounterKey(app: FastifyInstance, limit: RateLimit, subject: string) {
+  return createHmac('sha256', app.config.AUTH_SECRET)
+    .update(`${limit.name}:${subject}`)
+    .digest('hex');
 }
 
 /** Counts one request in PostgreSQL, so that the limit holds across instances. */
@@ -23,7 +34,7 @@ export async function enforceSharedRateLimit(
   const isExpired = sql`${rateLimitCounters.resetAt} <= ${now}`;
   const rows = await app.database
     .insert(rateLimitCounters)
-    .values({ key: hashToken(`${limit.name}:${subject}`), requestCount: 1, resetAt })
+    .values({ key: getCounterKey(app, limit, subject), requestCount: 1, resetAt })
     .onConflictDoUpdate({
       target: rateLimitCounters.key,
       set: {
@@ -41,4 +52,21 @@ export async function enforceSharedRateLimit(
       differenceInSeconds(counter.resetAt, now, { roundingMethod: 'ceil' }),
     );
   }
+}
+
+/** Takes back one counted request, after it has failed through no fault of the caller. */
+export async function refundSharedRateLimit(
+  app: FastifyInstance,
+  limit: RateLimit,
+  subject: string,
+) {
+  await app.database
+    .update(rateLimitCounters)
+    .set({ requestCount: sql`${rateLimitCounters.requestCount} - 1` })
+    .where(eq(rateLimitCounters.key, getCounterKey(app, limit, subject)));
+}
+
+/** An IPv6 client controls a whole /64, which therefore counts as one address. */
+export function enforceSignInIpLimit(app: FastifyInstance, ip: string) {
+  return enforceSharedRateLimit(app, SIGN_IN_REQUESTS_PER_IP, normalizeIP(ip));
 }

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { brigadeParamsSchema, listSchema, noContentSchema } from '../../lib/schemas.ts';
+import { ADDRESS_LIMIT } from '../../plugins/rate-limit.ts';
 import {
   createFeed,
   findFeedUrl,
@@ -60,7 +61,7 @@ export const calendarRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/calendars/:feedId/:signature/zastep.ics',
     {
-      config: { access: 'ownCredential' },
+      config: { access: 'ownCredential', rateLimit: ADDRESS_LIMIT },
       schema: {
         params: z.object({ feedId: z.uuid(), signature: z.string().regex(SIGNATURE_PATTERN) }),
       },

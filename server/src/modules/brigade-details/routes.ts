@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { brigadeParamsSchema, noContentSchema } from '../../lib/schemas.ts';
+import { ADDRESS_LIMIT } from '../../plugins/rate-limit.ts';
 import { getBrigadeCard } from './brigade-card.ts';
 import { addPhoto, deletePhoto, updatePhoto } from './photos.ts';
 import {
@@ -16,7 +17,7 @@ export const brigadeDetailRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/brigades/:brigadeId',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: ADDRESS_LIMIT },
       schema: { params: brigadeParamsSchema, response: { 200: brigadeCardSchema } },
     },
     ({ params }) => getBrigadeCard(app.mapDatabase, params.brigadeId),

@@ -37,5 +37,5 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     createdAt: createdAtColumn(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [index().on(table.userId, table.createdAt), index().on(table.createdAt)],
 );

@@ -2,13 +2,12 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError, NotFoundError } from '../../lib/errors.ts';
 import { getRequestLanguage } from '../../lib/language.ts';
+import { ADDRESS_LIMIT } from '../../plugins/rate-limit.ts';
 import { sessionTokenSchema } from '../auth/routes.ts';
 import { createSession } from '../auth/sessions.ts';
-import { enforceSharedRateLimit } from '../auth/shared-rate-limit.ts';
+import { enforceSignInIpLimit } from '../auth/shared-rate-limit.ts';
 import { resolveIdentity } from './identities.ts';
 import { CALLBACK_PATH, IdentityProvider, parseClientName } from './identity-provider.ts';
-
-const EXCHANGES_PER_IP = { name: 'oidc-ip', maxRequestCount: 600, windowMinutes: 15 };
 
 const authorizationSchema = z
   .object({ authorizationUrl: z.string(), codeVerifier: z.string() })
@@ -44,7 +43,7 @@ export const oidcRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/auth/oidc/start',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: ADDRESS_LIMIT },
       schema: {
         body: z.object({ redirectUrl: z.string() }),
         response: { 200: authorizationSchema },
@@ -85,7 +84,7 @@ export const oidcRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async (request) => {
       const { callbackUrl, codeVerifier } = request.body;
-      await enforceSharedRateLimit(app, EXCHANGES_PER_IP, request.ip);
+      await enforceSignInIpLimit(app, request.ip);
       const identity = await requireProvider()
         .finishAuthorization(new URL(callbackUrl).searchParams, codeVerifier)
         .catch((error: unknown) => {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import { createDatabase, type Executor } from '../../database/client.ts';
+import { createDatabase, type Executor, getPoolTimeouts } from '../../database/client.ts';
 import { coalesceRuns } from '../../lib/coalesce.ts';
 import { claimDueJobs, deleteJobs, pushQueuedEvent, scheduleRetry } from './push-queue.ts';
 import { attemptJobs, type PushResult } from './send-attempt.ts';
@@ -25,7 +25,7 @@ class PushSender {
   private readonly database;
 
   constructor(private readonly app: FastifyInstance) {
-    this.database = createDatabase(app.config.DATABASE_URL, { max: 3 });
+    this.database = createDatabase(app.config.DATABASE_URL, { ...getPoolTimeouts(), max: 3 });
   }
 
   /** Listeners run before a job is completed, so a failure in one repeats the attempt. */
@@ -50,7 +50,7 @@ class PushSender {
     if (this.isStopped) return;
     this.isStopped = true;
     clearInterval(this.pollTimer);
-    await this.flush();
+    await this.flush().catch((error) => this.logError(error));
     await this.database.$client.end();
   }
 

@@ -10,6 +10,8 @@ export interface PushResult {
   job: PushJob;
   status: 'sent' | 'failed' | 'noDevice';
   shouldRetry: boolean;
+  /** No earlier attempt had reached a device, and this one has. */
+  isFirstSuccess: boolean;
 }
 
 interface DeviceResult {
@@ -51,6 +53,7 @@ async function sendJob(app: FastifyInstance, job: PushJob, candidateDevices: Dev
     job: { ...job, sentDeviceIds },
     status: sentDeviceIds.length > 0 ? 'sent' : unsentStatus,
     shouldRetry: listDeviceIds(deviceResults, 'failed').length > 0,
+    isFirstSuccess: job.sentDeviceIds.length === 0 && sentDeviceIds.length > 0,
   };
   return { result, deviceResults };
 }
