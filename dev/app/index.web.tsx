@@ -7,6 +7,7 @@ import { configureApp } from '@/constants/config';
 
 import { browserServices } from '../../portal/services/browserServices';
 import { DemoRegionProvider } from './DemoRegionProvider';
+import { withSimulatedDrive } from './drive/simulatedLocation';
 import { DevPanel } from './panel/DevPanel';
 import { fakeBackgroundLocation } from './preview/fakeBackgroundLocation';
 import { FakeLockScreen } from './preview/FakeLockScreen';
@@ -17,9 +18,13 @@ import { createFakePush } from './preview/fakePush';
 // End-to-end tests set the stored address, so that one export serves a server on any port.
 configureApp({ apiUrl: localStorage.getItem('dev.apiUrl') ?? process.env.EXPO_PUBLIC_API_URL });
 
+// End-to-end tests shorten the interval, so that a drive takes seconds.
+const fixIntervalMs = Number(localStorage.getItem('dev.fixIntervalMs')) || undefined;
+
 const services = {
   ...browserServices,
   backgroundLocation: fakeBackgroundLocation,
+  location: withSimulatedDrive(browserServices.location, fixIntervalMs),
   push: createFakePush(),
 };
 

@@ -4,6 +4,7 @@ import { useLocationSharing } from '@/hooks/alarms/useLocationSharing';
 import { usePushHandling } from '@/hooks/alarms/usePushHandling';
 import { usePushSetup } from '@/hooks/alarms/usePushSetup';
 import { useResponseDelivery } from '@/hooks/alarms/useResponseDelivery';
+import { useStationRoutePrefetch } from '@/hooks/guidance/useStationRoute';
 
 /** The parts of dispatch that run whichever screen is open, and when a screen has crashed. */
 export function AlarmRuntime() {
@@ -13,5 +14,6 @@ export function AlarmRuntime() {
   useAlarmTakeover();
   useResponseDelivery();
   useLocationSharing();
+  useStationRoutePrefetch();
   return null;
 }

@@ -1,6 +1,7 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
-import { PendingScreen } from './PendingScreen';
+import { GuidanceScreen } from '@/screens/guidance/GuidanceScreen';
+
 import { Stack } from './stack';
 
 export type GuidanceParamList = {
@@ -13,6 +14,7 @@ export const guidancePaths: PathConfigMap<GuidanceParamList> = {
 
 export const guidanceScreens = (
   <Stack.Group>
-    <Stack.Screen name="Guidance" component={PendingScreen} />
+    {/* A swipe that pans the map from its edge must not end the guidance. */}
+    <Stack.Screen name="Guidance" component={GuidanceScreen} options={{ gestureEnabled: false }} />
   </Stack.Group>
 );

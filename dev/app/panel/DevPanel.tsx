@@ -5,6 +5,7 @@ import { AppText, Sheet, Touchable } from '@/components/ui';
 import { radii } from '@/constants/theme';
 
 import { AlarmRows } from './AlarmRows';
+import { DriveRows } from './DriveRows';
 import { LoginRows } from './LoginRows';
 
 const TAB_HEIGHT = 116;
@@ -42,6 +43,7 @@ export function DevPanel({ extraRows: ExtraRows }: DevPanelProps) {
       <Sheet visible={isOpen} title="Dev panel" onClose={closePanel}>
         <LoginRows closePanel={closePanel} />
         <AlarmRows closePanel={closePanel} />
+        <DriveRows closePanel={closePanel} />
         {ExtraRows && <ExtraRows closePanel={closePanel} />}
       </Sheet>
     </>

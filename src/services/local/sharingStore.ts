@@ -49,6 +49,12 @@ export function grantSharing(alarmId: string, alarmCreatedAt: string): void {
   }));
 }
 
+/** Compares with the clock, since the timer that revokes a grant does not run in the background. */
+export function isSharingGranted(alarmId: string): boolean {
+  const { grants } = useSharingStore.getState();
+  return grants.some((grant) => grant.alarmId === alarmId && grant.expiresAt > Date.now());
+}
+
 export function useHasSharingGrant(alarmId: string): boolean {
   return useSharingStore(({ grants }) => grants.some((grant) => grant.alarmId === alarmId));
 }

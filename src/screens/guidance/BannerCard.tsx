@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Stack } from '@/components/ui';
+import { createStyles, radii, shadows, spacing } from '@/constants/theme';
+
+/** The banner must leave room for the map at the largest text size. */
+export const MAX_FONT_SCALE = 1.3;
+
+interface BannerCardProps {
+  /** Green carries an instruction, and plain carries everything else. */
+  variant: 'instruction' | 'plain';
+  leading: ReactNode;
+  title: string;
+  titleVariant?: 'display' | 'title' | 'section' | 'rowTitle';
+  subtitle: string;
+  /** Replaces the texts for assistive technology. */
+  label?: string;
+  footer?: ReactNode;
+}
+
+export function BannerCard({ variant, titleVariant = 'section', ...props }: BannerCardProps) {
+  const styles = useStyles();
+  const isInstruction = variant === 'instruction';
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, numberOfLines: 2 };
+
+  return (
+    <View style={[styles.card, styles[variant]]}>
+      <View accessible role="group" aria-label={props.label} style={styles.row}>
+        {props.leading}
+        <Stack fill gap="none">
+          <AppText
+            {...textProps}
+            tabular
+            variant={titleVariant}
+            color={isInstruction ? 'onFill' : 'text'}
+          >
+            {props.title}
+          </AppText>
+          {props.subtitle !== '' && (
+            <AppText
+              {...textProps}
+              variant={isInstruction ? 'section' : 'meta'}
+              weight={isInstruction ? 'semibold' : 'medium'}
+              color={isInstruction ? 'onFill' : 'textSecondary'}
+            >
+              {props.subtitle}
+            </AppText>
+          )}
+        </Stack>
+      </View>
+      {props.footer && <View style={styles.footer}>{props.footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, scheme }) => ({
+  card: { borderRadius: radii.sheet, boxShadow: shadows.floating },
+  // The darker green does not dazzle at night.
+  instruction: { backgroundColor: scheme === 'dark' ? '#0B5A27' : colors.go },
+  plain: { backgroundColor: colors.background },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: 'rgba(0, 0, 0, 0.24)',
+  },
+}));
