@@ -444,6 +444,17 @@ CREATE TABLE "search_vocabulary" (
 	"prefix" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "display_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brigade_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "display_links_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "boundary_lines" (
 	"admin_level" smallint NOT NULL,
 	"geom" geometry(Geometry,3857) NOT NULL
@@ -524,6 +535,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brigade_sources" ADD CONSTRAINT "brigade_sources_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ksrg_listings" ADD CONSTRAINT "ksrg_listings_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_links" ADD CONSTRAINT "display_links_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_links" ADD CONSTRAINT "display_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_brigade_id_brigades_id_fk" FOREIGN KEY ("brigade_id") REFERENCES "public"."brigades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alarms_brigade_id_created_at_index" ON "alarms" USING btree ("brigade_id","created_at");--> statement-breakpoint
@@ -573,6 +586,7 @@ CREATE INDEX "search_places_prefixes_name_prefixes_index" ON "search_places" USI
 CREATE INDEX "search_places_extent_index" ON "search_places" USING gist ("extent");--> statement-breakpoint
 CREATE INDEX "search_places_name_words_index" ON "search_places" USING btree ("name_words");--> statement-breakpoint
 CREATE INDEX "search_places_locality_id_index" ON "search_places" USING btree ("locality_id");--> statement-breakpoint
+CREATE INDEX "display_links_brigade_id_index" ON "display_links" USING btree ("brigade_id");--> statement-breakpoint
 CREATE INDEX "boundary_lines_geom_index" ON "boundary_lines" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "coast_areas_geom_index" ON "coast_areas" USING gist ("geom");--> statement-breakpoint
 CREATE INDEX "generalized_areas_zoom_7_index" ON "generalized_areas" USING gist ("geom") WHERE zoom = 7;--> statement-breakpoint

@@ -1,9 +1,12 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { OperatorError } from './lib/errors.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+const DEFAULT_PORTAL_DIRECTORY = fileURLToPath(new URL('../../portal/dist', import.meta.url));
 
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -21,6 +24,11 @@ const configSchema = storageConfigSchema
     METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: portSchema.optional(),
     PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+    /** The output of `npm run build:portal`. */
+    PORTAL_DIRECTORY: z
+      .string()
+      .default(DEFAULT_PORTAL_DIRECTORY)
+      .transform((directory) => path.resolve(directory)),
     AUTH_SECRET: z.string().min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes('@'),

@@ -7,6 +7,7 @@ import { BrigadeDetailsFormScreen } from '@/screens/unit/details/BrigadeDetailsF
 import { BrigadeDetailsScreen } from '@/screens/unit/details/BrigadeDetailsScreen';
 import { PhotoFormScreen } from '@/screens/unit/details/PhotoFormScreen';
 import { StationFormScreen } from '@/screens/unit/details/StationFormScreen';
+import { DisplayLinksScreen } from '@/screens/unit/DisplayLinksScreen';
 import { JoinRequestsScreen } from '@/screens/unit/join-requests/JoinRequestsScreen';
 import { MarkFormScreen } from '@/screens/unit/marks/MarkFormScreen';
 import { MarksScreen } from '@/screens/unit/marks/MarksScreen';
@@ -38,6 +39,7 @@ export type UnitParamList = {
   PhotoForm: { photoId: string };
   JoinRequests: undefined;
   IntakeKeys: undefined;
+  DisplayLinks: undefined;
 };
 
 export const unitPaths: PathConfigMap<UnitParamList> = {
@@ -57,6 +59,7 @@ export const unitPaths: PathConfigMap<UnitParamList> = {
   PhotoForm: 'unit/details/photos/:photoId',
   JoinRequests: 'unit/join-requests',
   IntakeKeys: 'unit/intake-keys',
+  DisplayLinks: 'unit/display-links',
 };
 
 export function UnitStack() {
@@ -79,6 +82,7 @@ export function UnitStack() {
         <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />
         <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
         <Stack.Screen name="IntakeKeys" component={IntakeKeysScreen} />
+        <Stack.Screen name="DisplayLinks" component={DisplayLinksScreen} />
       </Stack.Navigator>
     </MembershipGate>
   );

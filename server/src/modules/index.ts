@@ -15,10 +15,12 @@ import { mediaRoutes } from './media/routes.ts';
 import { membershipRoutes } from './memberships/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { oidcRoutes } from './oidc/routes.ts';
+import { portalRoutes } from './portal/routes.ts';
 import { pushRoutes } from './push/routes.ts';
 import { realtimeRoutes } from './realtime/routes.ts';
 import { routingRoutes } from './routing/routes.ts';
 import { searchRoutes } from './search/routes.ts';
+import { stationDisplayRoutes } from './station-display/routes.ts';
 import { tileRoutes } from './tiles/routes.ts';
 import { vehicleRoutes } from './vehicles/routes.ts';
 
@@ -40,10 +42,12 @@ export const modules: FastifyPluginAsync = async (app) => {
     membershipRoutes,
     notificationRoutes,
     oidcRoutes,
+    portalRoutes,
     pushRoutes,
     realtimeRoutes,
     routingRoutes,
     searchRoutes,
+    stationDisplayRoutes,
     tileRoutes,
     vehicleRoutes,
   ]) {

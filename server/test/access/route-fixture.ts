@@ -56,6 +56,7 @@ export async function createRouteFixture(server: TestServer) {
     manualTripId: () => createResource(`${brigadePath}/incidents`, TRIP_BODY),
     itemId: () => createResource(`${brigadePath}/board-items`, BODIES.boardItem),
     keyId: () => createResource(`${brigadePath}/intake-keys`, BODIES.intakeKey),
+    displayLinkId: () => createResource(`${brigadePath}/display-links`, BODIES.displayLink),
     markId: () => createResource(`${brigadePath}/marks`, BODIES.mark),
     vehicleId: () => createResource(`${brigadePath}/vehicles`, BODIES.vehicle),
     mediaId: () => uploadImage('photo'),

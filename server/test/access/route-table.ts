@@ -19,6 +19,7 @@ const ADMIN: Caller[] = ['admin'];
 export const BODIES = {
   alarm: { type: 'Pożar traw', address: 'Polna 3', lat: 52.01, lng: 19.01 },
   boardItem: { title: 'Zebranie', body: 'W remizie', deadline: '2099-01-01T12:00:00Z' },
+  displayLink: { name: 'Telewizor w garażu' },
   intakeKey: { name: 'Terminal SMS' },
   mark: { label: 'KPP', color: '#0A7028', requiredQualTypes: [] },
   medicalCheck: { date: '2026-01-01', validUntil: '2028-01-01' },
@@ -104,6 +105,9 @@ export const PRIVATE_ROUTES: Record<string, RouteCase> = {
   [`GET ${BRIGADE}/intake-keys`]: allow(COMMANDER, 200),
   [`POST ${BRIGADE}/intake-keys`]: allow(COMMANDER, 201, { body: BODIES.intakeKey }),
   [`DELETE ${BRIGADE}/intake-keys/{keyId}`]: allow(COMMANDER, 204),
+  [`GET ${BRIGADE}/display-links`]: allow(COMMANDER, 200),
+  [`POST ${BRIGADE}/display-links`]: allow(COMMANDER, 201, { body: BODIES.displayLink }),
+  [`DELETE ${BRIGADE}/display-links/{keyId}`]: allow(COMMANDER, 204, { params: { keyId: 'displayLinkId' } }),
 
   [`PATCH ${BRIGADE}`]: allow(ADMIN, 200, { body: { name: 'OSP Nowa', foundedYear: 1926 } }),
   [`POST ${BRIGADE}/photos`]: allow(ADMIN, 201, { body: { mediaId: '{adminMediaId}' } }),
@@ -111,6 +115,7 @@ export const PRIVATE_ROUTES: Record<string, RouteCase> = {
   [`DELETE ${BRIGADE}/photos/{photoId}`]: allow(ADMIN, 204),
   [`GET ${BRIGADE}/summary`]: allow(MEMBERS, 200),
   [`GET ${BRIGADE}/crew`]: allow(MEMBERS, 200),
+  [`GET ${BRIGADE}/expiry-matrix`]: allow(MEMBERS, 200),
   [`GET ${BRIGADE}/qualification-types`]: allow(MEMBERS, 200),
   [`GET ${CREW_MEMBER}`]: allow(MEMBERS, 200),
   [`POST ${CREW_MEMBER}/qualifications`]: allow(COMMANDER, 201, { body: BODIES.qualification }),

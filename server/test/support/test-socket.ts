@@ -2,14 +2,13 @@ import { once } from 'node:events';
 import { onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
 import type { ServerMessage } from '../../src/modules/realtime/schemas.ts';
+import type { DisplayMessage } from '../../src/modules/station-display/schemas.ts';
 
 export const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
 
-type MessageOf<Type> = ServerMessage & { type: Type };
-
 /** A client that records what it receives. It is closed when the test finishes. */
-export class TestSocket {
-  readonly messages: ServerMessage[] = [];
+export class TestSocket<Message extends { type: string } = ServerMessage> {
+  readonly messages: Message[] = [];
   readonly closeCode: Promise<number>;
 
   private constructor(readonly socket: WebSocket) {
@@ -32,17 +31,26 @@ export class TestSocket {
     return client;
   }
 
+  static async openDisplay(serverUrl: string, key: string) {
+    const client = new TestSocket<DisplayMessage>(new WebSocket(`${serverUrl}/ws/display`));
+    await once(client.socket, 'open');
+    client.send({ type: 'auth', token: key });
+    return client;
+  }
+
   send(message: object) {
     this.socket.send(JSON.stringify(message));
   }
 
-  listMessages<Type extends ServerMessage['type']>(type: Type) {
-    return this.messages.filter((message): message is MessageOf<Type> => message.type === type);
+  listMessages<Type extends Message['type']>(type: Type) {
+    return this.messages.filter(
+      (message): message is Message & { type: Type } => message.type === type,
+    );
   }
 
-  waitForMessage<Type extends ServerMessage['type']>(
+  waitForMessage<Type extends Message['type']>(
     type: Type,
-    isExpected: (message: MessageOf<Type>) => boolean = () => true,
+    isExpected: (message: Message & { type: Type }) => boolean = () => true,
   ) {
     return vi.waitUntil(() => this.listMessages(type).find(isExpected), WAIT_OPTIONS);
   }

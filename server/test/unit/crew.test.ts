@@ -176,3 +176,25 @@ describe('the summary', () => {
     expect((await getSummary(crew.staff.secondMember)).expiredMedicalCheckCount).toBe(0);
   });
 });
+
+describe('the expiry matrix', () => {
+  async function getMemberRow(viewer: { token: string }) {
+    const url = `${crew.brigadePath}/expiry-matrix`;
+    const { members } = (await server.request(viewer, 'GET', url)).json();
+    return members.find((row) => row.membershipId === crew.staff.member.membershipId);
+  }
+
+  test('takes the renewal of an expired qualification', async () => {
+    await crew.addQualification('KPP', '2030-06-11');
+    await crew.addQualification('KPP', '2027-06-01');
+    expect((await getMemberRow(crew.staff.commander)).qualifications).toEqual([
+      { validUntil: '2030-06-11', status: 'expiring', remainingDays: 10 },
+    ]);
+  });
+
+  test('has only the medical checks that the viewer may read', async () => {
+    await crew.addMedicalCheck('2030-01-01');
+    expect((await getMemberRow(crew.staff.commander)).medicalCheck.status).toBe('expired');
+    expect((await getMemberRow(crew.staff.secondMember)).medicalCheck).toBeNull();
+  });
+});

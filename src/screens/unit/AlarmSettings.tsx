@@ -1,4 +1,5 @@
 import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
+import { faTv } from '@fortawesome/free-solid-svg-icons/faTv';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/ui';
@@ -19,6 +20,13 @@ export function AlarmSettings() {
           icon={faTowerBroadcast}
           title={t('alarm.intake.title')}
           onPress={() => navigation.navigate('IntakeKeys')}
+        />
+      )}
+      {isCommander && (
+        <Row
+          icon={faTv}
+          title={t('portal.displayLinks.title')}
+          onPress={() => navigation.navigate('DisplayLinks')}
         />
       )}
     </RowGroup>

@@ -11,6 +11,7 @@ import { memberships } from '../memberships/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { oidcIdentities } from '../oidc/tables.ts';
 import { devices, pushJobs } from '../push/tables.ts';
+import { displayLinks } from '../station-display/tables.ts';
 
 export interface PersonalDataSource {
   /** The columns of one table that reference `users`. */
@@ -38,6 +39,11 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
     userColumns: [intakeKeys.createdBy],
     onAccountDeletion: 'erase',
     secretColumns: [intakeKeys.keyHash],
+  },
+  {
+    userColumns: [displayLinks.createdBy],
+    onAccountDeletion: 'erase',
+    secretColumns: [displayLinks.keyHash],
   },
   { userColumns: [qualifications.userId], onAccountDeletion: 'erase' },
   { userColumns: [medicalChecks.userId], onAccountDeletion: 'erase' },

@@ -2,16 +2,14 @@ import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { requireRow } from '../../database/client.ts';
 import { alarmParamsSchema, listSchema } from '../../lib/schemas.ts';
-import { listNearestHydrants } from '../map-features/map-features.ts';
 import { nearbyHydrantSchema } from '../map-features/schemas.ts';
 import { getAlarmDetail, listActiveAlarms } from './alarm-detail.ts';
 import { registerBackgroundTasks } from './background-tasks.ts';
 import { commanderRoutes } from './commander-routes.ts';
+import { listIncidentHydrants } from './hydrants.ts';
 import { responderRoutes } from './responder-routes.ts';
 import { alarmDetailSchema } from './schemas.ts';
 import { alarms } from './tables.ts';
-
-const HYDRANT_SEARCH = { limit: 5, maxDistanceMeters: 1500 };
 
 export const alarmRoutes: FastifyPluginAsyncZod = async (app) => {
   registerBackgroundTasks(app);
@@ -50,7 +48,7 @@ export const alarmRoutes: FastifyPluginAsyncZod = async (app) => {
         .where(eq(alarms.id, request.params.alarmId));
       const { lat, lng } = requireRow(rows, 'Alarm');
       if (lat === null || lng === null) return { items: [] };
-      return { items: await listNearestHydrants(app.mapDatabase, { lat, lng }, HYDRANT_SEARCH) };
+      return { items: await listIncidentHydrants(app.mapDatabase, { lat, lng }) };
     },
   );
 };

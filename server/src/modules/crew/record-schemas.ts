@@ -67,3 +67,20 @@ export const medicalCheckFieldsSchema = z
   .refine((check) => check.validUntil >= check.date, 'validUntil must not be before date')
   .meta({ id: 'MedicalCheckFields' });
 export type MedicalCheckFields = z.infer<typeof medicalCheckFieldsSchema>;
+
+const expirySchema = z
+  .object({ validUntil: z.string().nullable(), ...expiryShape })
+  .meta({ id: 'Expiry' });
+
+export const expiryMatrixSchema = z
+  .object({
+    types: z.array(z.object({ type: z.string(), name: localizedTextSchema })),
+    members: z.array(
+      z.object({
+        membershipId: z.uuid(),
+        qualifications: z.array(expirySchema.nullable()).describe('In the order of `types`'),
+        medicalCheck: expirySchema.nullable().describe('Also null if the viewer may not read it'),
+      }),
+    ),
+  })
+  .meta({ id: 'ExpiryMatrix' });

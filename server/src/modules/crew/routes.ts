@@ -1,9 +1,10 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { brigadeParamsSchema, listSchema } from '../../lib/schemas.ts';
 import { getMemberDetails, getUnitSummary, listCrew } from './crew.ts';
+import { getExpiryMatrix } from './expiry-matrix.ts';
 import { medicalCheckRoutes } from './medical-check-routes.ts';
 import { qualificationRoutes } from './qualification-routes.ts';
-import { memberParamsSchema } from './record-schemas.ts';
+import { expiryMatrixSchema, memberParamsSchema } from './record-schemas.ts';
 import { sendExpiryReminders, sendExpiryRemindersJob } from './reminders.ts';
 import { crewMemberSchema, memberDetailsSchema, unitSummarySchema } from './schemas.ts';
 
@@ -31,6 +32,15 @@ export const crewRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: { params: brigadeParamsSchema, response: { 200: listSchema(crewMemberSchema) } },
     },
     async ({ membership }) => ({ items: await listCrew(app, membership) }),
+  );
+
+  app.get(
+    '/brigades/:brigadeId/expiry-matrix',
+    {
+      config: { access: ['member'] },
+      schema: { params: brigadeParamsSchema, response: { 200: expiryMatrixSchema } },
+    },
+    ({ membership }) => getExpiryMatrix(app, membership),
   );
 
   app.get(

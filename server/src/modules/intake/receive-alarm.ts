@@ -3,13 +3,14 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { hashToken } from '../../lib/tokens.ts';
+import type { AccessKeyRow } from '../access-keys/define-table.ts';
 import { dispatchAlarm } from '../alarms/create-alarm.ts';
 import { editAlarm } from '../alarms/edit-alarm.ts';
 import { updateAlarm } from '../alarms/repository.ts';
 import { type AlarmRow, alarms } from '../alarms/tables.ts';
 import { toAlarmChanges, toNewAlarmFields } from './alarm-fields.ts';
 import type { IntakeMessage, IntakeOutcome } from './schemas.ts';
-import { type IntakeKeyRow, intakeKeys } from './tables.ts';
+import { intakeKeys } from './tables.ts';
 
 const DUPLICATE_WINDOW_MINUTES = 2;
 /** Senders restart their numbering, and a reused identifier must not silence a new alarm. */
@@ -47,7 +48,7 @@ async function lockMatchingAlarm(
 
 async function insertAlarm(
   transaction: Executor,
-  key: IntakeKeyRow,
+  key: AccessKeyRow,
   message: IntakeMessage,
   now: Date,
 ) {
@@ -71,7 +72,7 @@ async function insertAlarm(
 }
 
 /** Only a new alarm sends pushes. */
-export function receiveAlarm(app: FastifyInstance, key: IntakeKeyRow, message: IntakeMessage) {
+export function receiveAlarm(app: FastifyInstance, key: AccessKeyRow, message: IntakeMessage) {
   const now = app.clock.now();
   return app.database.transaction(
     async (transaction): Promise<{ alarm: AlarmRow; outcome: IntakeOutcome }> => {

@@ -1,25 +1,6 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema, textSchema } from '../../lib/schemas.ts';
+import { latitudeSchema, longitudeSchema } from '../../lib/schemas.ts';
 import { MAX_TEXT_LENGTH, MAX_TYPE_LENGTH } from '../alarms/schemas.ts';
-
-export const intakeKeySchema = z
-  .object({
-    id: z.uuid(),
-    name: z.string(),
-    createdByName: z.string(),
-    createdAt: z.date(),
-    lastUsedAt: z.date().nullable(),
-    isActive: z.boolean().describe('False while its creator is not a commander of the brigade.'),
-  })
-  .meta({ id: 'IntakeKey' });
-
-export const createdIntakeKeySchema = intakeKeySchema
-  .extend({ key: z.string().describe('Returned only once.'), url: z.string() })
-  .meta({ id: 'CreatedIntakeKey' });
-
-export const newIntakeKeySchema = z
-  .object({ name: textSchema(60).min(1) })
-  .meta({ id: 'NewIntakeKey' });
 
 /** A sender cannot correct a refused alarm, so unusable parts are dropped and the rest rings. */
 function lenientTextSchema(maxLength: number) {

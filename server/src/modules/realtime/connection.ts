@@ -5,27 +5,16 @@ import { saveOwnResponse } from '../alarms/save-response.ts';
 import { findSession } from '../auth/sessions.ts';
 import { findActiveMembership } from '../memberships/active-membership.ts';
 import { MemberStream } from './member-stream.ts';
-import { type ClientMessage, clientMessageSchema } from './schemas.ts';
+import { MessageReader } from './message-reader.ts';
+import type { ClientMessage } from './schemas.ts';
 import { CLOSE_CODES } from './socket-server.ts';
 import type { StreamRegistry } from './stream-registry.ts';
-
-const AUTH_TIMEOUT_MS = 10_000;
-const RATE_LIMIT = { maxMessageCount: 50, windowMs: 10_000 };
-
-function parseMessage(text: string) {
-  try {
-    return clientMessageSchema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
 
 /** The incoming side of a socket. Handles its messages in order. */
 export class Connection {
   private stream?: MemberStream;
   private queue = Promise.resolve();
-  private rateWindow = { endTime: 0, messageCount: 0 };
-  private readonly authTimer;
+  private readonly reader;
 
   constructor(
     private readonly app: FastifyInstance,
@@ -33,39 +22,22 @@ export class Connection {
     private readonly socket: WebSocket,
     private readonly alarmId?: string,
   ) {
-    this.authTimer = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_TIMEOUT_MS);
-    socket.on('close', () => clearTimeout(this.authTimer));
+    this.reader = new MessageReader(socket, (message) => this.enqueue(message));
   }
 
-  receive(text: string) {
-    if (!this.isOpen()) return;
-    if (!this.countMessage()) return this.socket.close(CLOSE_CODES.limitExceeded);
-    const message = parseMessage(text);
+  private enqueue(message?: ClientMessage) {
     this.queue = this.queue
       .then(() => (this.stream ? this.handle(this.stream, message) : this.authenticate(message)))
       .catch((error) => this.reportError(error, message));
   }
 
-  private isOpen() {
-    return this.socket.readyState === this.socket.OPEN;
-  }
-
-  /** Returns false when the message exceeds the rate limit. */
-  private countMessage() {
-    const time = performance.now();
-    if (time >= this.rateWindow.endTime) {
-      this.rateWindow = { endTime: time + RATE_LIMIT.windowMs, messageCount: 0 };
-    }
-    return ++this.rateWindow.messageCount <= RATE_LIMIT.maxMessageCount;
-  }
-
   private async authenticate(message?: ClientMessage) {
     const { app, registry, socket } = this;
     if (message?.type !== 'auth') return socket.close(CLOSE_CODES.unauthenticated);
-    clearTimeout(this.authTimer);
+    this.reader.cancelAuthTimeout();
     const session = await registry.limitConcurrency(() => findSession(app.database, message.token));
     if (!session) return socket.close(CLOSE_CODES.unauthenticated);
-    if (!this.isOpen()) return;
+    if (!this.reader.isOpen()) return;
     this.stream = new MemberStream(app, socket, session, this.alarmId);
     await registry.add(this.stream);
   }

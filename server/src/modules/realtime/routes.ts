@@ -14,9 +14,6 @@ export const realtimeRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: 'ownCredential' },
       schema: { querystring: z.object({ alarm: z.uuid().toLowerCase().optional() }) },
     },
-    (socket, request) => {
-      const connection = new Connection(app, registry, socket, request.query.alarm);
-      socket.on('message', (data) => connection.receive(String(data)));
-    },
+    (socket, request) => void new Connection(app, registry, socket, request.query.alarm),
   );
 };

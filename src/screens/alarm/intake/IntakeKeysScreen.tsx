@@ -1,64 +1,31 @@
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppText,
-  EmptyState,
-  QueryView,
-  RowGroup,
-  Screen,
-  StackHeader,
-  SubmitButton,
-} from '@/components/ui';
-import { useActiveMembership } from '@/hooks/useActiveMembership';
-import { useIntakeKeys } from '@/hooks/useIntakeKeys';
+import type { AccessKeyKind, CredentialsProps } from '@/components/accessKeys/accessKeyKind';
+import { AccessKeysScreen } from '@/components/accessKeys/AccessKeysScreen';
+import { CopyableValue } from '@/components/CopyableValue';
 
-import { IntakeKeyRow } from './IntakeKeyRow';
-import { NewIntakeKeySheet } from './NewIntakeKeySheet';
+function IntakeCredentials({ createdKey }: CredentialsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <CopyableValue label={t('alarm.intake.key')} value={createdKey.key} />
+      <CopyableValue
+        label={t('alarm.intake.url')}
+        value={createdKey.url}
+        hint={t('alarm.intake.usage')}
+      />
+    </>
+  );
+}
+
+const INTAKE_KEY: AccessKeyKind = {
+  resource: 'intake-keys',
+  textKey: 'alarm.intake',
+  icon: faKey,
+  Credentials: IntakeCredentials,
+};
 
 export function IntakeKeysScreen() {
-  const { t } = useTranslation();
-  const { brigadeId } = useActiveMembership();
-  const keysQuery = useIntakeKeys(brigadeId);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  return (
-    <Screen
-      header={<StackHeader title={t('alarm.intake.title')} />}
-      footer={
-        <SubmitButton
-          label={t('alarm.intake.create')}
-          icon={faPlus}
-          onPress={() => setIsSheetVisible(true)}
-        />
-      }
-      onRefresh={keysQuery.refetch}
-    >
-      <QueryView
-        query={keysQuery}
-        isEmpty={(keys) => keys.length === 0}
-        empty={
-          <EmptyState
-            icon={faKey}
-            title={t('alarm.intake.emptyTitle')}
-            message={t('alarm.intake.explanation')}
-          />
-        }
-      >
-        {(keys) => (
-          <>
-            <AppText color="textSecondary">{t('alarm.intake.explanation')}</AppText>
-            <RowGroup>
-              {keys.map((intakeKey) => (
-                <IntakeKeyRow key={intakeKey.id} intakeKey={intakeKey} />
-              ))}
-            </RowGroup>
-          </>
-        )}
-      </QueryView>
-      <NewIntakeKeySheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
-    </Screen>
-  );
+  return <AccessKeysScreen kind={INTAKE_KEY} />;
 }

@@ -1,24 +1,29 @@
-import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, confirmAction, IconButton, Row } from '@/components/ui';
-import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useRevokeIntakeKey } from '@/hooks/useIntakeKeys';
+import { useRevokeAccessKey } from '@/hooks/useAccessKeys';
 import type { ApiSchema } from '@/models/api';
 
-export function IntakeKeyRow({ intakeKey }: { intakeKey: ApiSchema<'IntakeKey'> }) {
+import type { AccessKeyKind } from './accessKeyKind';
+
+interface AccessKeyRowProps {
+  kind: AccessKeyKind;
+  accessKey: ApiSchema<'AccessKey'>;
+}
+
+export function AccessKeyRow({ kind, accessKey }: AccessKeyRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useDateFormat();
-  const revokeKey = useRevokeIntakeKey(useActiveMembership().brigadeId);
-  const { id, name, lastUsedAt, createdAt, createdByName, isActive } = intakeKey;
+  const revokeKey = useRevokeAccessKey(kind.resource);
+  const { id, name, lastUsedAt, createdAt, createdByName, isActive } = accessKey;
 
   async function confirmRevocation() {
     const isConfirmed = await confirmAction({
-      title: t('alarm.intake.revokeTitle', { name }),
-      message: t('alarm.intake.revokeMessage'),
-      confirmLabel: t('alarm.intake.revoke'),
+      title: t(`${kind.textKey}.revokeTitle`, { name }),
+      message: t(`${kind.textKey}.revokeMessage`),
+      confirmLabel: t(`${kind.textKey}.revoke`),
       destructive: true,
     });
     if (isConfirmed) revokeKey.mutate(id);
@@ -26,18 +31,18 @@ export function IntakeKeyRow({ intakeKey }: { intakeKey: ApiSchema<'IntakeKey'> 
 
   return (
     <Row
-      icon={faKey}
+      icon={kind.icon}
       title={name}
       subtitle={
         lastUsedAt
-          ? t('alarm.intake.lastUsed', { time: formatDateTime(lastUsedAt) })
-          : t('alarm.intake.neverUsed')
+          ? t(`${kind.textKey}.lastUsed`, { time: formatDateTime(lastUsedAt) })
+          : t(`${kind.textKey}.neverUsed`)
       }
       trailing={
         <IconButton
           icon={faTrash}
           color="danger"
-          label={`${t('alarm.intake.revoke')}: ${name}`}
+          label={`${t(`${kind.textKey}.revoke`)}: ${name}`}
           disabled={revokeKey.isPending}
           onPress={confirmRevocation}
         />
@@ -46,7 +51,7 @@ export function IntakeKeyRow({ intakeKey }: { intakeKey: ApiSchema<'IntakeKey'> 
       <AppText variant="caption" color={isActive ? 'textSecondary' : 'danger'}>
         {isActive
           ? `${createdByName} · ${formatDate(createdAt)}`
-          : t('alarm.intake.inactive', { name: createdByName })}
+          : t(`${kind.textKey}.inactive`, { name: createdByName })}
       </AppText>
     </Row>
   );

@@ -1,16 +1,22 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CopyableValue } from '@/components/CopyableValue';
 import { Button, Notice, Sheet, SubmitButton, TextField } from '@/components/ui';
-import { useActiveMembership } from '@/hooks/useActiveMembership';
-import { useCreateIntakeKey } from '@/hooks/useIntakeKeys';
+import { useCreateAccessKey } from '@/hooks/useAccessKeys';
+
+import type { AccessKeyKind } from './accessKeyKind';
 
 const MAX_NAME_LENGTH = 60;
 
-export function NewIntakeKeySheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
+interface NewAccessKeySheetProps {
+  kind: AccessKeyKind;
+  visible: boolean;
+  onClose(): void;
+}
+
+export function NewAccessKeySheet({ kind, visible, onClose }: NewAccessKeySheetProps) {
   const { t } = useTranslation();
-  const createKey = useCreateIntakeKey(useActiveMembership().brigadeId);
+  const createKey = useCreateAccessKey(kind.resource);
   const { control, handleSubmit, reset } = useForm({ defaultValues: { name: '' } });
   const createdKey = createKey.data;
 
@@ -23,32 +29,27 @@ export function NewIntakeKeySheet({ visible, onClose }: { visible: boolean; onCl
   return (
     <Sheet
       visible={visible}
-      title={createdKey?.name ?? t('alarm.intake.create')}
+      title={createdKey?.name ?? t(`${kind.textKey}.create`)}
       onClose={handleClose}
     >
       {createdKey ? (
         <>
-          <Notice tone="warning" message={t('alarm.intake.shownOnce')} />
-          <CopyableValue label={t('alarm.intake.key')} value={createdKey.key} />
-          <CopyableValue
-            label={t('alarm.intake.url')}
-            value={createdKey.url}
-            hint={t('alarm.intake.usage')}
-          />
-          <Button label={t('alarm.intake.done')} onPress={onClose} />
+          <Notice tone="warning" message={t(`${kind.textKey}.shownOnce`)} />
+          <kind.Credentials createdKey={createdKey} />
+          <Button label={t(`${kind.textKey}.done`)} onPress={onClose} />
         </>
       ) : (
         <>
           <TextField
             control={control}
             name="name"
-            label={t('alarm.intake.name')}
-            placeholder={t('alarm.intake.namePlaceholder')}
+            label={t(`${kind.textKey}.name`)}
+            placeholder={t(`${kind.textKey}.namePlaceholder`)}
             maxLength={MAX_NAME_LENGTH}
             rules={{ required: true }}
           />
           <SubmitButton
-            label={t('alarm.intake.generate')}
+            label={t(`${kind.textKey}.generate`)}
             loading={createKey.isPending}
             onPress={handleSubmit((values) => createKey.mutate(values))}
           />

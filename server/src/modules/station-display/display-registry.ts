@@ -1,0 +1,62 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
+import { listenerReconnectedEvent } from '../../plugins/events.ts';
+import { accessKeyRevokedEvent } from '../access-keys/access-keys.ts';
+import { membershipChangedEvent } from '../memberships/events.ts';
+import { CLOSE_CODES } from '../realtime/socket-server.ts';
+import { DisplayConnection } from './display-connection.ts';
+
+/** Picks up what publishes no event: availability, names and the board. */
+const REFRESH_INTERVAL_MS = 60_000;
+const MAX_SOCKETS_PER_LINK = 10;
+
+/** Keeps thousands of reconnecting displays from taking the whole database pool. */
+const MAX_CONCURRENT_REFRESHES = 2;
+
+/** This instance's displays. Applies the events that concern a link to them. */
+export class DisplayRegistry {
+  private readonly connections = new Set<DisplayConnection>();
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_REFRESHES);
+
+  constructor(private readonly app: FastifyInstance) {
+    app.events.subscribe(accessKeyRevokedEvent, ({ keyId }) => {
+      for (const { socket } of this.listByLink(keyId)) socket.close(CLOSE_CODES.unauthenticated);
+    });
+    app.events.subscribe(membershipChangedEvent, ({ brigadeId }) => {
+      for (const connection of this.connections) {
+        if (connection.link?.brigadeId === brigadeId) void this.refresh(connection);
+      }
+    });
+    app.events.subscribe(listenerReconnectedEvent, () => {
+      for (const connection of this.connections) void this.refresh(connection);
+    });
+  }
+
+  add(socket: WebSocket) {
+    const connection = new DisplayConnection(this.app, socket, () => this.start(connection));
+    const timer = setInterval(() => this.refresh(connection), REFRESH_INTERVAL_MS);
+    this.connections.add(connection);
+    socket.on('close', () => {
+      clearInterval(timer);
+      this.connections.delete(connection);
+    });
+  }
+
+  /** Above the limit the oldest socket is closed, since it is the likeliest to be dead. */
+  private async start(connection: DisplayConnection) {
+    await this.refresh(connection);
+    if (!connection.link) return;
+    for (const { socket } of this.listByLink(connection.link.id).slice(0, -MAX_SOCKETS_PER_LINK)) {
+      socket.close(CLOSE_CODES.limitExceeded);
+    }
+  }
+
+  private refresh(connection: DisplayConnection) {
+    return this.limitConcurrency(() => connection.refresh());
+  }
+
+  private listByLink(linkId: string) {
+    return [...this.connections].filter(({ link }) => link?.id === linkId);
+  }
+}

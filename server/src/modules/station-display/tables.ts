@@ -1,0 +1,3 @@
+import { defineAccessKeyTable } from '../access-keys/define-table.ts';
+
+export const displayLinks = defineAccessKeyTable('display_links');
