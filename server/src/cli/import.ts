@@ -36,7 +36,10 @@ const program = new Command('import').description('Imports one source from a fil
 program
   .command('osm <source>')
   .description('OpenStreetMap extract (.osm.pbf): the map, stations and the routing graph')
-  .option('--allow-smaller', 'accept an extract with less than half of the current roads')
+  .option(
+    '--allow-smaller',
+    'accept an extract that seems truncated or has under half of the current roads',
+  )
   .action((source: string, options: OsmImportOptions) =>
     importSource(async (context) => {
       await importOsm(context, options);

@@ -5,6 +5,7 @@ import { ExtractBuilder, toPosition } from '../../../dev/sample-region/extract-b
 import { parsePoints } from '../../../dev/sample-region/vectors.ts';
 import { runImport } from '../../src/modules/imports/run-import.ts';
 import type { ImportSummary } from '../../src/modules/imports/summary.ts';
+import { ELEMENTS_PER_BLOCK } from '../../src/modules/osm/elements.ts';
 import { importOsm } from '../../src/modules/osm/import-osm.ts';
 import { OsmFileWriter } from '../../src/modules/osm/pbf/osm-file-writer.ts';
 import { importExtract } from '../support/import-extract.ts';
@@ -116,6 +117,21 @@ describe('an invalid file', () => {
 
   it('is refused when truncated', async () => {
     await expectRefusal(await writeAlteredExtract((bytes) => bytes.subarray(0, -20)), 'truncated');
+  });
+
+  it('is refused when cut between two blocks', async () => {
+    const file = new OsmFileWriter(getPath('cut.osm.pbf'));
+    for (let id = 1; id <= ELEMENTS_PER_BLOCK; id++)
+      file.add({ type: 'node', id, lat: 52, lon: 19 });
+    file.flush();
+    await expectRefusal(getPath('cut.osm.pbf'), 'seems truncated');
+  });
+
+  it('is refused when cut before its relations', async () => {
+    const extract = createSingleRoadExtract();
+    for (let x = 0; x < ELEMENTS_PER_BLOCK; x++) extract.addNode([x, 10]);
+    extract.write(getPath('cut.osm.pbf'));
+    await expectRefusal(getPath('cut.osm.pbf'), 'seems truncated');
   });
 
   it('is refused when a block is damaged', async () => {

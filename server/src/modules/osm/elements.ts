@@ -30,4 +30,7 @@ export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
 /** OSM stores coordinates as integers of this many units per degree. */
 export const UNITS_PER_DEGREE = 1e7;
 
+/** Osmium and our own writer fill a PBF block with this many elements. */
+export const ELEMENTS_PER_BLOCK = 8000;
+
 export const formatOsmId = (element: OsmElement) => `${element.type}/${element.id}`;

@@ -4,7 +4,6 @@ import * as tables from '../geodata/tables.ts';
 import type { ImportSummary } from '../imports/summary.ts';
 import * as classify from './classify.ts';
 import { formatOsmId, type OsmElement, type Tags } from './elements.ts';
-import { encodeLine, encodePolygons } from './ewkb.ts';
 import { getArea, getCenter, type Point, type Polygon } from './geometry.ts';
 import { TableWriter } from './table-writer.ts';
 import * as values from './tag-values.ts';
@@ -65,43 +64,41 @@ export class FeatureWriter {
 
   addLine(tags: Tags, points: Point[]) {
     const { name } = tags;
+    const geom = { line: points };
     const isBridge = values.isTagSet(tags.bridge);
     const isTunnel = values.isTagSet(tags.tunnel);
     const roadClass = classify.getRoadClass(tags);
     if (roadClass) {
+      // Trails carry numbers that look like those of national roads.
+      const isTrail = roadClass === 'path' || roadClass === 'track';
+      const { ref, network } = values.parseRoadRefs(isTrail ? {} : tags);
       this.writers.roads.add({
         class: roadClass,
         name,
-        // Trails carry numbers that look like those of national roads.
-        ...(roadClass !== 'path' && roadClass !== 'track' && values.parseRoadRefs(tags)),
+        ref,
+        network,
         isLink: Boolean(tags.highway?.endsWith('_link')),
         isOneWay: isOneWay(tags),
         isBridge,
         isTunnel,
         layer: values.parseLayer(tags.layer),
-        geom: encodeLine(tags.oneway === '-1' ? points.toReversed() : points),
+        geom: { line: tags.oneway === '-1' ? points.toReversed() : points },
       });
     }
     const waterwayClass = classify.getWaterwayClass(tags);
     if (waterwayClass) {
-      this.writers.waterways.add({
-        class: waterwayClass,
-        name,
-        isTunnel,
-        geom: encodeLine(points),
-      });
+      this.writers.waterways.add({ class: waterwayClass, name, isTunnel, geom });
     }
-    if (classify.isCoastline(tags)) this.writers.coastlines.add({ geom: encodeLine(points) });
+    if (classify.isCoastline(tags)) this.writers.coastlines.add({ geom });
     const railwayClass = classify.getRailwayClass(tags);
     if (railwayClass) {
-      const geom = encodeLine(points);
       this.writers.railways.add({ class: railwayClass, isBridge, isTunnel, geom });
     }
   }
 
   addArea(element: OsmElement, tags: Tags, polygons: Polygon[]) {
     const { name } = tags;
-    const geom = encodePolygons(polygons);
+    const geom = { polygons };
     if (classify.isBuilding(tags)) this.writers.buildings.add({ geom });
     const areaClass = classify.getAreaClass(tags);
     if (areaClass)

@@ -1,5 +1,5 @@
 import type { Position } from '../../lib/schemas.ts';
-import type { OsmNode } from './elements.ts';
+import { type OsmNode, UNITS_PER_DEGREE } from './elements.ts';
 
 const EARTH_RADIUS_METERS = 6_378_137;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -25,20 +25,15 @@ export function projectNode({ lat, lon }: OsmNode): Point {
   };
 }
 
+function toDegrees(radians: number) {
+  return Math.round((radians / RADIANS_PER_DEGREE) * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+}
+
 function unprojectPoint({ x, y }: Point): Position {
-  const toDegrees = (radians: number) => Number((radians / RADIANS_PER_DEGREE).toFixed(7));
   return {
     lat: toDegrees(Math.atan(Math.sinh(y / EARTH_RADIUS_METERS))),
     lng: toDegrees(x / EARTH_RADIUS_METERS),
   };
-}
-
-function forEachEdge(ring: Ring, visit: (start: Point, end: Point) => void) {
-  let start: Point | undefined;
-  for (const end of ring) {
-    if (start) visit(start, end);
-    start = end;
-  }
 }
 
 /** Sums a fan of triangles from the first point, which keeps the terms small and precise. */
@@ -47,13 +42,15 @@ function measureRing(ring: Ring) {
   let area = 0;
   let momentX = 0;
   let momentY = 0;
-  forEachEdge(ring, (start, end) => {
+  let start = origin;
+  for (const end of ring) {
     const triangleArea =
       ((start.x - origin.x) * (end.y - origin.y) - (end.x - origin.x) * (start.y - origin.y)) / 2;
     area += triangleArea;
     momentX += (triangleArea * (origin.x + start.x + end.x)) / 3;
     momentY += (triangleArea * (origin.y + start.y + end.y)) / 3;
-  });
+    start = end;
+  }
   const centroid = area === 0 ? origin : { x: momentX / area, y: momentY / area };
   return { area: Math.abs(area), centroid };
 }
@@ -79,9 +76,13 @@ export function getCenter(polygons: Polygon[]) {
 
 export function containsPoint(ring: Ring, { x, y }: Point) {
   let isInside = false;
-  forEachEdge(ring, (start, end) => {
-    if (start.y > y === end.y > y) return;
-    if (x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) isInside = !isInside;
-  });
+  let [start = { x, y }] = ring;
+  for (const end of ring) {
+    const crossesY = start.y > y !== end.y > y;
+    if (crossesY && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
+      isInside = !isInside;
+    }
+    start = end;
+  }
   return isInside;
 }

@@ -8,7 +8,8 @@ import { installGraph } from '../routing/graph-directory.ts';
 import { rebuildSearchIndex } from '../search/indexing/rebuild-index.ts';
 import { generalizeMapData } from '../tiles/generalization/generalize-map-data.ts';
 import { loadExtract } from './load-extract.ts';
-import { prepareTables } from './prepare-tables.ts';
+import { OsmFile } from './pbf/osm-file.ts';
+import { createRepairTriggers, prepareTables } from './prepare-tables.ts';
 import {
   createStagingTables,
   dropStagingTables,
@@ -17,7 +18,7 @@ import {
 } from './staging.ts';
 
 export interface OsmImportOptions {
-  /** Accepts an extract with less than half of the current roads. */
+  /** Accepts an extract that seems truncated, or has less than half of the current roads. */
   allowSmaller?: boolean;
 }
 
@@ -28,6 +29,29 @@ function checkCoverage({ summary }: ImportContext) {
   throw new OperatorError(
     `The extract has ${updated} roads and would replace ${updated + removed}. Pass --allow-smaller if that is intended.`,
   );
+}
+
+async function checkFileEnd(file: OsmFile) {
+  if (await file.hasRegularEnd()) return;
+  throw new OperatorError(
+    'The file seems truncated: it does not end with a partly filled block of relations. Download it again, or pass --allow-smaller if it is complete.',
+  );
+}
+
+async function loadStagingTables(
+  context: ImportContext,
+  roadFilePath: string,
+  { allowSmaller }: OsmImportOptions,
+) {
+  const file = await OsmFile.open(context.filePath);
+  try {
+    if (!allowSmaller) await checkFileEnd(file);
+    await createRepairTriggers(context.database);
+    await loadExtract(context, file, roadFilePath);
+    if (!allowSmaller) checkCoverage(context);
+  } finally {
+    await file.close();
+  }
 }
 
 /** `pendingGraph` resolves to the graph's directory; the database works while it is being built. */
@@ -56,8 +80,7 @@ export async function importOsm(context: ImportContext, options: OsmImportOption
   const graphBuild = new AbortController();
   await createStagingTables(database);
   try {
-    await loadExtract(context, roadFilePath);
-    if (!options.allowSmaller) checkCoverage(context);
+    await loadStagingTables(context, roadFilePath, options);
     const pendingGraph = buildGraph(roadFilePath, workDirectory, graphBuild.signal);
     // An early failure is reported when `deriveAndPublish` awaits the graph.
     pendingGraph.catch(() => undefined);

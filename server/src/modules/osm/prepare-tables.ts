@@ -6,12 +6,22 @@ import { indexStagingTables, STAGING_SCHEMA } from './staging.ts';
 const MAX_POST_DISTANCE = 50;
 const staging = sql.identifier(STAGING_SCHEMA);
 
-/** Mappers draw self-intersecting outlines, on which PostGIS operations would fail later. */
-async function repairPolygons(database: Executor, tableName: string) {
+/**
+ * Mappers draw self-intersecting outlines, on which PostGIS operations would fail later. A trigger
+ * repairs them, so that PostgreSQL checks the polygons while the extract is still being read.
+ */
+export async function createRepairTriggers(database: Executor) {
   await database.execute(sql`
-    update ${staging}.${sql.identifier(tableName)}
-       set geom = ST_CollectionExtract(ST_MakeValid(geom), 3)
-     where not ST_IsValid(geom)`);
+    create function ${staging}.repair_polygon() returns trigger language plpgsql as $$
+    begin
+      new.geom := ST_CollectionExtract(ST_MakeValid(new.geom), 3);
+      return new;
+    end $$`);
+  for (const tableName of ['osm_areas', 'osm_boundaries']) {
+    await database.execute(sql`
+      create trigger repair_polygon before insert on ${staging}.${sql.identifier(tableName)}
+      for each row when (not ST_IsValid(new.geom, 0)) execute function ${staging}.repair_polygon()`);
+  }
 }
 
 async function assignRoadRefsToPosts(database: Executor) {
@@ -28,7 +38,7 @@ async function assignRoadRefsToPosts(database: Executor) {
 
 /** Completes the loaded staging tables. */
 export async function prepareTables(database: Executor) {
-  await Promise.all(['osm_areas', 'osm_boundaries'].map((name) => repairPolygons(database, name)));
+  await database.execute(sql`drop function ${staging}.repair_polygon() cascade`);
   await indexStagingTables(database);
   await assignRoadRefsToPosts(database);
 }

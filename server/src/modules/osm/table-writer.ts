@@ -1,65 +1,50 @@
 import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import copyStreams from 'pg-copy-streams';
+import { ByteWriter } from './byte-writer.ts';
+import { COPY_HEADER, COPY_TRAILER, listCopyColumns, writeRow } from './copy-format.ts';
+import type { Geometry } from './ewkb.ts';
 import { STAGING_SCHEMA } from './staging.ts';
 
-const COPY_ESCAPES: Record<string, string> = {
-  '\\': '\\\\',
-  '\t': '\\t',
-  '\n': '\\n',
-  '\r': '\\r',
-};
+/** The parser waits for PostgreSQL only when this much is unsent. */
+const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
-function formatValue(value: unknown): string {
-  if (value === undefined || value === null) return '\\N';
-  // jsonb cannot store the NUL character, and neither can text.
-  if (typeof value === 'object') return formatValue(JSON.stringify(value, removeNulCharacters));
-  if (typeof value !== 'string') return String(value);
-  return value.replace(/[\\\t\n\r\0]/g, (character) => COPY_ESCAPES[character] ?? '');
-}
-
-function removeNulCharacters(_key: string, value: unknown) {
-  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
-}
+type Row<Insert> = { [Key in keyof Insert]: Key extends 'geom' ? Geometry : Insert[Key] };
 
 /** Streams rows into the staging copy of a table, on a connection of its own. */
 export class TableWriter<Table extends PgTable> {
   rowCount = 0;
-  private pendingText = '';
-  private readonly properties: string[];
+  private readonly pendingBytes = new ByteWriter();
+  private readonly columns;
   private connection?: { client: pg.PoolClient; stream: copyStreams.CopyStreamQuery };
 
   constructor(
     readonly table: Table,
     private readonly pool: pg.Pool,
   ) {
-    const columns = Object.entries(getTableColumns(table));
-    this.properties = columns.filter(([, column]) => !column.generated).map(([name]) => name);
+    this.columns = listCopyColumns(table);
   }
 
-  add(row: Table['$inferInsert']) {
-    const values: Record<string, unknown> = row;
-    this.pendingText += `${this.properties.map((name) => formatValue(values[name])).join('\t')}\n`;
+  add(row: Row<Table['$inferInsert']>) {
+    writeRow(this.pendingBytes, this.columns, row);
     this.rowCount++;
   }
 
-  /** Waits only until the previous batch is sent, so PostgreSQL works while the caller parses. */
   async flush() {
-    if (!this.pendingText) return;
+    if (this.pendingBytes.length === 0) return;
     const { stream } = (this.connection ??= await this.connect());
     if (stream.errored) throw stream.errored;
     if (stream.writableNeedDrain) await once(stream, 'drain');
-    stream.write(this.pendingText);
-    this.pendingText = '';
+    stream.write(this.pendingBytes.takeBytes());
   }
 
   async finish() {
     await this.flush();
-    if (this.connection) await finished(this.connection.stream.end());
+    if (this.connection) await finished(this.connection.stream.end(COPY_TRAILER));
   }
 
   /** Aborts an unfinished COPY. */
@@ -70,14 +55,16 @@ export class TableWriter<Table extends PgTable> {
 
   private async connect() {
     const client = await this.pool.connect();
-    const columnList = this.properties.map((name) => `"${toSnakeCase(name)}"`).join(', ');
+    const columnList = this.columns.map(({ property }) => `"${toSnakeCase(property)}"`).join(', ');
     const stream = client.query(
       copyStreams.from(
-        `copy ${STAGING_SCHEMA}.${getTableName(this.table)} (${columnList}) from stdin`,
+        `copy ${STAGING_SCHEMA}.${getTableName(this.table)} (${columnList}) from stdin (format binary)`,
+        { highWaterMark: MAX_UNSENT_BYTES },
       ),
     );
     // The next `flush` or `finish` throws the error.
     stream.on('error', () => undefined);
+    stream.write(COPY_HEADER);
     return { client, stream };
   }
 }

@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -38,6 +38,12 @@ export async function buildGraph(roadFilePath: string, workDirectory: string, si
   if (exitCode !== 0) {
     const reason = exitSignal ?? `exit code ${exitCode}`;
     throw new OperatorError(`The graph build failed with ${reason}:\n${lastLines.join('\n')}`);
+  }
+  // On an empty graph, every position would be reported as outside the routing area.
+  if (
+    (await readdir(graphDirectory, { recursive: true })).every((name) => !name.endsWith('.gph'))
+  ) {
+    throw new OperatorError(`The graph build wrote no tiles:\n${lastLines.join('\n')}`);
   }
   return graphDirectory;
 }

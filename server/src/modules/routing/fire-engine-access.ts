@@ -23,8 +23,7 @@ const WALKWAY_SPEED = '10';
 function pickTags(tags: Tags, keyPattern: RegExp) {
   const picked: Tags = {};
   for (const key in tags) {
-    // The graph builder crashes on a NUL character.
-    if (keyPattern.test(key)) picked[key] = tags[key]?.replaceAll('\0', '');
+    if (keyPattern.test(key)) picked[key] = tags[key];
   }
   return picked;
 }

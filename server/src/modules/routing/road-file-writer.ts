@@ -29,7 +29,7 @@ export class RoadFileWriter {
     if (!tags) return;
     const refs = way.refs.filter((id) => this.nodes.mark(id));
     if (refs.length < 2) return;
-    this.file.add({ ...way, refs, tags });
+    this.file.add({ type: 'way', id: way.id, refs, tags });
     this.wayCount++;
   }
 
@@ -41,8 +41,8 @@ export class RoadFileWriter {
   }
 
   finish() {
-    for (const node of this.nodes.listMarked()) {
-      this.file.add({ ...node, tags: this.nodeTags.get(node.id) });
+    for (const { id, lat, lon } of this.nodes.listMarked()) {
+      this.file.add({ type: 'node', id, lat, lon, tags: this.nodeTags.get(id) });
     }
     this.file.flush();
   }

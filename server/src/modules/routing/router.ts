@@ -6,6 +6,7 @@ import { getDataVersion, mapDataImportedEvent } from '../geodata/data-versions.t
 import { RoutingError } from './errors.ts';
 import { getGraphDirectory } from './graph-directory.ts';
 import { RoutingProcess } from './routing-process.ts';
+import type { Route } from './schemas.ts';
 import type { RouteRequest } from './valhalla-query.ts';
 
 /** Routes on the graph of the latest import. Requests reject with a RoutingError. */
@@ -18,8 +19,13 @@ export class Router {
     private readonly dataDirectory: string,
   ) {}
 
-  async getRoute(request: RouteRequest) {
-    return (await this.requireProcess()).call('getRoute', request);
+  async getRoute(request: RouteRequest): Promise<Route> {
+    return JSON.parse(await this.getRouteJson(request));
+  }
+
+  /** Returns a serialised `Route`, which can be sent without visiting its hundreds of points. */
+  async getRouteJson(request: RouteRequest) {
+    return (await this.requireProcess()).call('getRouteJson', request);
   }
 
   async getDurationSeconds(request: RouteRequest) {

@@ -1,16 +1,17 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsync } from 'fastify';
+import type { z } from 'zod';
 import { routeQuerySchema, routeSchema } from './schemas.ts';
 
-export const routingRoutes: FastifyPluginAsyncZod = async (app) => {
-  app.get(
+export const routingRoutes: FastifyPluginAsync = async (app) => {
+  app.get<{ Querystring: z.output<typeof routeQuerySchema> }>(
     '/route',
     {
       config: { access: 'signedIn', rateLimit: { max: 120, timeWindow: '1 minute' } },
       schema: { querystring: routeQuerySchema, response: { 200: routeSchema } },
     },
-    (request, reply) => {
-      reply.header('cache-control', 'no-store');
-      return app.router.getRoute(request.query);
+    async (request, reply) => {
+      const routeJson = await app.router.getRouteJson(request.query);
+      return reply.type('application/json').send(routeJson);
     },
   );
 };

@@ -20,9 +20,9 @@ export class RoutingEngine {
     this.actor = new Actor(createValhallaConfig(graphDirectory));
   }
 
-  async getRoute(request: RouteRequest) {
+  async getRouteJson(request: RouteRequest) {
     const response = await this.findPath((radius) => createRouteQuery(request, radius));
-    return convertOsrmResponse(response as OsrmResponse);
+    return JSON.stringify(convertOsrmResponse(response as OsrmResponse));
   }
 
   async getDurationSeconds(request: RouteRequest) {

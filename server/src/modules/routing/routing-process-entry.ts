@@ -1,10 +1,9 @@
 import { RoutingError, type RoutingErrorCode } from './errors.ts';
 import { RoutingEngine } from './routing-engine.ts';
-import type { Route } from './schemas.ts';
 import type { RouteRequest } from './valhalla-query.ts';
 
 export interface RoutingResults {
-  getRoute: Route;
+  getRouteJson: string;
   getDurationSeconds: number;
 }
 

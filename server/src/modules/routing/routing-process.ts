@@ -10,6 +10,8 @@ const THREAD_COUNT = 2;
 
 function forkEntry(graphDirectory: string) {
   return forkModule(new URL('routing-process-entry', import.meta.url), [graphDirectory], {
+    // JSON, the default, would escape and parse a route's text once more.
+    serialization: 'advanced',
     env: { ...process.env, UV_THREADPOOL_SIZE: String(THREAD_COUNT) },
   });
 }

@@ -45,7 +45,7 @@ export async function prerenderTiles({
   const tiles = new TileStore(config, database, (error) =>
     console.warn(`The tile cache cannot use the disk: ${error}`),
   );
-  progress.startStage('Rendering low zooms', metatiles.length);
+  progress.startStage('In service; caching low zooms', metatiles.length);
   try {
     await pLimit(CONCURRENCY).map(metatiles, async (metatile) => {
       for (const layer of LAYERS) await tiles.getTile(layer, metatile);

@@ -15,8 +15,8 @@ class StringTable {
   readonly indexes = new Map([['', 0]]);
 
   getIndex(text: string) {
-    const index = this.indexes.get(text) ?? this.indexes.size;
-    this.indexes.set(text, index);
+    let index = this.indexes.get(text);
+    if (index === undefined) this.indexes.set(text, (index = this.indexes.size));
     return index;
   }
 }

@@ -1,10 +1,8 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import { constants, deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { OsmElement } from '../elements.ts';
+import { ELEMENTS_PER_BLOCK, type OsmElement } from '../elements.ts';
 import { encodeDataBlock, encodeHeaderBlock } from './encode-block.ts';
-
-const ELEMENTS_PER_BLOCK = 8000;
 
 function encodeBlob(type: 'OSMHeader' | 'OSMData', block: Uint8Array) {
   const blobWriter = new PbfWriter();

@@ -2,13 +2,12 @@ import { type FileHandle, open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
-import { parse } from 'osm-pbf-parser-node';
 import { PbfReader } from 'pbf';
 import { OperatorError } from '../../../lib/errors.ts';
-import type { OsmElement } from '../elements.ts';
+import { ELEMENTS_PER_BLOCK } from '../elements.ts';
+import { listElements } from './decode-block.ts';
 
-// The format: https://wiki.openstreetmap.org/wiki/PBF_Format. The parser's own stream throws
-// uncatchable errors on a damaged file and cannot seek, so it only decodes blocks here.
+// The format: https://wiki.openstreetmap.org/wiki/PBF_Format.
 
 const LENGTH_PREFIX_BYTES = 4;
 const MAX_HEADER_BYTES = 64 * 1024;
@@ -49,7 +48,7 @@ async function decompressBlob(bytes: Buffer) {
     },
     {},
   );
-  if (raw) return Buffer.from(raw);
+  if (raw) return raw;
   if (zlib) return inflateAsync(zlib, { chunkSize: 1024 * 1024 });
   throw new Error('the compression is not zlib');
 }
@@ -101,18 +100,29 @@ export class OsmFile {
     }
   }
 
-  /** Yields the elements of each block. The next ones are inflated while the caller works. */
-  async *readBlocks(blocks = this.blocks) {
-    const inflatedBlocks = Readable.from(blocks).map(
-      (block: BlockLocation) => this.inflateBlock(block),
-      { concurrency: READ_AHEAD_BLOCK_COUNT },
-    );
-    for await (const bytes of inflatedBlocks) yield parse(bytes, {}) as OsmElement[];
+  /** Yields the inflated blocks. The next ones are inflated while the caller works. */
+  readBlocks(blocks = this.blocks): AsyncIterable<Uint8Array> {
+    return Readable.from(blocks).map((block: BlockLocation) => this.inflateBlock(block), {
+      concurrency: READ_AHEAD_BLOCK_COUNT,
+    });
+  }
+
+  /**
+   * The format has no end marker. But a published extract ends with relations, and only the last
+   * block of each element type is less than full. Two blocks are a minimal file: nodes and ways.
+   */
+  async hasRegularEnd() {
+    const lastBlock = this.blocks.at(-1);
+    if (!lastBlock) return true;
+    const elements = listElements(await this.inflateBlock(lastBlock));
+    if (elements.length === ELEMENTS_PER_BLOCK) return false;
+    return elements.at(-1)?.type === 'relation' || this.blocks.length <= 2;
   }
 
   /** Relations end a sorted file, so this reads backwards and skips nearly all of it. */
   async *readRelations() {
-    for await (const elements of this.readBlocks(this.blocks.toReversed())) {
+    for await (const block of this.readBlocks(this.blocks.toReversed())) {
+      const elements = listElements(block);
       const relations = elements.filter((element) => element.type === 'relation');
       yield* relations;
       if (relations.length < elements.length) return;
