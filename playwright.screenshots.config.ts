@@ -1,16 +1,29 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type BrowserContextOptions } from '@playwright/test';
 
 import baseConfig from './playwright.config';
+
+/**
+ * Chromium formats date inputs in its own language, not the page's. On Linux it takes that from
+ * `LANGUAGE`, and Debian's build needs the `chromium-l10n` package for it.
+ */
+function createVariant(name: string, locale: string, options: BrowserContextOptions) {
+  const launchOptions = {
+    ...baseConfig.use?.launchOptions,
+    args: [`--lang=${locale}`],
+    env: { ...process.env, LANGUAGE: locale.replace('-', '_') },
+  };
+  return { name, use: { ...options, locale, launchOptions } };
+}
 
 export default defineConfig({
   ...baseConfig,
   testDir: 'e2e/screenshots',
   testMatch: '*.shots.ts',
   projects: [
-    { name: 'pl-light', use: { locale: 'pl-PL', colorScheme: 'light' } },
-    { name: 'pl-dark', use: { locale: 'pl-PL', colorScheme: 'dark' } },
-    { name: 'en-light', use: { locale: 'en-GB', colorScheme: 'light' } },
-    { name: 'en-dark', use: { locale: 'en-GB', colorScheme: 'dark' } },
-    { name: 'pl-narrow', use: { locale: 'pl-PL', viewport: { width: 320, height: 640 } } },
+    createVariant('pl-light', 'pl-PL', { colorScheme: 'light' }),
+    createVariant('pl-dark', 'pl-PL', { colorScheme: 'dark' }),
+    createVariant('en-light', 'en-GB', { colorScheme: 'light' }),
+    createVariant('en-dark', 'en-GB', { colorScheme: 'dark' }),
+    createVariant('pl-narrow', 'pl-PL', { viewport: { width: 320, height: 640 } }),
   ],
 });

@@ -6,18 +6,20 @@ import { getDemoBrigade, signInAs } from '../support/api';
 import { test, type OpenAppOptions } from '../support/fixtures';
 import {
   captureScreen,
-  forceError,
-  forceLoading,
   forceOffline,
   forceResponse,
+  pressButton,
   translate,
 } from '../support/screenshots';
-import { createBusyAlarm, createDifficultAlarm } from './sampleAlarms';
+import {
+  createBusyAlarm,
+  createClosedAlarm,
+  createDifficultAlarm,
+  getSampleBrigade,
+} from './sampleAlarms';
 
 const ALARM_PATH = `/app/alarms/${ALARM_ID}`;
 const LIVE_PATH = `${ALARM_PATH}/live`;
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
 
 /** Serves `alarms` over HTTP and the socket, because some states take minutes to reach. */
 async function serveAlarms(page: Page, alarm: AlarmDetail, ...otherAlarms: AlarmDetail[]) {
@@ -40,13 +42,13 @@ async function serveAlarms(page: Page, alarm: AlarmDetail, ...otherAlarms: Alarm
 }
 
 async function createOptions(path: string, createAlarm = createBusyAlarm): Promise<OpenAppOptions> {
-  const alarm = createAlarm(await getDemoBrigade());
+  const alarm = createAlarm(await getSampleBrigade());
   return { path, user: await signInAs('commander'), prepare: (page) => serveAlarms(page, alarm) };
 }
 
 const VARIANTS: Record<string, typeof createBusyAlarm> = {
   difficult: createDifficultAlarm,
-  closed: (brigade) => createBusyAlarm(brigade, { status: 'closed' }),
+  closed: createClosedAlarm,
   'bare-test': (brigade) =>
     createBusyAlarm(brigade, {
       isTest: true,
@@ -85,7 +87,7 @@ test('live alarm and its sheets', async ({ openApp }) => {
   await page.reload();
   await pressButton(page, translate('ui.more'));
   await pressButton(page, translate('alarm.form.editTitle'));
-  await page.getByText(translate('alarm.form.type')).waitFor();
+  await page.getByText(translate('alarm.form.type'), { exact: true }).waitFor();
   await captureScreen(page, 'edit');
 });
 
@@ -97,22 +99,6 @@ for (const [name, createAlarm] of Object.entries(VARIANTS)) {
     await captureScreen(page, `live-${name}`);
   });
 }
-
-test('loading and error', async ({ openApp }) => {
-  const options = { path: LIVE_PATH, user: await signInAs('member') };
-  const loadingPage = await openApp({
-    ...options,
-    prepare: (page) => forceLoading(page, '/alarms/*'),
-  });
-  await captureScreen(loadingPage, 'live-loading');
-  const errorPage = await openApp({
-    ...options,
-    path: ALARM_PATH,
-    prepare: (page) => forceError(page, '/alarms/*'),
-  });
-  await errorPage.getByRole('button', { name: translate('ui.retry') }).waitFor();
-  await captureScreen(errorPage, 'respond-error');
-});
 
 test('active alarm bar', async ({ openApp }) => {
   await captureScreen(await openApp(await createOptions('/app/unit')), 'bar');

@@ -25,7 +25,7 @@ test('availability', async ({ openApp }) => {
   await page.getByRole('radio', { name: translate('alarm.availability.durations.day') }).click();
   await captureScreen(page, 'availability');
   await page.getByRole('button', { name: translate('alarm.availability.save') }).click();
-  await page.getByText(translate('alarm.availability.muted')).waitFor();
+  await page.getByText(translate('alarm.availability.available')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'unavailable');
 });
 
@@ -34,8 +34,6 @@ test('intake keys', async ({ openApp }) => {
     path: '/app/unit/intake-keys',
     user: (await createBrigade()).commander,
   });
-  await page.getByText(translate('alarm.intake.emptyTitle')).waitFor();
-  await captureScreen(page, 'intake-empty');
   await page.getByRole('button', { name: translate('alarm.intake.create') }).click();
   await page.getByRole('textbox').fill('Terminal DTG-53');
   await page.getByRole('button', { name: translate('alarm.intake.generate') }).click();

@@ -10,21 +10,15 @@ import {
   forceError,
   forceOffline,
   forceResponse,
+  pressButton,
   translate,
 } from '../support/screenshots';
-
-const LONG_BRIGADE_NAME = 'OSP Wólka Sobieszyńska-Kolonia Druga';
-
-const pressButton = (page: Page, key: string) =>
-  page
-    .getByRole('button', { name: translate(key) })
-    .last()
-    .click();
+import { LONG_BRIGADE_NAME, LONG_PERSON_NAME } from './longNames';
 
 async function requestCode(page: Page) {
   const email = `anna.wojcik.${randomUUID().slice(0, 4)}@zastep.test`;
   await page.getByLabel(translate('auth.signIn.email')).fill(email);
-  await pressButton(page, 'auth.signIn.sendCode');
+  await pressButton(page, translate('auth.signIn.sendCode'));
   return email;
 }
 
@@ -77,9 +71,9 @@ test('join request', async ({ openApp }) => {
   await page
     .getByLabel(translate('auth.join.note'))
     .fill('W jednostce od 2019 r., kierowca kat. C');
-  await pressButton(page, 'auth.join.submit');
+  await pressButton(page, translate('auth.join.submit'));
   await captureScreen(page, 'join-pending');
-  await pressButton(page, 'auth.join.withdraw');
+  await pressButton(page, translate('auth.join.withdraw'));
   await captureScreen(page, 'join-withdraw');
 });
 
@@ -103,10 +97,8 @@ test('join without an admin', async ({ openApp }) => {
 test('join requests', async ({ openApp }) => {
   const { admin, newcomer, brigade } = await createBrigade();
   const options = { user: admin, path: '/app/unit/join-requests' };
-  await captureScreen(await openApp(options), 'requests-empty');
-
   await callApi(newcomer, 'PATCH', '/me', {
-    displayName: 'Aleksandra Brzęczyszczykiewicz-Wiśniewska',
+    displayName: LONG_PERSON_NAME,
   });
   await callApi(newcomer, 'PUT', `/brigades/${brigade.id}/join-request`, {
     note: 'Mam kurs podstawowy i KPP. Mieszkam 400 m od remizy.',
@@ -114,7 +106,7 @@ test('join requests', async ({ openApp }) => {
   const page = await openApp(options);
   await captureScreen(page, 'requests');
   await forceError(page, '/brigades/*/join-requests/*/approve');
-  await pressButton(page, 'auth.requests.approve');
+  await pressButton(page, translate('auth.requests.approve'));
   await captureScreen(page, 'requests-failed');
 });
 

@@ -1,8 +1,10 @@
-import { signInAs } from '../support/api';
+import { callApi, createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureScreen, translate } from '../support/screenshots';
+import { captureAfterPress, captureScreen, forceOffline, translate } from '../support/screenshots';
+import { LONG_PERSON_NAME } from './longNames';
 
 const path = '/app/board';
+const WEEK_MS = 7 * 24 * 3_600_000;
 
 test('notices', async ({ openApp }) => {
   const page = await openApp({ path, user: await signInAs('commander') });
@@ -19,6 +21,26 @@ test('calendar', async ({ openApp }) => {
   const page = await openApp({ path, user: await signInAs('member') });
   await page.getByText(translate('board.views.calendar'), { exact: true }).click();
   await captureScreen(page, 'calendar');
-  await page.getByRole('button', { name: translate('board.feed.title') }).click();
+});
+
+test('calendar link', async ({ openApp }) => {
+  const page = await openApp({ path: `${path}/subscribe`, user: (await createBrigade()).member });
   await captureScreen(page, 'subscribe');
+  await captureAfterPress(page, translate('board.feed.create'), 'subscribe-created');
+});
+
+test('long names, then offline', async ({ openApp }) => {
+  const { brigade, commander } = await createBrigade();
+  const title = 'Walne zebranie sprawozdawczo-wyborcze z udziałem przedstawicieli gminy';
+  await callApi(commander, 'PATCH', '/me', { displayName: LONG_PERSON_NAME });
+  await callApi(commander, 'POST', `/brigades/${brigade.id}/board-items`, {
+    title,
+    mandatory: true,
+    deadline: new Date(Date.now() + WEEK_MS),
+  });
+  const page = await openApp({ path, user: commander });
+  await captureAfterPress(page, title, 'item-long-names');
+  await page.goBack();
+  await forceOffline(page);
+  await captureScreen(page, 'notices-offline');
 });

@@ -2,14 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { callApi, getDemoBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import {
-  captureScreen,
-  forceError,
-  forceLoading,
-  forceOffline,
-  forceResponse,
-  translate,
-} from '../support/screenshots';
+import { captureScreen, captureScrolled, forceResponse, translate } from '../support/screenshots';
 
 const UNKNOWN_FACTS = {
   name: 'OSP Siemieniakowszczyzna-Kolonia Pierwsza',
@@ -25,8 +18,7 @@ test('filled', async ({ openApp }) => {
   const page = await openApp({ path: `/app/brigades/${id}`, user: await signInAs('newcomer') });
   await page.getByRole('switch', { name: translate('brigade.favorite') }).click();
   await captureScreen(page, 'filled');
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'filled-end');
+  await captureScrolled(page, 'filled-end');
 });
 
 test('unknown facts', async ({ openApp }) => {
@@ -38,19 +30,4 @@ test('unknown facts', async ({ openApp }) => {
 
 test('not found', async ({ openApp }) => {
   await captureScreen(await openApp({ path: '/app/brigades/0' }), 'not-found');
-});
-
-test('loading and offline', async ({ openApp }) => {
-  const prepare = (page: Page) => forceLoading(page, '/brigades/*');
-  const page = await openApp({ path: '/app/brigades/0', prepare });
-  await captureScreen(page, 'loading');
-  await forceOffline(page);
-  await captureScreen(page, 'offline');
-});
-
-test('error', async ({ openApp }) => {
-  const prepare = (page: Page) => forceError(page, '/brigades/*');
-  const page = await openApp({ path: '/app/brigades/0', prepare });
-  await page.getByRole('button', { name: translate('ui.retry') }).waitFor();
-  await captureScreen(page, 'error');
 });

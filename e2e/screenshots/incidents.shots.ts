@@ -1,6 +1,13 @@
-import { signInAs } from '../support/api';
+import { callApi, createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureScreen, translate } from '../support/screenshots';
+import {
+  captureAfterPress,
+  captureScreen,
+  forceOffline,
+  pressButton,
+  translate,
+} from '../support/screenshots';
+import { LONG_INCIDENT, LONG_PERSON_NAME } from './longNames';
 
 const path = '/app/incidents';
 
@@ -26,6 +33,29 @@ test('incident', async ({ openApp }) => {
   await captureScreen(page, 'incident');
   await page.getByText(translate('incidents.details.responses')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'incident-timeline');
+  await page.goBack();
+  await forceOffline(page);
+  await captureScreen(page, 'history-offline');
+});
+
+test('long names and a report conflict', async ({ openApp }) => {
+  const { brigade, commander, member } = await createBrigade();
+  const alarmsPath = `/brigades/${brigade.id}/alarms`;
+  const alarm = await callApi<{ id: string }>(commander, 'POST', alarmsPath, LONG_INCIDENT);
+  const alarmPath = `/alarms/${alarm.id}`;
+  await callApi(member, 'PATCH', '/me', { displayName: LONG_PERSON_NAME });
+  await callApi(member, 'PUT', `${alarmPath}/response`, { choice: '5' });
+  await callApi(commander, 'POST', `${alarmPath}/close`);
+
+  const page = await openApp({ path, user: commander });
+  await captureScreen(page, 'history-long-names');
+  await captureAfterPress(page, LONG_INCIDENT.type, 'incident-long-names');
+  await pressButton(page, translate('incidents.report.write'));
+  await page.getByLabel(translate('incidents.report.description')).fill('Zabezpieczono miejsce.');
+  const form = await callApi<{ values: object }>(commander, 'GET', `${alarmPath}/report-form`);
+  await callApi(commander, 'PUT', `${alarmPath}/report`, form.values);
+  await captureAfterPress(page, translate('incidents.report.save'), 'report-conflict');
+  await captureAfterPress(page, translate('incidents.conflict.resolve'), 'report-conflict-options');
 });
 
 test('statistics', async ({ openApp }) => {

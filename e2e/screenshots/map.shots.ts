@@ -8,17 +8,11 @@ import {
   forceLoading,
   forceOffline,
   forceResponse,
+  pressButton,
   translate,
 } from '../support/screenshots';
 
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-
-function pressButton(page: Page, key: string) {
-  return page
-    .getByRole('button', { name: translate(key) })
-    .first()
-    .click();
-}
 
 function toggleLayer(page: Page, layer: string) {
   return page.getByRole('checkbox', { name: translate(`map.layers.${layer}.chip`) }).click();
@@ -47,7 +41,7 @@ test('layers', async ({ openApp }) => {
   await captureScreen(page, 'hydrants');
   await toggleLayer(page, 'orthophoto');
   await captureScreen(page, 'orthophoto-village');
-  await pressButton(page, 'map.layers.title');
+  await pressButton(page, translate('map.layers.title'));
   await captureScreen(page, 'layers');
   await page.getByText(translate('map.legend.countyRoad')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'layers-end');
@@ -60,7 +54,7 @@ test('country and list', async ({ openApp }) => {
   await captureScreen(page, 'zoom-hint');
   await zoomOut(page, 4);
   await captureScreen(page, 'country');
-  await pressButton(page, 'map.list.open');
+  await pressButton(page, translate('map.list.open'));
   await captureScreen(page, 'list');
 });
 
@@ -77,7 +71,7 @@ test('search', async ({ openApp }) => {
   await field.fill(address);
   await page.getByRole('button', { name: address }).first().click();
   await captureScreen(page, 'place');
-  await pressButton(page, 'map.place.showHydrants');
+  await pressButton(page, translate('map.place.showHydrants'));
   await page
     .getByRole('button', { name: translate('map.feature.hydrant'), exact: true })
     .first()
@@ -98,7 +92,7 @@ test('failures', async ({ openApp }) => {
   });
   await toggleLayer(page, 'orthophoto');
   await page.getByText(translate('map.status.pinsFailed')).waitFor();
-  await pressButton(page, 'map.location.locate');
+  await pressButton(page, translate('map.location.locate'));
   await captureScreen(page, 'errors');
   await page.getByRole('searchbox').fill('Lipowa 12');
   await page.getByRole('button', { name: translate('ui.retry'), exact: true }).waitFor();
@@ -114,7 +108,7 @@ test('offline', async ({ openApp }) => {
   const { name, lat, lng } = await getDemoBrigade();
   const page = await openApp({ geolocation: { latitude: lat + 0.0006, longitude: lng } });
   await page.getByRole('button', { name }).waitFor();
-  await pressButton(page, 'map.location.locate');
+  await pressButton(page, translate('map.location.locate'));
   await captureScreen(page, 'own-position');
   await forceOffline(page);
   await toggleLayer(page, 'hydrants');
@@ -128,8 +122,8 @@ test('saved area', async ({ openApp }) => {
   const page = await openApp();
   await captureScreen(page, 'home');
   await page.route('**/tiles/base-*/**', (route) => route.fulfill({ body: Buffer.alloc(20_000) }));
-  await pressButton(page, 'map.layers.title');
-  await pressButton(page, 'map.savedArea.save');
+  await pressButton(page, translate('map.layers.title'));
+  await pressButton(page, translate('map.savedArea.save'));
   await captureScreen(page, 'area-saving');
   await page
     .getByRole('button', { name: translate('map.savedArea.remove') })
@@ -144,11 +138,11 @@ test('desktop', async ({ openApp }) => {
   await page
     .getByRole('button', { name: translate('map.feature.hydrant'), exact: true })
     .first()
-    .click();
+    .dispatchEvent('click');
   await page.getByRole('searchbox').fill(name.replace('OSP ', ''));
   await captureScreen(page, 'desktop-search');
   await page.getByRole('button', { name }).last().click();
   await captureScreen(page, 'desktop-brigade');
-  await pressButton(page, 'ui.back');
+  await pressButton(page, translate('ui.back'));
   await captureScreen(page, 'desktop');
 });

@@ -2,20 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import {
-  captureScreen,
-  forceError,
-  forceLoading,
-  forceOffline,
-  forceResponse,
-  translate,
-} from '../support/screenshots';
+import { captureScreen, forceResponse, translate } from '../support/screenshots';
+import { LONG_PERSON_NAME } from './longNames';
 
 const HOUR_MS = 3_600_000;
 const NOTIFICATIONS = [
   ['alarm', 'Pożar sadzy w kominie: Posmykowizna 12'],
   ['boardItem', 'Zebranie sprawozdawcze'],
-  ['joinRequested', 'Aleksandra Brzęczyszczykiewicz-Wiśniewska prosi o dołączenie'],
+  ['joinRequested', `${LONG_PERSON_NAME} prosi o dołączenie`],
   ['expiryReminder', 'Badanie lekarskie wygasa za 30 dni'],
   ['alarmClosed', 'Alarm zakończony: Wypadek drogowy'],
   ['joinApproved', 'Twoja prośba została przyjęta'],
@@ -53,22 +47,6 @@ test('member', async ({ openApp }) => {
 test('notifications', async ({ openApp }) => {
   const options = { user: (await createBrigade()).member, path: '/app/menu/notifications' };
   await captureScreen(await openApp({ ...options, prepare: forceNotifications }), 'notifications');
-  await captureScreen(await openApp(options), 'notifications-empty');
-
-  const failedPage = await openApp({
-    ...options,
-    prepare: (page) => forceError(page, '/notifications'),
-  });
-  await failedPage.getByRole('button', { name: translate('ui.retry') }).waitFor();
-  await captureScreen(failedPage, 'notifications-error');
-
-  const loadingPage = await openApp({
-    ...options,
-    prepare: (page) => forceLoading(page, '/notifications'),
-  });
-  await captureScreen(loadingPage, 'notifications-loading');
-  await forceOffline(loadingPage);
-  await captureScreen(loadingPage, 'notifications-offline');
 });
 
 test('account', async ({ openApp }) => {

@@ -1,34 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, createBrigade, getDemoBrigade, signInAs } from '../support/api';
+import { callApi, createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
 import {
+  captureAfterPress,
   captureScreen,
+  captureScrolled,
   forceError,
-  forceLoading,
   forceOffline,
+  pressButton,
   translate,
 } from '../support/screenshots';
-
-const LONG_NAME = 'Aleksandra Brzęczyszczykiewicz-Chrząszczewska';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
+import { LONG_BRIGADE_NAME, LONG_PERSON_NAME } from './longNames';
 
 function goBack(page: Page) {
   return page.getByRole('button', { name: translate('ui.back'), exact: true }).click();
-}
-
-async function captureAfterPress(page: Page, buttonName: string, screenshotName: string) {
-  await pressButton(page, buttonName);
-  await captureScreen(page, screenshotName);
-}
-
-async function captureScrolled(page: Page, screenshotName: string, distance = 2000) {
-  await page.mouse.move(10, 300);
-  await page.mouse.wheel(0, distance);
-  await captureScreen(page, screenshotName);
 }
 
 test('crew', async ({ openApp }) => {
@@ -71,17 +57,15 @@ test('details', async ({ openApp }) => {
 });
 
 test('empty brigade', async ({ openApp }) => {
-  const { commander, member } = await createBrigade({ name: 'OSP Sobienie Kiełczewskie Pierwsze' });
-  await callApi(member, 'PATCH', '/me', { displayName: LONG_NAME });
+  const { commander, member } = await createBrigade({ name: LONG_BRIGADE_NAME });
+  await callApi(member, 'PATCH', '/me', { displayName: LONG_PERSON_NAME });
   const page = await openApp({ path: '/app/unit', user: commander });
   await captureAfterPress(page, translate('unit.crew.title'), 'crew-long-name');
-  await captureAfterPress(page, LONG_NAME, 'member-empty');
+  await captureAfterPress(page, LONG_PERSON_NAME, 'member-empty');
   await goBack(page);
   await goBack(page);
   await captureScreen(page, 'unit-empty');
-  await captureAfterPress(page, translate('unit.marks.title'), 'marks-empty');
-  await goBack(page);
-  await captureAfterPress(page, translate('unit.vehicles.title'), 'vehicles-empty');
+  await pressButton(page, translate('unit.vehicles.title'));
   await pressButton(page, translate('unit.vehicles.add'));
   await pressButton(page, translate('ui.save'));
   await forceError(page, '/media*');
@@ -92,22 +76,9 @@ test('empty brigade', async ({ openApp }) => {
   await captureScreen(page, 'vehicle-form-errors');
 });
 
-test('query states', async ({ openApp }) => {
-  const brigadePath = `/brigades/${(await getDemoBrigade()).id}`;
-  const page = await openApp({
-    path: '/app/unit',
-    user: await signInAs('member'),
-    prepare: async (page) => {
-      await forceLoading(page, `${brigadePath}/crew`);
-      await forceError(page, `${brigadePath}/vehicles`);
-    },
-  });
-  await captureAfterPress(page, translate('unit.crew.title'), 'crew-loading');
-  await goBack(page);
-  await pressButton(page, translate('unit.vehicles.title'));
-  await page.getByRole('button', { name: translate('ui.retry') }).waitFor();
-  await captureScreen(page, 'vehicles-error');
-  await goBack(page);
+test('offline with saved data', async ({ openApp }) => {
+  const page = await openApp({ path: '/app/unit', user: await signInAs('member') });
+  await page.getByText('SLRt').waitFor();
   await forceOffline(page);
   await captureScreen(page, 'unit-member-offline');
 });

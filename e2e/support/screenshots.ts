@@ -10,6 +10,7 @@ import { test } from './fixtures';
 
 const ANIMATION_DURATION_MS = 700;
 const IMAGE_FADE_DURATION_MS = 250;
+const SCROLL_DISTANCE = 2000;
 
 const i18n = createInstance();
 void i18n.init({
@@ -28,6 +29,8 @@ export function translate(key: string, values: Record<string, unknown> = {}): st
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { file, project } = test.info();
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
+  // A phone has no pointer, so nothing may stay hovered.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   // A lazy image beyond the right edge, such as a pager's last photo, never starts loading.
   await page.waitForFunction(() =>
@@ -55,4 +58,20 @@ export function forceError(page: Page, pathGlob: string) {
 
 export function forceOffline(page: Page) {
   return page.context().setOffline(true);
+}
+
+/** The last match belongs to the topmost screen or sheet. */
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+export async function captureAfterPress(page: Page, buttonName: string, screenshotName: string) {
+  await pressButton(page, buttonName);
+  await captureScreen(page, screenshotName);
+}
+
+export async function captureScrolled(page: Page, screenshotName: string) {
+  await page.mouse.move(10, 300);
+  await page.mouse.wheel(0, SCROLL_DISTANCE);
+  await captureScreen(page, screenshotName);
 }

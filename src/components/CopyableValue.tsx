@@ -43,5 +43,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  value: { flex: 1, paddingVertical: spacing.md },
+  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 }));

@@ -56,19 +56,20 @@ export function listClusters(
   });
 }
 
-function foldText(text: string): string {
+function listFoldedWords(text: string): string[] {
   return text
     .toLowerCase()
     .replaceAll('ł', 'l')
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .split(/[^a-z0-9]+/);
 }
 
-/** The pins whose name contains every word of `text`, ignoring case and diacritics. */
+/** The pins in whose name each word of `text` starts a word, ignoring case and diacritics. */
 export function filterPinsByName(pins: BrigadePin[], text: string): BrigadePin[] {
-  const words = foldText(text).trim().split(/\s+/);
+  const prefixes = listFoldedWords(text);
   return pins.filter(({ name }) => {
-    const foldedName = foldText(name);
-    return words.every((word) => foldedName.includes(word));
+    const words = listFoldedWords(name);
+    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
   });
 }

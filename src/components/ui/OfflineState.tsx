@@ -2,9 +2,11 @@ import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircl
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
+import { useReplaceOfflineBanner } from './offlineMessages';
 
 export function OfflineState() {
   const { t } = useTranslation();
+  useReplaceOfflineBanner();
 
   return (
     <EmptyState

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useReducer, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { createStyles, sizes, spacing } from '@/constants/theme';
 
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { OfflineBanner } from './OfflineBanner';
+import { OfflineMessageContext } from './offlineMessages';
+import { ScreenFooter } from './ScreenFooter';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps {
@@ -39,6 +41,10 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const [offlineMessageCount, changeOfflineMessageCount] = useReducer(
+    (count: number, difference: number) => count + difference,
+    0,
+  );
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: insets.top,
@@ -59,23 +65,25 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.column}>
           {header}
-          {offlineBanner && <OfflineBanner />}
+          {offlineBanner && offlineMessageCount === 0 && <OfflineBanner />}
         </View>
-        {scroll ? (
-          <KeyboardAwareScrollView
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.grow}
-          >
-            {bannerView}
-            <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
-          </KeyboardAwareScrollView>
-        ) : (
-          <>
-            {bannerView}
-            <View style={[contentStyle, styles.fill]}>{children}</View>
-          </>
-        )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        <OfflineMessageContext value={changeOfflineMessageCount}>
+          {scroll ? (
+            <KeyboardAwareScrollView
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.grow}
+            >
+              {bannerView}
+              <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
+            </KeyboardAwareScrollView>
+          ) : (
+            <>
+              {bannerView}
+              <View style={[contentStyle, styles.fill]}>{children}</View>
+            </>
+          )}
+          {footer ? <ScreenFooter hasTabBar={hasTabBar}>{footer}</ScreenFooter> : null}
+        </OfflineMessageContext>
       </KeyboardAvoidingView>
     </View>
   );
@@ -91,5 +99,4 @@ const useStyles = createStyles(({ colors }) => ({
   content: { gap: spacing.lg },
   padded: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
   scrollEnd: { paddingBottom: spacing.page },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
 }));

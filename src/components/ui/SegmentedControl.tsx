@@ -58,6 +58,11 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surface },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.card },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.tile },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+  },
   selected: { backgroundColor: colors.raised },
 }));

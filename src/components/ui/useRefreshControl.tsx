@@ -3,12 +3,14 @@ import { RefreshControl } from 'react-native';
 
 import { useTheme } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 
-/** The spinner follows the user's pull only, not background refetches. */
+/** Runs `refresh` on a pull, with a spinner, and on each return to the screen, without one. */
 export function useRefreshControl(refresh: (() => Promise<unknown>) | undefined) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useRefreshOnReturn(refresh);
   if (!refresh) return undefined;
 
   return (

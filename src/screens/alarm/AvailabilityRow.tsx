@@ -3,7 +3,7 @@ import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Sheet } from '@/components/ui';
+import { AppText, Row, Sheet } from '@/components/ui';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useDateFormat } from '@/hooks/useDateFormat';
 
@@ -24,14 +24,17 @@ export function AvailabilityRow() {
       <Row
         icon={unavailableUntil ? faBellSlash : faBell}
         title={t('alarm.availability.title')}
-        subtitle={status}
-        trailing={
-          unavailableUntil && (
-            <Chip label={t('alarm.availability.muted')} tone="warning" size="small" />
-          )
-        }
+        label={`${t('alarm.availability.title')}, ${status}`}
         onPress={() => setIsSheetVisible(true)}
-      />
+      >
+        <AppText
+          variant="meta"
+          weight={unavailableUntil ? 'semibold' : undefined}
+          color={unavailableUntil ? 'warning' : 'textSecondary'}
+        >
+          {status}
+        </AppText>
+      </Row>
       <Sheet visible={isSheetVisible} title={t('alarm.availability.title')} onClose={closeSheet}>
         <AvailabilityForm
           unavailableUntil={unavailableUntil}

@@ -65,6 +65,12 @@ export function BoardCalendar() {
           setSelectedDay(null);
         }}
       />
+      <Button
+        variant="tonal"
+        icon={faCalendarPlus}
+        label={t('board.feed.title')}
+        onPress={() => navigation.navigate('CalendarFeed')}
+      />
       <QueryView query={query} isEmpty={() => visibleEntries.length === 0} empty={emptyText}>
         {() => (
           <RowGroup>
@@ -82,12 +88,6 @@ export function BoardCalendar() {
           </RowGroup>
         )}
       </QueryView>
-      <Button
-        variant="tonal"
-        icon={faCalendarPlus}
-        label={t('board.feed.title')}
-        onPress={() => navigation.navigate('CalendarFeed')}
-      />
     </ScrollView>
   );
 }

@@ -13,6 +13,7 @@ import { AnswerGroups } from './AnswerGroups';
 import { BoardItemActions } from './BoardItemActions';
 import { BoardItemChips } from './BoardItemChips';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
 const LONG_DATE_PATTERN = 'EEEE, d MMMM yyyy, HH:mm';
 
 export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
@@ -32,7 +33,10 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
           <>
             <Stack gap="xs">
               <BoardItemChips item={item} />
-              <AppText variant="title" role="heading">
+              <AppText
+                variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+                role="heading"
+              >
                 {item.title}
               </AppText>
               <AppText variant="meta" color="textSecondary">

@@ -57,9 +57,15 @@ export function CalendarFeedScreen() {
                 <Row
                   icon={faCalendarPlus}
                   title={t('board.feed.open')}
+                  chevron={false}
                   onPress={() => openCalendar(url)}
                 />
-                <Row icon={faCopy} title={t('board.feed.copy')} onPress={() => copyLink(url)} />
+                <Row
+                  icon={faCopy}
+                  title={t('board.feed.copy')}
+                  chevron={false}
+                  onPress={() => copyLink(url)}
+                />
               </RowGroup>
               <Notice tone="info" icon={faLock} message={t('board.feed.privacy')} />
               <RowGroup>

@@ -9,6 +9,9 @@ import { getMonthOfDay, listMonthWeeks, shiftMonth } from '@/models/calendarMont
 
 import { DayCell } from './DayCell';
 
+/** The Polish abbreviations in date-fns, such as "pią" and "nie", are not the customary ones. */
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+
 interface MonthGridProps {
   month: string;
   today: string;
@@ -21,7 +24,7 @@ interface MonthGridProps {
 export function MonthGrid(props: MonthGridProps) {
   const { month, today, markedDays, selectedDay, onSelectDay, onChangeMonth } = props;
   const { t } = useTranslation();
-  const { formatMonth, formatPattern } = useDateFormat();
+  const { formatMonth } = useDateFormat();
   const weeks = listMonthWeeks(month);
 
   return (
@@ -42,15 +45,16 @@ export function MonthGrid(props: MonthGridProps) {
         />
       </View>
       <View aria-hidden style={styles.row}>
-        {weeks[0]?.map((day) => (
+        {WEEKDAYS.map((weekday) => (
           <AppText
-            key={day}
+            key={weekday}
+            maxFontSizeMultiplier={1.5}
             variant="caption"
             color="textSecondary"
             align="center"
             style={styles.cell}
           >
-            {formatPattern(day, 'EEEEEE')}
+            {t(`board.calendar.weekdays.${weekday}`)}
           </AppText>
         ))}
       </View>

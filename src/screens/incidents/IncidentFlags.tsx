@@ -12,7 +12,7 @@ type Incident = ApiSchema<'IncidentSummary'>;
 
 const FLAG_APPEARANCE = {
   active: { icon: faBell, tone: 'danger' },
-  test: { icon: faFlask, tone: 'neutral' },
+  test: { icon: faFlask, tone: 'accent' },
   reportMissing: { icon: faPen, tone: 'warning' },
 } as const;
 

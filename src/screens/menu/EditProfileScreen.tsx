@@ -14,8 +14,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   }
 
   return (
-    <Screen header={<StackHeader title={t('menu.account.editProfile')} />} offlineBanner={false} narrow>
-      <QueryView query={useMe()}>{(me) => <ProfileForm me={me} submitLabel={t('ui.save')} onSaved={handleSaved} />}</QueryView>
+    <Screen header={<StackHeader title={t('menu.account.editProfile')} />} narrow>
+      <QueryView query={useMe()}>
+        {(me) => <ProfileForm me={me} submitLabel={t('ui.save')} onSaved={handleSaved} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Screen, StackHeader, SwitchRow } from '@/components/ui';
-import { MAP_LAYERS, updateSettings, useSettingsStore } from '@/services/local/settingsStore';
+import { LAYER_ICONS, LAYER_ORDER } from '@/screens/map/layers/layerIcons';
+import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
 
 export function LayerDefaultsScreen() {
   const { t } = useTranslation();
@@ -10,12 +11,15 @@ export function LayerDefaultsScreen() {
   return (
     <Screen header={<StackHeader title={t('menu.layers.title')} />} offlineBanner={false}>
       <RowGroup footer={t('menu.layers.footer')}>
-        {MAP_LAYERS.map((layer) => (
+        {LAYER_ORDER.map((layer) => (
           <SwitchRow
             key={layer}
-            title={t(`menu.layers.${layer}`)}
+            icon={LAYER_ICONS[layer]}
+            title={t(`map.layers.${layer}.name`)}
             value={layerDefaults[layer]}
-            onValueChange={(isEnabled) => updateSettings({ layerDefaults: { ...layerDefaults, [layer]: isEnabled } })}
+            onValueChange={(isEnabled) =>
+              updateSettings({ layerDefaults: { ...layerDefaults, [layer]: isEnabled } })
+            }
           />
         ))}
       </RowGroup>

@@ -17,8 +17,12 @@ export function ConfirmSheet({ options, onClose }: ConfirmSheetProps) {
   const [answer, setAnswer] = useState<boolean | null>(null);
 
   return (
-    <SheetFrame visible={answer === null} title={options.title} onClose={() => onClose(answer ?? false)}>
-      {options.message ? <AppText color="textSecondary">{options.message}</AppText> : null}
+    <SheetFrame
+      visible={answer === null}
+      title={options.title}
+      onClose={() => onClose(answer ?? false)}
+    >
+      {options.message ? <AppText>{options.message}</AppText> : null}
       <Stack gap="sm">
         <Button
           label={options.confirmLabel}

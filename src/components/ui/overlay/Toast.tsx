@@ -10,16 +10,19 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { NOTICE_APPEARANCES } from '../Notice';
-import { hideToast, type ToastOptions } from './overlayStore';
+import { hideToast, useOverlayStore, type ToastOptions } from './overlayStore';
 
 const DURATION_MS = 3500;
 const ERROR_DURATION_MS = 7000;
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar. */
+const MIN_CLEARANCE = 64;
 
 export function Toast({ toast }: { toast: ToastOptions }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const clearance = useOverlayStore(({ toastClearance }) =>
+    Math.max(toastClearance, MIN_CLEARANCE),
+  );
   const appearance = NOTICE_APPEARANCES[toast.tone ?? 'info'];
   const { text, background } = useTheme().tones[appearance.tone];
 
@@ -36,7 +39,7 @@ export function Toast({ toast }: { toast: ToastOptions }) {
         style={[
           styles.toast,
           {
-            marginBottom: insets.bottom + BOTTOM_OFFSET,
+            marginBottom: insets.bottom + clearance + spacing.sm,
             borderColor: text,
             backgroundColor: background,
           },

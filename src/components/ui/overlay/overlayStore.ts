@@ -39,6 +39,8 @@ export type Dialog = DialogContent & { id: number };
 
 interface OverlayState {
   toast: ToastOptions | null;
+  /** The height above the bottom safe area that a toast must leave uncovered. */
+  toastClearance: number;
   dialog: Dialog | null;
   /** The mounted hosts, oldest first. The last one is on top and renders the overlays. */
   hostIds: string[];
@@ -46,6 +48,7 @@ interface OverlayState {
 
 export const useOverlayStore = create<OverlayState>(() => ({
   toast: null,
+  toastClearance: 0,
   dialog: null,
   hostIds: [],
 }));
@@ -77,6 +80,10 @@ export function showToast(toast: ToastOptions): void {
 
 export function hideToast(): void {
   useOverlayStore.setState({ toast: null });
+}
+
+export function setToastClearance(toastClearance: number): void {
+  useOverlayStore.setState({ toastClearance });
 }
 
 const dismissListeners = new Set<() => void>();

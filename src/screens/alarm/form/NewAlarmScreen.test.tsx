@@ -29,7 +29,7 @@ test('asks for the type before anything is sent', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Raise alarm' }));
 
-  expect(await screen.findByText('Choose or type what happened.')).toBeVisible();
+  expect(await screen.findByText('Choose or enter the incident type.')).toBeVisible();
   expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
 });
 

@@ -28,7 +28,7 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
   );
 
   return (
-    <Screen header={<StackHeader title={t('auth.join.title')} />} offlineBanner={false} narrow>
+    <Screen header={<StackHeader title={t('auth.join.title')} />} narrow>
       {isSignedIn ? (
         <QueryView
           query={meQuery}

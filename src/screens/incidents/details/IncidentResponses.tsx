@@ -28,9 +28,7 @@ export function IncidentResponses({ responses }: Pick<ApiSchema<'Incident'>, 're
               key={id}
               person={person}
               subtitle={formatTime(respondedAt)}
-              trailing={
-                <Chip tone={CHOICE_TONES[choice]} label={t(`incidents.choices.${choice}`)} />
-              }
+              trailing={<Chip tone={CHOICE_TONES[choice]} label={t(`alarm.choice.${choice}`)} />}
             />
           ))}
         </RowGroup>

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { IncidentActions } from './IncidentActions';
 import { IncidentHeading } from './IncidentHeading';
+import { IncidentMap } from './IncidentMap';
 import { IncidentResponses } from './IncidentResponses';
 import { IncidentTimeline } from './IncidentTimeline';
 import { ReportSection } from './ReportSection';
@@ -26,6 +27,7 @@ export function IncidentScreen({ route }: ScreenProps<'Incident'>) {
         {(incident) => (
           <>
             <IncidentHeading incident={incident} />
+            <IncidentMap incident={incident} />
             <ReportSection incident={incident} />
             <IncidentTimeline incident={incident} />
             {!incident.report?.isManual && <IncidentResponses responses={incident.responses} />}

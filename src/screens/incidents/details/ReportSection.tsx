@@ -22,8 +22,8 @@ export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> })
 
   function describeDuties(userId: string) {
     const duties = [
-      userId === incident.commanderId && t('incidents.details.commander'),
-      userId === incident.driverId && t('incidents.details.driver'),
+      userId === incident.commanderId && t('alarm.role.commander'),
+      userId === incident.driverId && t('alarm.role.driver'),
     ];
     return duties.filter(Boolean).join(', ');
   }
@@ -42,19 +42,26 @@ export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> })
   return (
     <Section title={t('incidents.report.title')}>
       {report.description ? <AppText selectable>{report.description}</AppText> : null}
-      <RowGroup footer={`${report.authorName} · ${formatDateTime(report.updatedAt)}`}>
+      <AppText variant="meta" color="textSecondary">
+        {report.authorName} · {formatDateTime(report.updatedAt)}
+      </AppText>
+      <RowGroup>
         <Row
           icon={faHashtag}
-          title={report.controlRoomNumber || '—'}
-          subtitle={t('incidents.report.controlRoomNumber')}
+          title={t('incidents.report.controlRoomNumber')}
+          value={report.controlRoomNumber || '—'}
         />
         {report.vehicles.map((vehicle) => (
-          <Row key={vehicle.id} icon={faTruck} title={vehicle.name} subtitle={vehicle.callsign} />
-        ))}
-        {report.crew.map((person) => (
-          <PersonRow key={person.id} person={person} subtitle={describeDuties(person.id)} />
+          <Row key={vehicle.id} icon={faTruck} title={vehicle.name} value={vehicle.callsign} />
         ))}
       </RowGroup>
+      {report.crew.length > 0 && (
+        <RowGroup title={`${t('incidents.report.crew')} · ${report.crew.length}`}>
+          {report.crew.map((person) => (
+            <PersonRow key={person.id} person={person} subtitle={describeDuties(person.id)} />
+          ))}
+        </RowGroup>
+      )}
       <Button
         variant="tonal"
         icon={faFilePdf}

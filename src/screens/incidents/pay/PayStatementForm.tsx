@@ -1,10 +1,10 @@
 import { faFileExcel } from '@fortawesome/free-solid-svg-icons/faFileExcel';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Notice, SubmitButton, TextField } from '@/components/ui';
+import { DateField, Notice, Screen, SubmitButton, TextField } from '@/components/ui';
 import { useSharePayStatement } from '@/hooks/usePaperwork';
 import type { ApiSchema } from '@/models/api';
 import { getPreviousQuarter, type Period } from '@/models/incidents';
@@ -13,7 +13,12 @@ import { formatGrosze, parseGrosze } from '@/models/money';
 const MAX_PERIOD_DAYS = 366;
 const MAX_RATE_GROSZE = 100_000;
 
-export function PayStatementForm({ rates }: { rates: ApiSchema<'PayRates'> }) {
+interface PayStatementFormProps {
+  rates: ApiSchema<'PayRates'>;
+  header: ReactNode;
+}
+
+export function PayStatementForm({ rates, header }: PayStatementFormProps) {
   const { t } = useTranslation();
   const shareStatement = useSharePayStatement();
   const [defaultPeriod] = useState(() => getPreviousQuarter(Date.now()));
@@ -46,8 +51,17 @@ export function PayStatementForm({ rates }: { rates: ApiSchema<'PayRates'> }) {
     }),
   );
 
+  const footer = (
+    <SubmitButton
+      icon={faFileExcel}
+      label={t('incidents.pay.download')}
+      loading={shareStatement.isPending}
+      onPress={submitForm}
+    />
+  );
+
   return (
-    <>
+    <Screen header={header} footer={footer}>
       <DateField
         control={control}
         name="from"
@@ -77,12 +91,6 @@ export function PayStatementForm({ rates }: { rates: ApiSchema<'PayRates'> }) {
         rules={{ validate: validateRate }}
       />
       <Notice tone="info" message={t('incidents.pay.rule')} />
-      <SubmitButton
-        icon={faFileExcel}
-        label={t('incidents.pay.download')}
-        loading={shareStatement.isPending}
-        onPress={submitForm}
-      />
-    </>
+    </Screen>
   );
 }

@@ -8,10 +8,12 @@ import { PayStatementForm } from './PayStatementForm';
 export function PayStatementScreen() {
   const { t } = useTranslation();
   const query = usePayRates();
+  const header = <StackHeader title={t('incidents.pay.title')} />;
 
+  if (query.data) return <PayStatementForm rates={query.data} header={header} />;
   return (
-    <Screen header={<StackHeader title={t('incidents.pay.title')} />}>
-      <QueryView query={query}>{(rates) => <PayStatementForm rates={rates} />}</QueryView>
+    <Screen header={header}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

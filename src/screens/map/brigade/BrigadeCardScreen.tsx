@@ -43,7 +43,6 @@ export function BrigadeCardScreen({ navigation, route }: ScreenProps<'BrigadeCar
       header={<StackHeader title={t('brigade.title')} actions={shareButton} />}
       banner={brigade && <BrigadeBanner brigade={brigade} />}
       footer={brigade && joinState && <JoinButton brigadeId={brigadeId} state={joinState} />}
-      offlineBanner={brigade !== undefined}
       onRefresh={query.refetch}
     >
       {isUnknown ? (

@@ -27,8 +27,11 @@ export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
   // No register lists vehicles, so an empty list means unknown, not zero.
   const facts = [
     { label: t('brigade.foundedYear'), value: brigade.foundedYear },
-    { label: t('brigade.crew'), value: brigade.crewCount },
-    { label: t('brigade.vehicles'), value: brigade.vehicles.length || null },
+    { label: t('brigade.crew', { count: brigade.crewCount ?? 0 }), value: brigade.crewCount },
+    {
+      label: t('brigade.vehicleCount', { count: brigade.vehicles.length }),
+      value: brigade.vehicles.length || null,
+    },
   ];
 
   return (

@@ -62,7 +62,6 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen
-      offlineBanner={false}
       header={
         <StackHeader
           title={title}
