@@ -14,7 +14,7 @@ const PREVIEW_DIRECTORY = 'dev/app/dist';
 const START_TIMEOUT_MS = 600_000;
 
 const apiServer = {
-  command: 'tsx dev/start.ts --server-only --reset',
+  command: 'npm run build:portal && tsx dev/start.ts --server-only --reset',
   env: { PORT: String(API_PORT), DATABASE_URL: getE2eDatabaseUrl() },
   url: `${API_URL}/health`,
   timeout: START_TIMEOUT_MS,

@@ -45,6 +45,10 @@ export function loadDevSettings() {
     regionFile,
     databaseName,
     dataDirectory: path.join(PROJECT_DIRECTORY, '.data', databaseName),
+    portalDirectory: path.join(
+      PROJECT_DIRECTORY,
+      flags['server-only'] ? 'portal/dist' : '.data/portal',
+    ),
     isLanEnabled: Boolean(flags.lan),
     isServerOnly: Boolean(flags['server-only']),
     shouldReset: Boolean(flags.reset),

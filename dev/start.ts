@@ -9,6 +9,7 @@ import { startDevServer } from './server/start-server.ts';
 import { TEST_LOGINS } from './server/test-logins.ts';
 import { type DevSettings, loadDevSettings } from './settings.ts';
 import { startMetro } from './start-metro.ts';
+import { startPortalBuild } from './start-portal-build.ts';
 
 async function checkPortIsFree(port: number, variableName: string) {
   const probe = createServer().listen(port, '127.0.0.1');
@@ -22,6 +23,7 @@ function printAddresses(settings: DevSettings) {
   const lines = [`API              ${settings.serverUrl}`];
   if (!settings.isServerOnly) {
     const phoneHint = settings.isLanEnabled ? settings.appUrl : 'run npm run dev -- --lan';
+    lines.push(`Portal           ${settings.serverUrl}/app/`);
     lines.push(`Browser preview  ${settings.appUrl}`, `Phone            ${phoneHint}`);
   }
   lines.push('', 'Test logins (the dev panel signs in with one tap and shows e-mailed codes):');
@@ -42,10 +44,12 @@ await runCommand(async () => {
   const app = await startDevServer(settings);
   printAddresses(settings);
   const metro = settings.isServerOnly ? undefined : startMetro(settings);
+  const portalBuild = settings.isServerOnly ? undefined : startPortalBuild(settings);
 
   const stopEvents = [once(process, 'SIGINT'), once(process, 'SIGTERM')];
   await Promise.race(metro ? [...stopEvents, once(metro, 'exit')] : stopEvents);
   metro?.kill();
+  portalBuild?.kill();
   await app.close();
   process.exit(metro?.exitCode ?? 0);
 });

@@ -1,12 +1,13 @@
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import { useTheme } from '@/constants/theme';
+import { FONT_ASSETS } from '@/constants/theme/fontAssets';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { TabNavigator } from '@/navigation/TabNavigator';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { createQueryClient } from '@/services/queryClient';
 
@@ -19,7 +20,8 @@ function ThemedStatusBar() {
 /** `children` are drawn over the screens, inside the providers. */
 export function App({ services, children }: PropsWithChildren<{ services: DeviceServices }>) {
   const [queryClient] = useState(createQueryClient);
-  const isReady = useAppStartup(services);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = useAppStartup(services) && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -30,7 +32,7 @@ export function App({ services, children }: PropsWithChildren<{ services: Device
   return (
     <AppProviders services={services} queryClient={queryClient}>
       <ThemedStatusBar />
-      <RootNavigator tabsComponent={TabNavigator} />
+      <RootNavigator />
       {children}
     </AppProviders>
   );

@@ -23,6 +23,7 @@ export async function startDevServer(settings: DevSettings) {
     HOST: settings.listenHost,
     PORT: String(settings.serverPort),
     PUBLIC_URL: settings.serverUrl,
+    PORTAL_DIRECTORY: settings.portalDirectory,
     CORS_ORIGINS: '*',
     AUTH_SECRET: 'development-secret-without-any-value',
     MAIL_FROM: 'zastep@zastep.test',

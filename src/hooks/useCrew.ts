@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import {
   fetchCrew,
+  fetchExpiryMatrix,
   fetchMember,
   fetchQualificationTypes,
   fetchUnitSummary,
@@ -12,6 +13,7 @@ export const crewKeys = {
   summary: (brigadeId: string) => ['brigades', brigadeId, 'summary'],
   list: (brigadeId: string) => ['brigades', brigadeId, 'crew'],
   member: ({ brigadeId, membershipId }: MemberKey) => [...crewKeys.list(brigadeId), membershipId],
+  expiryMatrix: (brigadeId: string) => ['brigades', brigadeId, 'expiryMatrix'],
   qualificationTypes: (brigadeId: string) => ['brigades', brigadeId, 'qualificationTypes'],
 };
 
@@ -24,6 +26,13 @@ export function useUnitSummary(brigadeId: string) {
 
 export function useCrew(brigadeId: string) {
   return useQuery({ queryKey: crewKeys.list(brigadeId), queryFn: () => fetchCrew(brigadeId) });
+}
+
+export function useExpiryMatrix(brigadeId: string) {
+  return useQuery({
+    queryKey: crewKeys.expiryMatrix(brigadeId),
+    queryFn: () => fetchExpiryMatrix(brigadeId),
+  });
 }
 
 export function useMember(member: MemberKey) {

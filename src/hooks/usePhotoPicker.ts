@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showActionMenu, showToast } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import type { PickedFile } from '@/services/device/files';
 
@@ -12,6 +13,7 @@ export function usePhotoPicker(onPicked: (file: PickedFile) => void): () => void
   const { t } = useTranslation();
   const { files } = useDeviceServices();
   const getErrorMessage = useErrorMessage();
+  const hasCamera = useHasPhoneFeatures();
 
   const pickPhoto = async (source: 'camera' | 'library') => {
     try {
@@ -22,6 +24,7 @@ export function usePhotoPicker(onPicked: (file: PickedFile) => void): () => void
     }
   };
 
+  if (!hasCamera) return () => void pickPhoto('library');
   return () =>
     showActionMenu({
       title: t('unit.upload.addPhoto'),

@@ -22,15 +22,19 @@ export const boardPaths: PathConfigMap<BoardParamList> = {
   CalendarFeed: 'board/subscribe',
 };
 
+export const boardScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Board" component={BoardScreen} />
+    <Stack.Screen name="BoardItem" component={BoardItemScreen} />
+    <Stack.Screen name="BoardItemForm" component={BoardItemFormScreen} />
+    <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+  </Stack.Group>
+);
+
 export function BoardStack() {
   return (
     <MembershipGate>
-      <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Board" component={BoardScreen} />
-        <Stack.Screen name="BoardItem" component={BoardItemScreen} />
-        <Stack.Screen name="BoardItemForm" component={BoardItemFormScreen} />
-        <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
-      </Stack.Navigator>
+      <Stack.Navigator {...stackDefaults}>{boardScreens}</Stack.Navigator>
     </MembershipGate>
   );
 }

@@ -26,16 +26,20 @@ export const incidentsPaths: PathConfigMap<IncidentsParamList> = {
   PayStatement: 'incidents/pay',
 };
 
+export const incidentsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Incidents" component={IncidentsScreen} />
+    <Stack.Screen name="Incident" component={IncidentScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Statistics" component={StatisticsScreen} />
+    <Stack.Screen name="PayStatement" component={PayStatementScreen} />
+  </Stack.Group>
+);
+
 export function IncidentsStack() {
   return (
     <MembershipGate>
-      <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Incidents" component={IncidentsScreen} />
-        <Stack.Screen name="Incident" component={IncidentScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="Statistics" component={StatisticsScreen} />
-        <Stack.Screen name="PayStatement" component={PayStatementScreen} />
-      </Stack.Navigator>
+      <Stack.Navigator {...stackDefaults}>{incidentsScreens}</Stack.Navigator>
     </MembershipGate>
   );
 }

@@ -32,11 +32,11 @@ export const menuPaths: PathConfigMap<MenuParamList> = {
 };
 
 /** The account's screens leave the stack by themselves when the session ends. */
-export function MenuStack() {
+export function useMenuScreens() {
   const isSignedIn = useIsSignedIn();
 
   return (
-    <Stack.Navigator {...stackDefaults}>
+    <Stack.Group>
       <Stack.Screen name="Menu" component={MenuScreen} />
       <Stack.Screen name="LayerDefaults" component={LayerDefaultsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
@@ -48,6 +48,10 @@ export function MenuStack() {
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         </Stack.Group>
       )}
-    </Stack.Navigator>
+    </Stack.Group>
   );
+}
+
+export function MenuStack() {
+  return <Stack.Navigator {...stackDefaults}>{useMenuScreens()}</Stack.Navigator>;
 }

@@ -62,28 +62,32 @@ export const unitPaths: PathConfigMap<UnitParamList> = {
   DisplayLinks: 'unit/display-links',
 };
 
+export const unitScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Unit" component={UnitScreen} />
+    <Stack.Screen name="Crew" component={CrewScreen} />
+    <Stack.Screen name="Member" component={MemberScreen} />
+    <Stack.Screen name="MemberMarks" component={MemberMarksScreen} />
+    <Stack.Screen name="QualificationForm" component={QualificationFormScreen} />
+    <Stack.Screen name="MedicalCheckForm" component={MedicalCheckFormScreen} />
+    <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+    <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+    <Stack.Screen name="Marks" component={MarksScreen} />
+    <Stack.Screen name="MarkForm" component={MarkFormScreen} />
+    <Stack.Screen name="BrigadeDetails" component={BrigadeDetailsScreen} />
+    <Stack.Screen name="BrigadeDetailsForm" component={BrigadeDetailsFormScreen} />
+    <Stack.Screen name="StationForm" component={StationFormScreen} />
+    <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />
+    <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+    <Stack.Screen name="IntakeKeys" component={IntakeKeysScreen} />
+    <Stack.Screen name="DisplayLinks" component={DisplayLinksScreen} />
+  </Stack.Group>
+);
+
 export function UnitStack() {
   return (
     <MembershipGate>
-      <Stack.Navigator {...stackDefaults}>
-        <Stack.Screen name="Unit" component={UnitScreen} />
-        <Stack.Screen name="Crew" component={CrewScreen} />
-        <Stack.Screen name="Member" component={MemberScreen} />
-        <Stack.Screen name="MemberMarks" component={MemberMarksScreen} />
-        <Stack.Screen name="QualificationForm" component={QualificationFormScreen} />
-        <Stack.Screen name="MedicalCheckForm" component={MedicalCheckFormScreen} />
-        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
-        <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-        <Stack.Screen name="Marks" component={MarksScreen} />
-        <Stack.Screen name="MarkForm" component={MarkFormScreen} />
-        <Stack.Screen name="BrigadeDetails" component={BrigadeDetailsScreen} />
-        <Stack.Screen name="BrigadeDetailsForm" component={BrigadeDetailsFormScreen} />
-        <Stack.Screen name="StationForm" component={StationFormScreen} />
-        <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />
-        <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
-        <Stack.Screen name="IntakeKeys" component={IntakeKeysScreen} />
-        <Stack.Screen name="DisplayLinks" component={DisplayLinksScreen} />
-      </Stack.Navigator>
+      <Stack.Navigator {...stackDefaults}>{unitScreens}</Stack.Navigator>
     </MembershipGate>
   );
 }

@@ -30,6 +30,11 @@ export async function fetchCrew(brigadeId: string): Promise<CrewMember[]> {
   return (await httpClient.get<{ items: CrewMember[] }>(`/brigades/${brigadeId}/crew`)).data.items;
 }
 
+export async function fetchExpiryMatrix(brigadeId: string) {
+  const path = `/brigades/${brigadeId}/expiry-matrix`;
+  return (await httpClient.get<ApiSchema<'ExpiryMatrix'>>(path)).data;
+}
+
 export async function fetchMember(member: MemberKey): Promise<MemberDetails> {
   return (await httpClient.get<MemberDetails>(getMemberPath(member))).data;
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Stack } from '@/components/ui';
 import type { Alarm } from '@/models/alarm';
 
-interface AlarmFlagsProps { alarm: Alarm;
-/** False where the screen labels a test alarm itself. */
-showsTestLabel?: boolean }
+interface AlarmFlagsProps {
+  alarm: Pick<Alarm, 'lat' | 'isApproximate' | 'isTest'>;
+  /** False where the screen labels a test alarm itself. */
+  showsTestLabel?: boolean;
+}
 
 /** Labels a test alarm, and a position that is missing or approximate. */
 export function AlarmFlags({ alarm, showsTestLabel = true }: AlarmFlagsProps) {
@@ -15,7 +17,7 @@ export function AlarmFlags({ alarm, showsTestLabel = true }: AlarmFlagsProps) {
   const hasPosition = alarm.lat !== null;
   const isPositionExact = hasPosition && !alarm.isApproximate;
   const hasTestLabel = alarm.isTest && showsTestLabel;
-if (!hasTestLabel && isPositionExact) return null;
+  if (!hasTestLabel && isPositionExact) return null;
 
   return (
     <Stack direction="row" gap="sm" wrap>

@@ -1,13 +1,17 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { getFeatureAppearance, getFeatureName, MARKER_Z_INDEXES } from '@/components/map';
 import { useAlarmHydrants } from '@/hooks/alarms/useAlarm';
 import { getIncidentPoint, type Alarm } from '@/models/alarm';
 import type { MapMarker } from '@/services/device/mapView';
+import type { MapFeature } from '@/services/mapService';
 
-export function useAlarmMarkers(alarm: Alarm) {
-  const { t } = useTranslation();
-  const hydrants = useAlarmHydrants(alarm).data ?? [];
+export function createAlarmMarkers(
+  alarm: Pick<Alarm, 'brigade' | 'lat' | 'lng'>,
+  hydrants: MapFeature[],
+  t: TFunction,
+) {
   const point = getIncidentPoint(alarm);
 
   const station: MapMarker = {
@@ -33,4 +37,9 @@ export function useAlarmMarkers(alarm: Alarm) {
     ...getFeatureAppearance(hydrant),
   }));
   return { station, incident, waterSources };
+}
+
+export function useAlarmMarkers(alarm: Alarm) {
+  const { t } = useTranslation();
+  return createAlarmMarkers(alarm, useAlarmHydrants(alarm).data ?? [], t);
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, showActionMenu, type IconDefinition, type Option } from '@/components/ui';
 import { useSaveLanguage } from '@/hooks/useAccount';
+import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { resolveLanguage } from '@/locales/i18n';
 import { useAppNavigation } from '@/navigation/types';
@@ -19,6 +20,7 @@ export function SettingsGroup() {
   const navigation = useAppNavigation();
   const isSignedIn = useIsSignedIn();
   const { language, appearance } = useSettingsStore();
+  const hasSoundTest = useHasPhoneFeatures();
   const saveLanguage = useSaveLanguage();
 
   function changeLanguage(value: Settings['language']) {
@@ -28,8 +30,18 @@ export function SettingsGroup() {
 
   return (
     <RowGroup title={t('menu.settings')}>
-      {isSignedIn && <Row icon={faVolumeHigh} title={t('menu.soundTest')} onPress={() => navigation.navigate('AlertCheck')} />}
-      <Row icon={faLayerGroup} title={t('menu.layers.title')} onPress={() => navigation.navigate('LayerDefaults')} />
+      {isSignedIn && hasSoundTest && (
+        <Row
+          icon={faVolumeHigh}
+          title={t('menu.soundTest')}
+          onPress={() => navigation.navigate('AlertCheck')}
+        />
+      )}
+      <Row
+        icon={faLayerGroup}
+        title={t('menu.layers.title')}
+        onPress={() => navigation.navigate('LayerDefaults')}
+      />
       <OptionRow
         icon={faGlobe}
         title={t('menu.language.title')}

@@ -1,5 +1,6 @@
 import { OverlayHost } from './OverlayHost';
-import { SheetFrame, type SheetProps } from './SheetFrame';
+import { SheetFrame } from './SheetFrame';
+import type { SheetProps } from './sheetProps';
 
 /**
  * A sheet is a native modal: it covers the app's own `OverlayHost`, and iOS presents a second

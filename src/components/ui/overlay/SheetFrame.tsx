@@ -1,86 +1,11 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { createContext, createElement, use, type ComponentType } from 'react';
 
-import { createStyles, radii, sizes, spacing, useTheme } from '@/constants/theme';
+import { BottomSheet } from './BottomSheet';
+import type { SheetFrameProps } from './sheetProps';
 
-import { AppText } from '../AppText';
-import { subscribeToDismissal } from './overlayStore';
+/** How every sheet is presented. The portal provides a dialog. */
+export const SheetFrameContext = createContext<ComponentType<SheetFrameProps>>(BottomSheet);
 
-/** Leaves a strip of the backdrop above a long sheet, so that a tap can always close it. */
-const MAX_HEIGHT_RATIO = 0.85;
-
-export interface SheetProps {
-  visible: boolean;
-  /** Called after the closing animation, whoever started it. */
-  onClose: () => void;
-  title?: string;
-  children: ReactNode;
+export function SheetFrame(props: SheetFrameProps) {
+  return createElement(use(SheetFrameContext), props);
 }
-
-export function SheetFrame({
-  visible,
-  onClose,
-  title,
-  children,
-  overlay,
-}: SheetProps & { overlay?: ReactNode }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
-  const sheetRef = useRef<ActionSheetRef>(null);
-
-  const hideSheet = useCallback(() => {
-    if (sheetRef.current?.isOpen()) sheetRef.current.hide();
-  }, []);
-
-  useEffect(() => {
-    if (visible) sheetRef.current?.show();
-    else hideSheet();
-  }, [visible, hideSheet]);
-  useEffect(() => subscribeToDismissal(hideSheet), [hideSheet]);
-
-  return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      overdrawEnabled={false}
-      drawUnderStatusBar={false}
-      onClose={onClose}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={0.5}
-      backdropProps={{ role: 'button', 'aria-label': t('ui.close') }}
-      containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
-      ExtraOverlayComponent={overlay}
-    >
-      <ScrollView
-        style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {title ? (
-          <AppText variant="section" role="heading" aria-level={2}>
-            {title}
-          </AppText>
-        ) : null}
-        {children}
-      </ScrollView>
-    </ActionSheet>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  sheet: {
-    maxWidth: sizes.sheetMaxWidth,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.background,
-  },
-  indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.border },
-  content: { gap: spacing.lg, padding: spacing.page, paddingTop: spacing.md },
-}));

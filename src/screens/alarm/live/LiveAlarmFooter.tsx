@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Stack } from '@/components/ui';
 import { useOwnChoice } from '@/hooks/alarms/useAlarm';
 import { useRespond } from '@/hooks/alarms/useRespond';
+import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import type { AlarmReference, ResponseChoice } from '@/models/alarm';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -19,6 +20,7 @@ export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { choice, isPending } = useOwnChoice(alarm.id);
+  const hasGuidance = useHasPhoneFeatures();
   const respond = useRespond();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const choiceText = choice && t(`alarm.choice.${choice}`);
@@ -47,12 +49,14 @@ export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
           accessibleLabel={choice ? t('alarm.own.change', { choice: choiceText }) : undefined}
           onPress={() => setIsSheetVisible(true)}
         />
-        <Button
-          fill
-          icon={faLocationArrow}
-          label={t('alarm.live.navigate')}
-          onPress={() => navigation.navigate('Guidance', { alarmId: alarm.id })}
-        />
+        {hasGuidance && (
+          <Button
+            fill
+            icon={faLocationArrow}
+            label={t('alarm.live.navigate')}
+            onPress={() => navigation.navigate('Guidance', { alarmId: alarm.id })}
+          />
+        )}
       </Stack>
       <Sheet
         visible={isSheetVisible}

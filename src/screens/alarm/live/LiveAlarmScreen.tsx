@@ -39,7 +39,12 @@ function LiveAlarmContent({ alarm }: { alarm: Alarm }) {
   );
 }
 
-export function LiveAlarmScreen({ route }: ScreenProps<'LiveAlarm'>) {
+interface LiveAlarmScreenProps extends Pick<ScreenProps<'LiveAlarm'>, 'route'> {
+  /** False where a larger map stands beside the screen. */
+  showsMap?: boolean;
+}
+
+export function LiveAlarmScreen({ route, showsMap = true }: LiveAlarmScreenProps) {
   const { alarmId } = route.params;
   const alarmQuery = useAlarm(alarmId);
   const alarm = alarmQuery.data;
@@ -53,7 +58,7 @@ export function LiveAlarmScreen({ route }: ScreenProps<'LiveAlarm'>) {
           <>
             <IncidentHeading alarm={alarm} />
             <ErrorBoundary fallback={null}>
-              <ResponderMap alarm={alarm} />
+              {showsMap && <ResponderMap alarm={alarm} />}
             </ErrorBoundary>
           </>
         )

@@ -11,14 +11,14 @@ import { useIsSocketReady } from '@/services/alarmSocket';
 
 type Readiness = ApiSchema<'CrewReadiness'>;
 
-const TONES: Record<Readiness['status'], Tone> = {
+export const READINESS_TONES: Record<Readiness['status'], Tone> = {
   ready: 'success',
   expected: 'success',
   unconfirmed: 'warning',
   incomplete: 'warning',
 };
 
-function useReadinessTitle() {
+export function useReadinessTitle() {
   const { t } = useTranslation();
   return ({ status, etaMin, missingCrewCount, hasDriver, hasCommander }: Readiness) => {
     if (status !== 'incomplete') return t(`alarm.readiness.${status}`, { minutes: etaMin });
@@ -51,7 +51,7 @@ export function ReadinessCard({ alarmId }: { alarmId: string }) {
   const readiness = useAlarmPart(alarmId, (alarm) => alarm.summary.readiness);
   if (!readiness) return null;
 
-  const { text, background } = tones[isLive ? TONES[readiness.status] : 'neutral'];
+  const { text, background } = tones[isLive ? READINESS_TONES[readiness.status] : 'neutral'];
   const { crewCount, minimumCrewCount, missingCrewCount, hasDriver, hasCommander } = readiness;
 
   return (

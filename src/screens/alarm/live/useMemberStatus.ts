@@ -16,14 +16,24 @@ interface MemberStatus {
   note?: { text: string; color: ColorName };
 }
 
-function getResponseNote(response: AlarmResponse, t: TFunction): MemberStatus['note'] {
+type ResponseStatus = Pick<
+  AlarmResponse,
+  'choice' | 'etaMin' | 'etaSource' | 'isOverdue' | 'isPositionStale'
+> &
+  Partial<Pick<AlarmResponse, 'recordedBy'>>;
+
+function getResponseNote(response: ResponseStatus, t: TFunction): MemberStatus['note'] {
   if (response.isOverdue) return { text: t('alarm.status.overdue'), color: 'warning' };
   if (response.isPositionStale) return { text: t('alarm.status.stale'), color: 'warning' };
   if (response.recordedBy) return { text: t('alarm.status.recorded'), color: 'textSecondary' };
   return undefined;
 }
 
-function describeResponse(entry: RosterEntry, response: AlarmResponse, t: TFunction): MemberStatus {
+export function describeResponse(
+  entry: Pick<RosterEntry, 'isActive' | 'isClosest'>,
+  response: ResponseStatus,
+  t: TFunction,
+): MemberStatus {
   const { choice, etaMin, etaSource } = response;
   const choiceText = t(`alarm.choice.${choice}`);
   const note = getResponseNote(response, t);

@@ -8,6 +8,10 @@ import { useAppNavigation } from '@/navigation/types';
 
 import { IncidentFlags, listIncidentFlags } from '../IncidentFlags';
 
+export function getIncidentRouteName({ status }: ApiSchema<'IncidentSummary'>) {
+  return status === 'active' ? 'LiveAlarm' : 'Incident';
+}
+
 export function IncidentRow({ incident }: { incident: ApiSchema<'IncidentSummary'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -15,7 +19,6 @@ export function IncidentRow({ incident }: { incident: ApiSchema<'IncidentSummary
   const time = formatPattern(incident.createdAt, 'd MMM, HH:mm');
   const subtitle = [time, incident.address].filter(Boolean).join(' · ');
   const flagLabels = listIncidentFlags(incident).map((flag) => t(`incidents.${flag}`));
-  const routeName = incident.status === 'active' ? 'LiveAlarm' : 'Incident';
 
   return (
     <Row
@@ -25,7 +28,7 @@ export function IncidentRow({ incident }: { incident: ApiSchema<'IncidentSummary
       subtitle={subtitle}
       label={[incident.type, subtitle, ...flagLabels].join(', ')}
       trailing={<IncidentClassTile incidentClass={incident.incidentClass} />}
-      onPress={() => navigation.navigate(routeName, { alarmId: incident.id })}
+      onPress={() => navigation.navigate(getIncidentRouteName(incident), { alarmId: incident.id })}
     >
       <IncidentFlags incident={incident} />
     </Row>

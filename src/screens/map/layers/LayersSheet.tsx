@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup, Sheet, SwitchRow } from '@/components/ui';
+import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import type { Coordinates } from '@/models/geo';
 
 import { LAYER_ICONS, LAYER_ORDER } from './layerIcons';
@@ -18,6 +19,7 @@ interface LayersSheetProps {
 
 export function LayersSheet({ visible, onClose, layers, mapCenter }: LayersSheetProps) {
   const { t } = useTranslation();
+  const canSaveArea = useHasPhoneFeatures();
 
   function getSubtitle(layer: ToggledLayer): string | undefined {
     if (layer === 'orthophoto') return t('map.legend.orthophoto');
@@ -26,7 +28,7 @@ export function LayersSheet({ visible, onClose, layers, mapCenter }: LayersSheet
 
   return (
     <Sheet visible={visible} onClose={onClose} title={t('map.layers.title')}>
-      <SavedAreaCard mapCenter={mapCenter} />
+      {canSaveArea && <SavedAreaCard mapCenter={mapCenter} />}
       <RowGroup>
         {(['brigades', ...LAYER_ORDER] as const).map((layer) => (
           <View key={layer}>

@@ -1,6 +1,6 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -18,16 +18,19 @@ import type { CrewMember } from '@/services/crewService';
 import { CREW_FILTERS, filterCrew, type CrewFilter } from './crewFilters';
 import { CrewRow } from './CrewRow';
 
-interface CrewListProps {
+export interface CrewListProps {
   crew: CrewMember[];
   onRefresh: () => Promise<unknown>;
+  /** Draws the members that pass the search and the filter, in place of the rows. */
+  Table?: ComponentType<{ members: CrewMember[] }>;
 }
 
-export function CrewList({ crew, onRefresh }: CrewListProps) {
+export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedFilter, setSelectedFilter] = useState<CrewFilter>('all');
   const refreshControl = useRefreshControl(onRefresh);
+  const members = filterCrew(crew, selectedFilter, searchText);
 
   return (
     <Stack fill gap="xs">
@@ -55,23 +58,27 @@ export function CrewList({ crew, onRefresh }: CrewListProps) {
           />
         ))}
       </ScrollView>
-      <FlashList
-        data={filterCrew(crew, selectedFilter, searchText)}
-        keyExtractor={(member) => member.membershipId}
-        renderItem={({ item }) => <CrewRow member={item} />}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState
-            icon={faMagnifyingGlass}
-            title={t('unit.crew.noMatchTitle')}
-            message={t('unit.crew.noMatchMessage')}
-          />
-        }
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      {Table && members.length > 0 ? (
+        <Table members={members} />
+      ) : (
+        <FlashList
+          data={members}
+          keyExtractor={(member) => member.membershipId}
+          renderItem={({ item }) => <CrewRow member={item} />}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyState
+              icon={faMagnifyingGlass}
+              title={t('unit.crew.noMatchTitle')}
+              message={t('unit.crew.noMatchMessage')}
+            />
+          }
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
     </Stack>
   );
 }

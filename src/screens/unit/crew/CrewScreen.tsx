@@ -4,16 +4,16 @@ import { QueryView, Screen, StackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useCrew } from '@/hooks/useCrew';
 
-import { CrewList } from './CrewList';
+import { CrewList, type CrewListProps } from './CrewList';
 
-export function CrewScreen() {
+export function CrewScreen({ Table }: Pick<CrewListProps, 'Table'>) {
   const { t } = useTranslation();
   const crewQuery = useCrew(useActiveMembership().brigadeId);
 
   return (
     <Screen scroll={false} header={<StackHeader title={t('unit.crew.title')} />}>
       <QueryView query={crewQuery}>
-        {(crew) => <CrewList crew={crew} onRefresh={crewQuery.refetch} />}
+        {(crew) => <CrewList crew={crew} onRefresh={crewQuery.refetch} Table={Table} />}
       </QueryView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,17 +28,17 @@ interface ExpiryRowProps {
   onPress?: () => void;
 }
 
+export function getExpiryWarning({ status, remainingDays: count }: Expiry, t: TFunction) {
+  if (status === 'valid') return undefined;
+  if (status === 'expired') return { tone: 'danger', label: t('unit.expiry.expired') } as const;
+  const label = count ? t('unit.expiry.remainingDays', { count }) : t('unit.expiry.lastDay');
+  return { tone: 'warning', label } as const;
+}
+
 /** Adds an amber chip to a record that expires soon, and a red one to an expired record. */
 export function ExpiryRow({ title, subtitle, expiry, ...rowProps }: ExpiryRowProps) {
   const { t } = useTranslation();
-
-  const getWarning = ({ status, remainingDays: count }: Expiry) => {
-    if (status === 'valid') return undefined;
-    if (status === 'expired') return { tone: 'danger', label: t('unit.expiry.expired') } as const;
-    const label = count ? t('unit.expiry.remainingDays', { count }) : t('unit.expiry.lastDay');
-    return { tone: 'warning', label } as const;
-  };
-  const warning = expiry && getWarning(expiry);
+  const warning = expiry && getExpiryWarning(expiry, t);
 
   return (
     <Row

@@ -1,0 +1,62 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui';
+import type { ApiSchema } from '@/models/api';
+import { describeResponse } from '@/screens/alarm/live/useMemberStatus';
+
+import styles from './AlarmBoard.module.css';
+import type { DisplayAlarm } from './useDisplayFeed';
+
+const MAX_LINE_COUNT = 8;
+const ROLE_ICONS = { driver: faTruck, commander: faStar };
+
+function ResponderLine({ responder }: { responder: ApiSchema<'DisplayResponder'> }) {
+  const { t } = useTranslation();
+  const { displayName, role, etaSource } = responder;
+  const { headline, note } = describeResponse({ isActive: true, isClosest: false }, responder, t);
+
+  return (
+    <li data-arrived={etaSource === 'station'} data-doubtful={note !== undefined}>
+      <span className={styles.name}>{displayName}</span>
+      {role && (
+        <div role="img" aria-label={t(`alarm.role.${role}`)}>
+          <Icon icon={ROLE_ICONS[role]} size={18} color="accent" />
+        </div>
+      )}
+      <strong title={note?.text}>{note ? `${headline}?` : headline}</strong>
+    </li>
+  );
+}
+
+export function ResponderList({ alarm: { responders, summary } }: { alarm: DisplayAlarm }) {
+  const { t } = useTranslation();
+  const listedResponders =
+    responders.length > MAX_LINE_COUNT ? responders.slice(0, MAX_LINE_COUNT - 1) : responders;
+  const unlistedCount = responders.length - listedResponders.length;
+
+  return (
+    <section className={styles.responders}>
+      <header>
+        <h2>
+          {t('portal.display.responders')} · {responders.length}
+        </h2>
+        {t('alarm.live.groups.unanswered')} · {summary.unansweredCount}
+      </header>
+      <ul>
+        {responders.length === 0 && (
+          <li className={styles.muted}>{t('alarm.live.nobodyComing')}</li>
+        )}
+        {listedResponders.map((responder, index) => (
+          <ResponderLine key={index} responder={responder} />
+        ))}
+        {unlistedCount > 0 && (
+          <li className={styles.muted}>
+            {t('portal.display.moreCount', { count: unlistedCount })}
+          </li>
+        )}
+      </ul>
+    </section>
+  );
+}

@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { MembershipGate } from '@/components/MembershipGate';
+import { boardScreens } from '@/navigation/BoardStack';
+import { incidentsScreens } from '@/navigation/IncidentsStack';
+import { MapStack } from '@/navigation/MapStack';
+import { useMenuScreens } from '@/navigation/MenuStack';
+import { stackDefaults } from '@/navigation/stack';
+import { TabBar } from '@/navigation/TabBar';
+import type { TabParamList } from '@/navigation/types';
+import { unitScreens } from '@/navigation/UnitStack';
+import { ActiveAlarmBar } from '@/screens/alarm/ActiveAlarmBar';
+
+import { useHasSidebar } from '../shell/useHasSidebar';
+import { BoardOverview } from '../views/BoardOverview';
+import { CrewView } from '../views/CrewView';
+import { IncidentsView } from '../views/IncidentsView';
+import { MenuOverview } from '../views/MenuOverview';
+import { UnitOverview } from '../views/UnitOverview';
+import { PaneNavigator } from './PaneNavigator';
+
+export const TAB_ROOT_NAMES: Record<keyof TabParamList, string> = {
+  MapTab: 'Map',
+  UnitTab: 'Unit',
+  IncidentsTab: 'Incidents',
+  BoardTab: 'Board',
+  MenuTab: 'Menu',
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function UnitPanes() {
+  return (
+    <MembershipGate>
+      <PaneNavigator views={{ Crew: CrewView }} overview={<UnitOverview />}>
+        {unitScreens}
+      </PaneNavigator>
+    </MembershipGate>
+  );
+}
+
+function IncidentsPanes() {
+  return (
+    <MembershipGate>
+      <PaneNavigator views={{ Incidents: IncidentsView }}>{incidentsScreens}</PaneNavigator>
+    </MembershipGate>
+  );
+}
+
+function BoardPanes() {
+  return (
+    <MembershipGate>
+      <PaneNavigator overview={<BoardOverview />}>{boardScreens}</PaneNavigator>
+    </MembershipGate>
+  );
+}
+
+function MenuPanes() {
+  return <PaneNavigator overview={<MenuOverview />}>{useMenuScreens()}</PaneNavigator>;
+}
+
+/** The sidebar selects the tab. A window too narrow for it gets the app's tab bar. */
+export function PortalTabs() {
+  const hasSidebar = useHasSidebar();
+
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={stackDefaults.screenLayout}
+      tabBar={(props) =>
+        !hasSidebar && (
+          <>
+            <ActiveAlarmBar />
+            <TabBar {...props} />
+          </>
+        )
+      }
+    >
+      <Tab.Screen name="MapTab" component={MapStack} />
+      <Tab.Screen name="UnitTab" component={UnitPanes} />
+      <Tab.Screen name="IncidentsTab" component={IncidentsPanes} />
+      <Tab.Screen name="BoardTab" component={BoardPanes} />
+      <Tab.Screen name="MenuTab" component={MenuPanes} />
+    </Tab.Navigator>
+  );
+}

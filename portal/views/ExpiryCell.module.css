@@ -1,0 +1,26 @@
+.cell {
+  display: inline-grid;
+  justify-items: center;
+  padding: 3px 6px;
+  border-radius: 6px;
+  vertical-align: middle;
+}
+
+.cell small {
+  font-family: Montserrat_700Bold, sans-serif;
+  font-size: 10px;
+}
+
+.cell[data-tone='warning'] {
+  background: var(--warningBackground);
+  color: var(--warning);
+}
+
+.cell[data-tone='danger'] {
+  background: var(--dangerBackground);
+  color: var(--danger);
+}
+
+.none {
+  color: var(--textSecondary);
+}
