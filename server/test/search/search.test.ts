@@ -30,6 +30,10 @@ describe('addresses', () => {
     ['1 maja 5 a', '1 Maja 5A, Brzeźnica'],
     ['poln 14 brz', 'Północna 14, Brzeźnica'],
     ['Północna 14/3', 'Północna 14/3, Brzeźnica'],
+    ['na Północnej 14 w Brzeźnicy', 'Północna 14, Brzeźnica'],
+    ['Północna 14, 98-331 Brzeźnica, łódzkie, Polska', 'Północna 14, Brzeźnica'],
+    ['Brzeźnica, ul. Północna 14, 98-330 Pajęczno', 'Północna 14, Brzeźnica'],
+    ['brzeznica gm zagorze polnocna 14', 'Północna 14, Brzeźnica'],
   ])('"%s" finds %s', async (q, label) => {
     expect((await search(q))[0]).toMatchObject({ kind: 'address', label, approximate: false });
   });
@@ -51,6 +55,10 @@ describe('addresses', () => {
 
   test('a village whose name only starts like the typed one is not offered for a number', async () => {
     expect(await searchLabels('Łąkie 77')).not.toContain('Łąkiewice 77');
+  });
+
+  test('a street is not taken from another town than the post town', async () => {
+    expect(await search('Północna 14, 98-330 Pajęczno')).toEqual([]);
   });
 
   test('the bias point decides between namesakes', async () => {
@@ -87,6 +95,11 @@ describe('localities and brigades', () => {
     ]);
   });
 
+  test.each(['OSP w Brzeźnicy', 'remiza brzeznica', 'Ochotnicza Straż Pożarna w Brzeźnicy'])(
+    '"%s" finds the brigade',
+    async (q) => expect((await search(q))[0]).toMatchObject({ brigadeId }),
+  );
+
   test('`kinds` filters the results', async () => {
     expect(await search('brzez', { kinds: 'brigade' })).toMatchObject([{ brigadeId }]);
   });
@@ -112,6 +125,16 @@ describe('positions', () => {
 
   test('a chainage beyond the last post is approximate', async () => {
     expect((await search('DK42 98'))[0]).toMatchObject({ approximate: true, lat: 51.0044 });
+  });
+
+  test('a house on a street named "Droga" is not read as a road number', async () => {
+    expect(await search('Polna Droga 42')).toEqual([]);
+  });
+
+  test('a map link with an encoded comma gives its coordinates', async () => {
+    expect(await search('https://example.test/?q=51.001%2C19.002')).toMatchObject([
+      { lat: 51.001, lng: 19.002 },
+    ]);
   });
 
   test('pasted coordinates name their locality', async () => {
@@ -143,6 +166,7 @@ describe('alarm texts', () => {
     ['Pożar stodoły w Łąkiewicach', 'Łąkiewice'],
     ['Wypadek DK42 km 95,5 Brzeźnica', 'DK42 km 95+500'],
     ['Łąkie, Północna 14', 'Łąkie'],
+    ['Pożar na Północnej 14 w Brzeźnicy', 'Północna 14, Brzeźnica'],
     ['Pożar lasu 51.0100N 19.0200E', '51.01000, 19.02000'],
     ['Alarm, wyjazd', undefined],
   ])('"%s" is at %s', async (text, label) => {

@@ -3,10 +3,11 @@ import type { Executor } from '../../database/client.ts';
 import { type BoundingBox, isInBoundingBox } from '../../lib/bounding-box.ts';
 import type { Position } from '../../lib/schemas.ts';
 import { mapFeatures } from '../geodata/tables.ts';
+import { buildBoxAround, buildPoint } from '../search/geometry.ts';
 import { hydrantTypeSchema, type MapFeature, type NearbyHydrant } from './schemas.ts';
 
 export const MAX_FEATURE_COUNT = 5000;
-const METERS_PER_LATITUDE_DEGREE = 111_000;
+
 const STORED_KINDS = { hydrant: ['hydrant', 'suctionPoint'], kmPost: ['kmPost'] } as const;
 
 type MapFeatureRow = typeof mapFeatures.$inferSelect;
@@ -30,13 +31,6 @@ function toMapFeature(row: MapFeatureRow): MapFeature {
   };
 }
 
-function isKindInBox(kind: MapFeature['kind'], box: BoundingBox) {
-  return and(
-    inArray(mapFeatures.kind, STORED_KINDS[kind]),
-    isInBoundingBox(mapFeatures.location, box),
-  );
-}
-
 export async function listMapFeatures(
   executor: Executor,
   kind: MapFeature['kind'],
@@ -45,22 +39,16 @@ export async function listMapFeatures(
   const rows = await executor
     .select()
     .from(mapFeatures)
-    .where(isKindInBox(kind, box))
+    .where(
+      and(
+        inArray(mapFeatures.kind, STORED_KINDS[kind]),
+        isInBoundingBox(mapFeatures.location, box),
+      ),
+    )
     .limit(MAX_FEATURE_COUNT + 1);
   return {
     items: rows.slice(0, MAX_FEATURE_COUNT).map(toMapFeature),
     isTruncated: rows.length > MAX_FEATURE_COUNT,
-  };
-}
-
-function getSurroundingBox({ lat, lng }: Position, radiusMeters: number): BoundingBox {
-  const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
-  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
-  return {
-    minLng: lng - lngRadius,
-    minLat: lat - latRadius,
-    maxLng: lng + lngRadius,
-    maxLat: lat + latRadius,
   };
 }
 
@@ -71,13 +59,14 @@ export async function listNearestHydrants(
   { limit, maxDistanceMeters }: { limit: number; maxDistanceMeters: number },
 ): Promise<NearbyHydrant[]> {
   const distanceMeters = sql<number>`ST_Distance(
-    ${mapFeatures.location}::geography, ST_Point(${position.lng}, ${position.lat}, 4326)::geography)`;
+    ${mapFeatures.location}::geography, ${buildPoint(position)}::geography)`;
   const rows = await executor
     .select({ feature: mapFeatures, distanceMeters })
     .from(mapFeatures)
     .where(
       and(
-        isKindInBox('hydrant', getSurroundingBox(position, maxDistanceMeters)),
+        inArray(mapFeatures.kind, STORED_KINDS.hydrant),
+        sql`${mapFeatures.location} && ${buildBoxAround(position, maxDistanceMeters)}`,
         lte(distanceMeters, maxDistanceMeters),
       ),
     )

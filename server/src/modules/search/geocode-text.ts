@@ -7,6 +7,7 @@ import { resolveAddresses } from './house-numbers.ts';
 import { withIndexScans } from './index-scans.ts';
 import { selectMentionedAddress, splitMessageTokens } from './mentions.ts';
 import { type Place, PLACE_COLUMNS } from './places.ts';
+import { listNominatives } from './query/inflection.ts';
 import { parseCoordinates } from './query/parse-coordinates.ts';
 import { parseRoadQuery } from './query/parse-road-position.ts';
 import { buildTextArray } from './ranking.ts';
@@ -31,7 +32,7 @@ async function geocodeAddress(executor: Executor, text: string, near: Position) 
     select ${PLACE_COLUMNS} from search_places
     where extent && ${buildBoxAround(near, RADIUS_METERS)} and case kind
       when 'locality' then left(name_words[1], ${STEM_LENGTH}) = any(${buildTextArray(stems)})
-      else name_words && ${buildTextArray(tokens)} end
+      else name_words && ${buildTextArray([...tokens, ...tokens.flatMap(listNominatives)])} end
     order by ${buildDistanceMeters(near)}`);
   const request = selectMentionedAddress(tokens, places);
   const [address] = await resolveAddresses(executor, request ? [request] : []);

@@ -1,7 +1,7 @@
 import type { AddressRequest } from './house-numbers.ts';
 import type { Place } from './places.ts';
 import { isFormOfName } from './query/inflection.ts';
-import { FIRST_NAMES, STREET_TYPES, TITLES } from './query/optional-words.ts';
+import { OPTIONAL_STREET_WORDS, STREET_TYPES } from './query/optional-words.ts';
 import { isNumberToken, splitAddressTokens } from './query/parse-address.ts';
 
 const DATE_OR_TIME_PATTERN =
@@ -9,7 +9,8 @@ const DATE_OR_TIME_PATTERN =
 /** After these words, a locality names a unit or the alerted brigade, not the scene. */
 const UNIT_WORDS = new Set(['gm', 'gmina', 'pow', 'powiat', 'osp', 'jrg', 'psp', 'sk', 'skkp']);
 const LOCATIVE_PREPOSITIONS = new Set(['w', 'we']);
-const OMITTED_STREET_WORDS = new Set([...STREET_TYPES.keys(), ...TITLES, ...FIRST_NAMES]);
+/** Not for localities: "na łące" and "przy drodze" describe a scene, and also fit village names. */
+const STREET_PREPOSITIONS = new Set(['na', 'przy', 'ul', 'ulicy']);
 
 /** An occurrence of a place's name in a message. */
 interface Mention extends AddressRequest {
@@ -24,7 +25,7 @@ export function splitMessageTokens(text: string) {
 /** A street is recognised by the end of its name, after its type and its patron's first name. */
 function getRequiredWords({ kind, nameWords }: Place) {
   if (kind === 'locality') return nameWords;
-  const omittedIndex = nameWords.findLastIndex((word) => OMITTED_STREET_WORDS.has(word));
+  const omittedIndex = nameWords.findLastIndex((word) => OPTIONAL_STREET_WORDS.has(word));
   const words = nameWords.slice(omittedIndex + 1);
   // "Jana Pawła II" is not mentioned by every "II".
   return words.join('').length > 3 ? words : nameWords.filter((word) => !STREET_TYPES.has(word));
@@ -35,7 +36,10 @@ function listMentions(tokens: string[], place: Place): Mention[] {
   return tokens.flatMap((_, index) => {
     const words = tokens.slice(index, index + nameWords.length);
     const previousToken = tokens[index - 1] ?? '';
-    const isMatch = LOCATIVE_PREPOSITIONS.has(previousToken)
+    const isInflected =
+      LOCATIVE_PREPOSITIONS.has(previousToken) ||
+      (place.kind === 'street' && STREET_PREPOSITIONS.has(previousToken));
+    const isMatch = isInflected
       ? isFormOfName(words, nameWords)
       : words.length > 0 && words.join(' ') === nameWords.join(' ');
     if (!isMatch || UNIT_WORDS.has(previousToken)) return [];

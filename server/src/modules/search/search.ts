@@ -1,10 +1,16 @@
 import type { Database, Executor } from '../../database/client.ts';
 import { toCoordinatesResult } from './coordinates.ts';
 import { withIndexScans } from './index-scans.ts';
-import { FIRST_NAMES, TITLES } from './query/optional-words.ts';
-import { parseAddressQuery } from './query/parse-address.ts';
+import {
+  FILLER_WORDS,
+  FIRST_NAMES,
+  TITLES,
+  VOLUNTEER_STATION_WORDS,
+} from './query/optional-words.ts';
+import { parseAddressQuery, removePostTown } from './query/parse-address.ts';
 import { parseCoordinates } from './query/parse-coordinates.ts';
 import { parseRoadQuery } from './query/parse-road-position.ts';
+import { splitWords } from './query/words.ts';
 import { searchRoadPositions } from './road-positions.ts';
 import type { SearchKind, SearchQuery, SearchResult } from './schemas.ts';
 import { searchBrigades } from './search-brigades.ts';
@@ -13,7 +19,7 @@ import { correctSpelling } from './spelling.ts';
 
 const MIN_LETTER_COUNT = 2;
 const PLACE_KINDS: SearchKind[] = ['locality', 'street', 'address'];
-const PATRON_WORDS = new Set([...TITLES, ...FIRST_NAMES]);
+const OPTIONAL_WORDS = new Set([...TITLES, ...FIRST_NAMES, ...FILLER_WORDS]);
 
 const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
 
@@ -21,12 +27,14 @@ function keepSpelling(words: string[]) {
   return { spellings: words.map((word) => [word]), isCorrected: false };
 }
 
-/** Yields the words as typed, then without a patron's titles and first names, then corrected. */
+/** Yields the words as typed, then without the optional ones, then corrected. */
 async function* generateSpellings(executor: Executor, words: string[]) {
   yield keepSpelling(words);
-  const requiredWords = words.filter((word) => word.length > 1 && !PATRON_WORDS.has(word));
+  const requiredWords = words
+    .filter((word) => word.length > 1 && !OPTIONAL_WORDS.has(word))
+    .map((word) => (VOLUNTEER_STATION_WORDS.includes(word) ? 'osp' : word));
   if (requiredWords.length === 0) return;
-  if (requiredWords.length < words.length) yield keepSpelling(requiredWords);
+  if (requiredWords.join() !== words.join()) yield keepSpelling(requiredWords);
   const correctedSpellings = await correctSpelling(executor, requiredWords);
   if (correctedSpellings) yield { spellings: correctedSpellings, isCorrected: true };
 }
@@ -49,12 +57,24 @@ async function searchNames(executor: Executor, request: SearchQuery) {
   return [];
 }
 
+/** The locality must still be typed: without its post town, a street could be in any town. */
+async function searchWithoutPostTown(executor: Executor, request: SearchQuery) {
+  const q = removePostTown(request.q);
+  if (q === request.q) return [];
+  const typedWords = splitWords(q);
+  return (await searchNames(executor, { ...request, q })).filter(({ label }) =>
+    splitWords(label.split(',').at(-1) ?? '').every((word) => typedWords.includes(word)),
+  );
+}
+
 async function listResults(executor: Executor, request: SearchQuery): Promise<SearchResult[]> {
   const position = isRequested(request, 'coordinates') && parseCoordinates(request.q);
   if (position) return [await toCoordinatesResult(executor, position)];
   const road = isRequested(request, 'roadPosition') && parseRoadQuery(request.q);
   const roadPositions = road ? await searchRoadPositions(executor, road, request.near) : [];
-  return roadPositions.length > 0 ? roadPositions : searchNames(executor, request);
+  if (roadPositions.length > 0) return roadPositions;
+  const results = await searchNames(executor, request);
+  return results.length > 0 ? results : searchWithoutPostTown(executor, request);
 }
 
 export async function search(database: Database, request: SearchQuery) {

@@ -1,5 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { listNominatives } from './query/inflection.ts';
 import type { AddressQuery } from './query/parse-address.ts';
 import { buildTextArray } from './ranking.ts';
 
@@ -35,7 +36,7 @@ export function listSingleEdits(word: string) {
 
 function listSpellings(word: string) {
   const isCorrected = word.length >= MIN_CORRECTED_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
-  return isCorrected ? listSingleEdits(word) : [word];
+  return isCorrected ? [...listSingleEdits(word), ...listNominatives(word)] : [word];
 }
 
 async function findKnownPrefixes(executor: Executor, prefixes: string[]) {
@@ -46,8 +47,8 @@ async function findKnownPrefixes(executor: Executor, prefixes: string[]) {
 }
 
 /**
- * Returns the indexed spellings within one typo of each word. While some word is unknown, known
- * words stay as typed, so that a correct locality is not replaced by a similar one.
+ * Returns the indexed spellings within one typo of each word, and its nominatives. While some
+ * word is unknown, known words stay as typed, so that a correct locality is not replaced.
  */
 export async function correctSpelling(executor: Executor, words: string[]) {
   if (words.length > MAX_CORRECTED_WORD_COUNT) return undefined;

@@ -2,14 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { resolveAddresses } from '../../search/house-numbers.ts';
 import { type Place, PLACE_COLUMNS } from '../../search/places.ts';
-import { FIRST_NAMES, STREET_TYPES, TITLES } from '../../search/query/optional-words.ts';
+import { OPTIONAL_STREET_WORDS } from '../../search/query/optional-words.ts';
 import { splitWords } from '../../search/query/words.ts';
 import { buildTextArray } from '../../search/ranking.ts';
 import { isCompatibleCounty, isSameGmina } from '../area-names.ts';
 import { parseStationName } from './station-name.ts';
 import type { StationRecord } from './station.ts';
-
-const OPTIONAL_WORDS = new Set([...STREET_TYPES.keys(), ...TITLES, ...FIRST_NAMES]);
 
 type Tags = StationRecord['tags'];
 type Geocoding = Pick<StationRecord, 'lat' | 'lng' | 'isApproximate'> | { failure: string };
@@ -29,7 +27,8 @@ async function findLocalities(executor: Executor, words: string[], { gmina, coun
 async function findStreets(executor: Executor, localities: Place[], streetWords: string[]) {
   const requiredWords = streetWords.filter(
     (word, index) =>
-      index === streetWords.length - 1 || !(OPTIONAL_WORDS.has(word) || /^[a-z]$/.test(word)),
+      index === streetWords.length - 1 ||
+      !(OPTIONAL_STREET_WORDS.has(word) || /^[a-z]$/.test(word)),
   );
   if (requiredWords.length === 0) return [];
   const { rows } = await executor.execute<Place>(sql`

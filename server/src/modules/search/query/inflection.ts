@@ -23,6 +23,10 @@ const LOCATIVE_RULES: [RegExp, string[]][] = [
   [/ystaw$/, ['ymstawie']],
 ];
 
+const CUT_LENGTHS = [1, 2, 3, 4];
+const MIN_STEM_LENGTH = 3;
+const NOMINATIVE_ENDINGS = ['', 'a', 'e', 'i', 'o', 'y', 'ka', 'ga', 'ec', 'iec', 'ek', 'to', 'ta'];
+
 function isFormOfWord(word: string, nominative: string) {
   if (word === nominative) return true;
   return (
@@ -45,4 +49,14 @@ export function isFormOfName(words: string[], nominativeWords: string[]) {
     words.length === nominativeWords.length &&
     words.every((word, index) => isFormOfWord(word, nominativeWords[index] ?? ''))
   );
+}
+
+/** Returns the possible nominatives of the folded `word`, if it is a locative. Most do not exist. */
+export function listNominatives(word: string) {
+  const stems = CUT_LENGTHS.map((length) => word.slice(0, -length)).filter(
+    (stem) => stem.length >= MIN_STEM_LENGTH,
+  );
+  return stems
+    .flatMap((stem) => NOMINATIVE_ENDINGS.map((ending) => stem + ending))
+    .filter((nominative) => nominative !== word && isFormOfWord(word, nominative));
 }

@@ -30,3 +30,16 @@ export const FIRST_NAMES = splitList(`
   stanislawa stefana tadeusza tomasza waclawa walerego wincentego witolda wladyslawa wojciecha
   zbigniewa zofii zygmunta
 `);
+
+/** Words of a sentence or of a pasted address that a search can do without. */
+export const FILLER_WORDS = splitList(`
+  na przy we polska poland dolnoslaskie kujawsko lodzkie lubelskie lubuskie malopolskie mazowieckie
+  mazurskie opolskie podkarpackie podlaskie pomorskie slaskie swietokrzyskie warminsko wielkopolskie
+  zachodniopomorskie
+`);
+
+/** Words for a volunteer station, whose indexed name may have only "OSP". */
+export const VOLUNTEER_STATION_WORDS = splitList('ochotnicza remiza straznica');
+
+/** Words that sources omit from a street's name. */
+export const OPTIONAL_STREET_WORDS = new Set([...STREET_TYPES.keys(), ...TITLES, ...FIRST_NAMES]);

@@ -7,7 +7,10 @@ const POSTCODE_PATTERN = /\b\d{2}-\d{3}\b/g;
 const APARTMENT_PATTERN = /(?<=\d(?: ?[a-z])?)[\s,]+(?:m|lok|lokal)\.?\s*\d+\b(?![a-z])/g;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-?(?:go|ego)\b/g;
 const NUMBER_LABEL_PATTERN = /\b(?:nr|numer)\b/g;
-const AREA_PATTERN = /\b(?:gm|gmina|pow|powiat|woj|wojewodztwo)[.\s]+([a-z][a-z\s-]*)/g;
+/** The unit's name ends before a street type, or before a word that a house number follows. */
+const AREA_PATTERN =
+  /\b(?:gm|gmina|pow|powiat|woj|wojewodztwo)[.\s]+([a-z][a-z-]*(?:\s+(?!(?:ul|ulica|al|os|pl|gm|pow|woj)\b|[a-z-]+\s+\d+(?![\d-]))[a-z-]+)*)/g;
+const POST_TOWN_PATTERN = /\b\d{2}-\d{3}\s+[^,\d]+(?=,|$)/;
 /** A letter after a space belongs to the number only up to "f": others start the next word. */
 const TOKEN_PATTERN = /\d{1,6}(?:(?: ?[a-f]|[a-z])(?![a-z]))?(?:\/\d{1,4}[a-z]?\b)?|[a-z]+/g;
 
@@ -62,4 +65,9 @@ export function getHouseNumber(numbers: string[], nameWords: string[]) {
     if (index >= 0) remainingNumbers.splice(index, 1);
   }
   return remainingNumbers[0]?.toUpperCase();
+}
+
+/** A rural postal address ends in the town of its post office: "Łąkie 12, 98-355 Działoszyn". */
+export function removePostTown(text: string) {
+  return text.replace(POST_TOWN_PATTERN, ' ');
 }

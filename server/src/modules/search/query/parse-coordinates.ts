@@ -8,7 +8,7 @@ const FRACTION = String.raw`\d{1,2}(?:[.,]\d+)?`;
 const SEXAGESIMAL = String.raw`(\d{2})\s*[°º]\s*(${FRACTION})\s*['′’](?:\s*(${FRACTION})\s*(?:["″”]|''))?`;
 const DECIMAL = String.raw`(\d{2}[.,]\d{2,})`;
 const ANGLE_PATTERN = new RegExp(String.raw`(?<![\d.])(?:${SEXAGESIMAL}|${DECIMAL})`, 'g');
-const SEPARATOR_PATTERN = /^(?:[\s,;:=/&°]|[ne]|lng|lon|long|d[lł]\.?)+$/i;
+const SEPARATOR_PATTERN = /^(?:[\s,;:=/&°]|%2C|%20|[ne]|lng|lon|long|d[lł]\.?)+$/i;
 
 const parseDecimal = (text = '0') => Number(text.replace(',', '.'));
 

@@ -14,7 +14,7 @@ const ROAD_PATTERN = new RegExp(
     String.raw`\b([as])-?(\d{1,2})\b`,
     String.raw`\b${ROAD_WORD}[ .-]*(\d{4}[a-z]?|\d{1,3})\b`,
     String.raw`^([as]) (\d{1,2})\b(?= km| \d|$)`,
-    String.raw`^(\d{4}[a-z](?= km| \d|$)|\d{1,3}(?= km \d| \d+ ?\+))`,
+    String.raw`^(?:krajowa |wojewodzka |powiatowa )?(\d{4}[a-z](?= km| \d|$)|\d{1,3}(?= km \d| \d+ ?\+))`,
   ].join('|'),
 );
 const CHAINAGE = String.raw`(\d{1,3})(?: ?\+ ?(\d{0,3})|[.,](\d{1,3}))?(?![\d:])`;
@@ -41,13 +41,13 @@ export function parseRoadQuery(text: string): RoadQuery | undefined {
   const match = ROAD_PATTERN.exec(roadText);
   if (!match) return undefined;
   const [road, ...refParts] = match;
-  return {
-    ref: refParts.join('').toUpperCase(),
-    kilometers: parseChainage(
-      roadText.slice(0, match.index),
-      roadText.slice(match.index + road.length),
-    ),
-  };
+  const kilometers = parseChainage(
+    roadText.slice(0, match.index),
+    roadText.slice(match.index + road.length),
+  );
+  // "Polna Droga 7" is a house, not road 7.
+  if (kilometers === undefined && match.index > 0) return undefined;
+  return { ref: refParts.join('').toUpperCase(), kilometers };
 }
 
 function formatRoadRef(ref: string) {
