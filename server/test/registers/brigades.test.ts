@@ -3,7 +3,9 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { brigades } from '../../src/modules/brigades/tables.ts';
 import { osmAddresses, osmLocalities } from '../../src/modules/geodata/tables.ts';
+import { RowCounts } from '../../src/modules/imports/summary.ts';
 import { importBrigades } from '../../src/modules/registers/import-brigades.ts';
+import { upsertStations } from '../../src/modules/registers/stations/upsert-stations.ts';
 import { rebuildSearchIndex } from '../../src/modules/search/indexing/rebuild-index.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { buildGeoJson, importFile, importStations, listBrigades } from './import-file.ts';
@@ -18,6 +20,7 @@ beforeAll(async () => {
     { kind: 'hamlet', name: 'Kąty', lat: 50.601, lng: 22 },
     { kind: 'village', name: 'Zalesie', lat: 52, lng: 20 },
     { kind: 'village', name: 'Zalesie', lat: 53, lng: 20 },
+    { kind: 'village', name: 'Rawka', lat: 52.01, lng: 20 },
   ]);
   await server.database
     .insert(osmAddresses)
@@ -39,6 +42,7 @@ describe('names and facts', () => {
     ['Ochotnicza Straż Pożarna „Florian”', 'OSP „Florian” Olszyna', 'OSP'],
     ['Jednostka Ratowniczo-Gaśnicza nr 2 PSP w Olszynie', 'JRG nr 2 Olszyna', 'PSP'],
     ['Komenda Powiatowa Państwowej Straży Pożarnej w Olszynie', 'KP PSP Olszyna', 'PSP'],
+    ['Jednostka Ratowniczo-Gaśnicza PSP Lotnisko', 'JRG Lotnisko', 'PSP'],
     ['Remiza strażacka', 'OSP Olszyna', 'OSP'],
     [undefined, 'OSP Olszyna', 'OSP'],
   ])('"%s" becomes %s', async (sourceName, name, kind) => {
@@ -73,6 +77,12 @@ describe('duplicates', () => {
   test('an OSP and a JRG on one site stay separate', async () => {
     await importStations(server, { name: 'OSP Olszyna' }, { name: 'JRG Olszyna' });
     expect(await listNames()).toEqual(['JRG Olszyna', 'OSP Olszyna']);
+  });
+
+  test('a geocoded row stays separate from its namesake in the next gmina', async () => {
+    await importStations(server, { name: 'OSP Zalesie', gmina: 'Bolimów', lat: 52.05, lng: 20 });
+    await importTable('Nazwa;Miejscowość;Gmina\nOSP Zalesie;Rawka;Skierniewice\n');
+    expect(await listNames()).toEqual(['OSP Zalesie', 'OSP Zalesie']);
   });
 
   test('a geocoded row adds its facts to the mapped station without moving it', async () => {
@@ -112,6 +122,20 @@ describe('a second import', () => {
     const [brigade] = await listBrigades(server);
     await importStations(server, station);
     expect(await listBrigades(server)).toMatchObject([{ id: brigade!.id, lat: station.lat }]);
+  });
+
+  test("does not block the brigade's alarms while it changes the source id", async () => {
+    await importStations(server, { name: 'OSP Kąty' });
+    const building = { sourceId: 'osm:way/7', tags: { name: 'OSP Kąty' }, lat: 50.6, lng: 22 };
+    await server.database.transaction(async (transaction) => {
+      await upsertStations(transaction, [building], new RowCounts());
+      // The lock that inserting an alarm takes on its brigade.
+      const rows = await server.database
+        .select()
+        .from(brigades)
+        .for('key share', { skipLocked: true });
+      expect(rows).toHaveLength(1);
+    });
   });
 
   test("keeps the brigade's edits and updates the rest", async () => {

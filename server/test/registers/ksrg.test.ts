@@ -96,6 +96,14 @@ test('a brigade that a newer list omits leaves the rescue system', async () => {
   expect(await listFlags()).toEqual([false]);
 });
 
+test('a listed brigade that renames itself stays in the rescue system', async () => {
+  await importStations(server, { name: 'OSP Lipa' });
+  await importList(['stalowowolski', 'Zaklików', 'OSP Lipa']);
+  await server.database.update(brigades).set({ name: 'Druhowie z Lipy', officialName: null });
+  await importList(['stalowowolski', 'Zaklików', 'OSP Lipa']);
+  expect(await listFlags()).toEqual([true]);
+});
+
 test('a flag that the brigade edited stays', async () => {
   await importStations(server, { name: 'OSP Lipa' });
   await server.database

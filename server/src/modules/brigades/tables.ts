@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAtColumn, locationColumn } from '../../database/columns.ts';
 
 export const BRIGADE_KINDS = ['OSP', 'PSP'] as const;
@@ -16,7 +25,7 @@ export const brigades = pgTable(
   {
     id: uuid().primaryKey().default(COMPACT_UUID),
     /** The identifier in the source register, such as `osm:way/123`. */
-    registryId: text().notNull().unique(),
+    registryId: text().notNull(),
     /** The short name, such as "OSP Turbia". */
     name: text().notNull(),
     officialName: text(),
@@ -46,5 +55,13 @@ export const brigades = pgTable(
         sql`list_prefixes(split_words(name) || split_words(kind || ' Straż Pożarna') || split_words(official_name) || split_words(locality) || split_words(gmina))`,
       ),
   },
-  (table) => [index().using('gist', table.location), index().using('gin', table.searchPrefixes)],
+  (table) => [
+    // Partial, because changing a column of a full unique index blocks inserts that reference the
+    // row. An import would then delay the brigade's alarms until it commits.
+    uniqueIndex()
+      .on(table.registryId)
+      .where(sql`registry_id <> ''`),
+    index().using('gist', table.location),
+    index().using('gin', table.searchPrefixes),
+  ],
 );

@@ -1,3 +1,4 @@
+import { mkdtemp } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../../lib/errors.ts';
 import { publishMapData } from '../geodata/data-versions.ts';
@@ -19,7 +20,9 @@ async function loadUnitNames(
   terc?: string,
 ): Promise<UnitNames> {
   if (!terc) return new Map();
-  return readUnitNames(await resolveSource(terc, workDirectory, progress), workDirectory);
+  // Its own directory, because both URLs can end in the same file name.
+  const tercDirectory = await mkdtemp(path.join(workDirectory, 'terc-'));
+  return readUnitNames(await resolveSource(terc, tercDirectory, progress), tercDirectory);
 }
 
 /** Imports the address points of PRG from GML, or from a zip archive of GML files. */

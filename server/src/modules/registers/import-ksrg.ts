@@ -1,19 +1,14 @@
-import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { OperatorError } from '../../lib/errors.ts';
 import { brigadesChangedEvent } from '../brigades/events.ts';
 import { brigades } from '../brigades/tables.ts';
 import type { ImportContext } from '../imports/run-import.ts';
 import type { RowCounts } from '../imports/summary.ts';
-import { normalizeCountyName, normalizeGminaName } from './area-names.ts';
 import { readTable } from './files/table.ts';
 import type { TextOptions } from './files/text.ts';
-import {
-  getAreaKey,
-  type Listing,
-  type ListingMatch,
-  matchListings,
-} from './ksrg/match-listings.ts';
+import { type Listing, type ListingMatch, matchListings } from './ksrg/match-listings.ts';
+import { delistAbsentBrigades, saveListings, setRescueSystemFlags } from './ksrg/save-matches.ts';
 import { ksrgListings } from './tables.ts';
 
 const COLUMNS = {
@@ -36,52 +31,28 @@ async function readListings(filePath: string, options: TextOptions, counts: RowC
   });
 }
 
-/** Returns whether the flag changed. A value that the brigade edited stays. */
-async function setRescueSystemFlag(executor: Executor, brigadeId: string, inRescueSystem: boolean) {
-  const { rowCount } = await executor
-    .update(brigades)
-    .set({ inRescueSystem, updatedAt: sql`now()` })
-    .where(
-      sql`id = ${brigadeId} and in_rescue_system is distinct from ${inRescueSystem}
-        and 'inRescueSystem' <> all(edited_fields)`,
-    );
-  return rowCount === 1;
+function listVolunteerStations(executor: Executor) {
+  const { id, name, officialName, gmina, county, lat, lng } = brigades;
+  const { areaKey, nameKey } = ksrgListings;
+  return executor
+    .select({ id, name, officialName, gmina, county, lat, lng, areaKey, nameKey })
+    .from(brigades)
+    .leftJoin(ksrgListings, eq(ksrgListings.brigadeId, id))
+    .where(eq(brigades.kind, 'OSP'));
 }
 
-async function saveListing(executor: Executor, brigadeId: string, listing: Listing) {
-  const values = { areaKey: getAreaKey(listing), isListed: true };
-  await executor
-    .insert(ksrgListings)
-    .values({ brigadeId, ...values })
-    .onConflictDoUpdate({ target: ksrgListings.brigadeId, set: values });
-  await executor
-    .update(brigades)
-    .set({
-      gmina: normalizeGminaName(listing.gmina),
-      county: sql`coalesce(county, ${normalizeCountyName(listing.county ?? '') ?? null})`,
-    })
-    .where(sql`id = ${brigadeId} and gmina is null and not edited_fields && '{gmina,county}'`);
-}
-
-/** The file may cover only a part of Poland, so absence counts only in the gminas that it has. */
-async function delistAbsentBrigades(executor: Executor, matches: ListingMatch[]) {
-  const rows = await executor
-    .update(ksrgListings)
-    .set({ isListed: false })
-    .where(
-      and(
-        eq(ksrgListings.isListed, true),
-        inArray(ksrgListings.areaKey, [
-          ...new Set(matches.map(({ listing }) => getAreaKey(listing))),
-        ]),
-        notInArray(ksrgListings.brigadeId, [
-          ...new Set(matches.flatMap(({ candidates }) => candidates.map(({ id }) => id))),
-        ]),
-      ),
-    )
-    .returning();
-  for (const { brigadeId } of rows) await setRescueSystemFlag(executor, brigadeId, false);
-  return rows.length;
+/** Returns each matched brigade's row, and reports the other rows. */
+function collectListings(matches: ListingMatch[], counts: RowCounts) {
+  const listingsByBrigadeId = new Map<string, Listing>();
+  for (const { listing, candidates, failure } of matches) {
+    const [station] = candidates;
+    const description = `${listing.location}: ${listing.name}, ${listing.gmina}`;
+    if (failure) counts.unmatched.add(failure, description);
+    else if (station && !listingsByBrigadeId.has(station.id))
+      listingsByBrigadeId.set(station.id, listing);
+    else counts.skipped.add('repeats an earlier row', description);
+  }
+  return listingsByBrigadeId;
 }
 
 /** Marks the volunteer brigades that the list of the national rescue system names. */
@@ -90,21 +61,13 @@ export async function importKsrg(context: ImportContext, options: TextOptions = 
   const counts = summary.getCounts('KSRG brigades');
   const listings = await readListings(filePath, options, counts);
   if (listings.length === 0) throw new OperatorError('No row has both a name and a gmina.');
-  progress.startStage('Matching stations', listings.length);
+  progress.startStage('Matching stations');
   await database.transaction(async (transaction) => {
-    const stations = await transaction.select().from(brigades).where(eq(brigades.kind, 'OSP'));
-    const matches = matchListings(listings, stations);
-    for (const { listing, candidates, failure } of matches) {
-      const [station] = candidates;
-      if (failure) {
-        counts.unmatched.add(failure, `${listing.location}: ${listing.name}, ${listing.gmina}`);
-      } else if (station) {
-        await saveListing(transaction, station.id, listing);
-        const isUpdated = await setRescueSystemFlag(transaction, station.id, true);
-        counts[isUpdated ? 'updated' : 'unchanged'] += 1;
-      }
-      progress.advance(1);
-    }
+    const matches = matchListings(listings, await listVolunteerStations(transaction));
+    const listingsByBrigadeId = collectListings(matches, counts);
+    await saveListings(transaction, listingsByBrigadeId);
+    counts.updated = await setRescueSystemFlags(transaction, [...listingsByBrigadeId.keys()], true);
+    counts.unchanged = listingsByBrigadeId.size - counts.updated;
     counts.removed = await delistAbsentBrigades(transaction, matches);
     await brigadesChangedEvent.publish(transaction, {});
   });

@@ -43,5 +43,7 @@ export const ksrgListings = pgTable('ksrg_listings', {
   brigadeId: brigadeIdColumn().primaryKey(),
   /** The voivodeship, county and gmina of the list's row, folded. */
   areaKey: text().notNull(),
+  /** The unit's name in that row, folded. */
+  nameKey: text().notNull(),
   isListed: boolean().notNull(),
 });

@@ -17,7 +17,11 @@ export interface Listing {
 export type Candidate = Pick<
   typeof brigades.$inferSelect,
   'id' | 'name' | 'officialName' | 'gmina' | 'county' | 'lat' | 'lng'
->;
+> & {
+  /** The keys of the row that the station matched in an earlier list. */
+  areaKey: string | null;
+  nameKey: string | null;
+};
 
 export interface ListingMatch {
   listing: Listing;
@@ -27,8 +31,9 @@ export interface ListingMatch {
 }
 
 /** Inflection keeps the first two consonants of nearly every name. */
-function getIndexKey({ place }: StationName) {
-  return getNameKey(place)
+function getIndexKey({ placeWords }: StationName) {
+  return placeWords
+    .join('')
     .replace(/[^a-z]|[aeiouy]/g, '')
     .slice(0, 2);
 }
@@ -57,14 +62,23 @@ function isInArea(station: Candidate, { gmina, county, voivodeship }: Listing) {
   );
 }
 
-function matchListing(listing: Listing, index: ReturnType<typeof indexByName>): ListingMatch {
+function findCandidates(listing: Listing, index: ReturnType<typeof indexByName>) {
   const listedName = parseStationName(listing.name);
   const namesakes = (index.get(getIndexKey(listedName)) ?? [])
     .filter(({ name }) => name.number === listedName.number && isSamePlace(name, listedName))
     .map(({ station }) => station);
   const possibleStations = [...new Set(namesakes)].filter((station) => isInArea(station, listing));
   const confirmedStations = possibleStations.filter(({ gmina }) => gmina);
-  const candidates = confirmedStations.length > 0 ? confirmedStations : possibleStations;
+  return confirmedStations.length > 0 ? confirmedStations : possibleStations;
+}
+
+/** A station that was renamed since an earlier list is recognised by the row that it matched. */
+function findEarlierMatches(listing: Listing, stations: Candidate[]) {
+  const [areaKey, nameKey] = [getAreaKey(listing), getNameKey(listing.name)];
+  return stations.filter((station) => station.nameKey === nameKey && station.areaKey === areaKey);
+}
+
+function toMatch(listing: Listing, candidates: Candidate[]): ListingMatch {
   if (candidates.length === 1) return { listing, candidates };
   const failure =
     candidates.length === 0
@@ -76,7 +90,13 @@ function matchListing(listing: Listing, index: ReturnType<typeof indexByName>): 
 /** A row matches only if one station fits it, and no row of another gmina fits that station. */
 export function matchListings(listings: Listing[], stations: Candidate[]): ListingMatch[] {
   const index = indexByName(stations);
-  const matches = listings.map((listing) => matchListing(listing, index));
+  const matches = listings.map((listing) => {
+    const candidates = findCandidates(listing, index);
+    return toMatch(
+      listing,
+      candidates.length > 0 ? candidates : findEarlierMatches(listing, stations),
+    );
+  });
   const areaKeys = new Map<Candidate, Set<string>>();
   for (const { listing, candidates } of matches) {
     for (const station of candidates) {

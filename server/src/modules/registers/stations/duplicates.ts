@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '../../search/geometry.ts';
+import { isSameGmina } from '../area-names.ts';
 import { isSamePlace, parseStationName } from './station-name.ts';
 import type { Station } from './station.ts';
 
@@ -9,7 +10,7 @@ const APPROXIMATE_METERS = 8000;
 /** At least `APPROXIMATE_METERS` in both directions, everywhere in Poland. */
 const CELL_DEGREES = 0.13;
 
-type Candidate = Pick<Station, 'name' | 'officialName' | 'kind' | 'lat' | 'lng'> & {
+type Candidate = Pick<Station, 'name' | 'officialName' | 'kind' | 'gmina' | 'lat' | 'lng'> & {
   isApproximate: boolean;
 };
 
@@ -39,10 +40,19 @@ function isSameUnitOnSite(left: Candidate, right: Candidate) {
   return !leftName.number || !rightName.number || leftName.number === rightName.number;
 }
 
+/** Neighbouring gminas often have villages of one name. */
+function hasOtherGmina(left: Candidate, right: Candidate) {
+  return left.gmina !== null && right.gmina !== null && !isSameGmina(left.gmina, right.gmina);
+}
+
 function isDuplicate(left: Candidate, right: Candidate) {
   const distanceMeters = getDistanceMeters(left, right);
   if (left.isApproximate || right.isApproximate) {
-    return distanceMeters <= APPROXIMATE_METERS && hasSameName(left, right);
+    return (
+      distanceMeters <= APPROXIMATE_METERS &&
+      hasSameName(left, right) &&
+      !hasOtherGmina(left, right)
+    );
   }
   return (
     (distanceMeters <= SAME_SITE_METERS && isSameUnitOnSite(left, right)) ||

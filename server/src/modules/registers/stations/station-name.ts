@@ -15,7 +15,8 @@ const UNIT_PATTERN = new RegExp(
 );
 const VOLUNTEER_PATTERN = /ochotnicz|\bo\.?s\.?p\b/i;
 const STATE_PATTERN = /pa[nń]stwow|komend|jednostk\S* ratowniczo|\b(?:jrg|psp)\b/i;
-const PROFESSIONAL_PATTERN = /zak[lł]adow|lotnisk|wojskow|portow|\b(?:zsr|zsp|lsrg|wsp)\b/i;
+const STATE_SERVICE_PATTERN = /pa[nń]stwow\S* stra|\bpsp\b/i;
+const PROFESSIONAL_PATTERN = /zak[lł]adow|lotnisk|wojskow|\bportow|\b(?:zsr|zsp|lsrg|wsp)\b/i;
 const HEADQUARTERS_PATTERN = /^(?:komenda |k)([pmw])(?:owiatowa|iejska|ojew|\b)/i;
 const NUMBER_PATTERN = /(?:\bnr\.?\s*|(?<=jrg)[\s-]*|(?<=ga[sś]nicza)\s+)(\d+)\b/i;
 const NICKNAME_PATTERN = /[„"“»]([^”"“«]{3,})[”"“«]/;
@@ -31,13 +32,15 @@ export interface StationName {
   nickname?: string;
   /** The place as the name has it: "Turbi" in "Ochotnicza Straż Pożarna w Turbi". */
   place: string;
+  /** The folded words of `place`. */
+  placeWords: string[];
   /** "w" or "we" if `place` is in the locative. */
   preposition?: string;
 }
 
 export function parseService(text: string): StationName['service'] {
   if (VOLUNTEER_PATTERN.test(text)) return 'volunteer';
-  if (PROFESSIONAL_PATTERN.test(text)) return 'professional';
+  if (PROFESSIONAL_PATTERN.test(text) && !STATE_SERVICE_PATTERN.test(text)) return 'professional';
   return STATE_PATTERN.test(text) ? 'state' : undefined;
 }
 
@@ -57,12 +60,14 @@ export function parseStationName(name: string): StationName {
     .replace(/\s+/g, ' ')
     .replace(/^[\s,:–-]+|[\s,:–-]+$/g, '');
   const lead = remainder.match(PREPOSITION_PATTERN)?.[0] ?? '';
+  const place = remainder.slice(lead.length).replace(SUFFIX_PATTERN, '');
   return {
     service: parseService(name),
     abbreviation: getAbbreviation(name),
     number: name.match(NUMBER_PATTERN)?.[1],
     nickname: name.match(NICKNAME_PATTERN)?.[1],
-    place: remainder.slice(lead.length).replace(SUFFIX_PATTERN, ''),
+    place,
+    placeWords: splitWords(place),
     preposition: lead.trim().split(' ').at(-1)?.toLowerCase() || undefined,
   };
 }
@@ -75,10 +80,12 @@ export function findNominative(place: string, localities: string[]) {
 
 /** Tells whether two names are those of one place, either of them possibly in the locative. */
 export function isSamePlace(left: StationName, right: StationName) {
-  const leftWords = splitWords(left.place);
-  const rightWords = splitWords(right.place);
+  const leftWords = left.placeWords;
+  const rightWords = right.placeWords;
   return (
-    (leftWords.length > 0 && leftWords.join() === rightWords.join()) ||
+    (leftWords.length > 0 &&
+      leftWords[0] === rightWords[0] &&
+      leftWords.join() === rightWords.join()) ||
     (left.preposition !== undefined && isFormOfName(leftWords, rightWords)) ||
     (right.preposition !== undefined && isFormOfName(rightWords, leftWords))
   );

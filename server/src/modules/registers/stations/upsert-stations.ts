@@ -1,5 +1,5 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { type Executor, requireRow } from '../../../database/client.ts';
+import type { Executor } from '../../../database/client.ts';
 import { brigadesChangedEvent } from '../../brigades/events.ts';
 import { brigades } from '../../brigades/tables.ts';
 import type { RowCounts } from '../../imports/summary.ts';
@@ -10,6 +10,8 @@ import { isForeignStation } from './foreign-stations.ts';
 import { getChangedFields, getSourceRank, type StoredBrigade } from './merge-fields.ts';
 import { describeStation, type Station, type StationRecord } from './station.ts';
 import { loadSurroundings } from './surroundings.ts';
+
+const INSERT_BATCH_SIZE = 1000;
 
 type StationGroup = [Station, ...Station[]];
 
@@ -91,12 +93,22 @@ async function updateBrigade(
   return true;
 }
 
-async function insertBrigade(executor: Executor, brigade: StoredBrigade, stations: StationGroup) {
-  const rows = await executor
-    .insert(brigades)
-    .values({ ...brigade, ...getChangedFields(brigade, stations) })
-    .returning({ id: brigades.id });
-  return requireRow(rows, 'Brigade').id;
+/** Also assigns the generated id to each brigade. */
+async function insertBrigades(executor: Executor, groups: [StoredBrigade, StationGroup][]) {
+  for (let offset = 0; offset < groups.length; offset += INSERT_BATCH_SIZE) {
+    const batch = groups.slice(offset, offset + INSERT_BATCH_SIZE);
+    const rows = await executor
+      .insert(brigades)
+      .values(
+        batch.map(([brigade, stations]) => ({
+          ...brigade,
+          ...getChangedFields(brigade, stations),
+        })),
+      )
+      .returning({ id: brigades.id, registryId: brigades.registryId });
+    const idsByRegistryId = new Map(rows.map(({ id, registryId }) => [registryId, id]));
+    for (const [brigade] of batch) brigade.id = idsByRegistryId.get(brigade.registryId);
+  }
 }
 
 async function saveSources(executor: Executor, groups: Map<StoredBrigade, StationGroup>) {
@@ -123,14 +135,14 @@ export async function upsertStations(
     if (brigade.id) {
       const isUpdated = await updateBrigade(transaction, brigade.id, brigade, group);
       counts[isUpdated ? 'updated' : 'unchanged'] += 1;
-    } else {
-      brigade.id = await insertBrigade(transaction, brigade, group);
-      counts.added += 1;
     }
     for (const { sourceId } of group.slice(1)) {
       counts.skipped.add('merged as a duplicate', `${sourceId} into ${group[0].name}`);
     }
   }
+  const newGroups = [...groups].filter(([brigade]) => !brigade.id);
+  await insertBrigades(transaction, newGroups);
+  counts.added += newGroups.length;
   await saveSources(transaction, groups);
   await indexBrigadeWords(transaction);
   await brigadesChangedEvent.publish(transaction, {});
