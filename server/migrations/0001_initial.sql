@@ -152,8 +152,7 @@ CREATE TABLE "brigades" (
 	"minimum_crew_count" integer DEFAULT 4 NOT NULL,
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"search_prefixes" text[] GENERATED ALWAYS AS (list_prefixes(split_words(name) || split_words(kind || ' Straż Pożarna') || split_words(official_name) || split_words(locality) || split_words(gmina))) STORED,
-	CONSTRAINT "brigades_registryId_unique" UNIQUE("registry_id")
+	"search_prefixes" text[] GENERATED ALWAYS AS (list_prefixes(split_words(name) || split_words(kind || ' Straż Pożarna') || split_words(official_name) || split_words(locality) || split_words(gmina))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "medical_checks" (
@@ -399,6 +398,7 @@ CREATE TABLE "brigade_sources" (
 CREATE TABLE "ksrg_listings" (
 	"brigade_id" uuid PRIMARY KEY NOT NULL,
 	"area_key" text NOT NULL,
+	"name_key" text NOT NULL,
 	"is_listed" boolean NOT NULL
 );
 --> statement-breakpoint
@@ -551,6 +551,7 @@ CREATE INDEX "board_items_brigade_id_created_at_index" ON "board_items" USING bt
 CREATE INDEX "board_items_brigade_id_event_at_index" ON "board_items" USING btree ("brigade_id","event_at") WHERE "board_items"."event_at" is not null;--> statement-breakpoint
 CREATE INDEX "board_items_brigade_id_deadline_index" ON "board_items" USING btree ("brigade_id","deadline") WHERE "board_items"."deadline" is not null;--> statement-breakpoint
 CREATE INDEX "photos_brigade_id_index" ON "photos" USING btree ("brigade_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "brigades_registry_id_index" ON "brigades" USING btree ("registry_id") WHERE registry_id <> '';--> statement-breakpoint
 CREATE INDEX "brigades_location_index" ON "brigades" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "brigades_search_prefixes_index" ON "brigades" USING gin ("search_prefixes");--> statement-breakpoint
 CREATE INDEX "medical_checks_brigade_id_user_id_index" ON "medical_checks" USING btree ("brigade_id","user_id");--> statement-breakpoint

@@ -18,6 +18,7 @@ import { medicalChecks } from '../../src/modules/crew/tables.ts';
 import { reports } from '../../src/modules/incidents/tables.ts';
 import { notifyUsers } from '../../src/modules/notifications/notify.ts';
 import { useTestServer } from '../support/test-server.ts';
+import { PDF_CONTENT, uploadDocument } from '../support/uploads.ts';
 
 const server = useTestServer();
 let staff: Awaited<ReturnType<typeof createStaffedBrigade>>;
@@ -113,6 +114,32 @@ describe('data export', () => {
       updatedAt: new Date(),
     });
     expect((await exportData(staff.member)).records.reports).toMatchObject([{ alarmId }]);
+  });
+
+  it('names the brigades and the alarms that the records refer to', async () => {
+    await addAlarmAnsweredBy(staff.member.id);
+    expect((await exportData(staff.member)).references).toMatchObject({
+      brigades: [{ name: staff.brigade.name }],
+      alarms: [{ type: 'Pożar traw' }],
+    });
+  });
+
+  it('contains a document that a commander uploaded for the user', async () => {
+    const { id: documentId } = await uploadDocument(server, staff.commander);
+    const path = `/brigades/${staff.brigade.id}/crew/${staff.member.membershipId}/qualifications`;
+    await server.request(staff.commander, 'POST', path, { type: 'KPP', documentId });
+    expect((await exportData(staff.member)).files).toMatchObject([
+      { dataUrl: `data:application/pdf;base64,${PDF_CONTENT.toString('base64')}` },
+    ]);
+  });
+
+  it('omits the position of a member whose response the user recorded', async () => {
+    const alarmId = await addAlarmAnsweredBy(staff.member.id);
+    await server.database
+      .update(responses)
+      .set({ recordedBy: staff.commander.id })
+      .where(eq(responses.alarmId, alarmId));
+    expect((await exportData(staff.commander)).records.responses[0]).not.toHaveProperty('lat');
   });
 
   it("omits other members' records", async () => {

@@ -49,6 +49,10 @@ describe('items', () => {
     expect(response.json().code).toBe('DEADLINE_IN_PAST');
   });
 
+  it('refuses an event in a mistyped year', async () => {
+    expect((await postItem({ eventAt: '0026-05-01T10:00:00Z' })).statusCode).toBe(400);
+  });
+
   it('allows a correction after the deadline', async () => {
     const item = await createMandatoryItem();
     server.clock.advanceMinutes(120);
@@ -121,6 +125,12 @@ describe('notifications', () => {
     expect(await listNotifiedUserIds(await createItem(), 'boardItem')).toEqual(
       new Set([crew.member.id, crew.secondMember.id, crew.admin.id]),
     );
+  });
+
+  it("deletes an item's notifications with it", async () => {
+    const item = await createItem();
+    await callBrigadeApi(crew.commander, 'DELETE', `/board-items/${item.id}`);
+    expect(await listNotifiedUserIds(item, 'boardItem')).toEqual(new Set());
   });
 
   it('moves the reminder to a day before a changed deadline', async () => {
@@ -242,6 +252,16 @@ describe('calendar feed', () => {
     const path = await createFeedPath();
     await updateMembership({ status: 'left' });
     expect(await getStatus(path)).toBe(404);
+  });
+
+  it('is not shown as subscribed to a member who joins again', async () => {
+    await callBrigadeApi(crew.member, 'PUT', '/calendar-feed');
+    await callBrigadeApi(crew.member, 'POST', '/leave');
+    await callBrigadeApi(crew.member, 'PUT', '/join-request', {});
+    await callBrigadeApi(crew.admin, 'POST', `/join-requests/${crew.member.membershipId}/approve`);
+    expect((await callBrigadeApi(crew.member, 'GET', '/calendar-feed')).json()).toEqual({
+      url: null,
+    });
   });
 
   it('stays invalid after the member joins again', async () => {

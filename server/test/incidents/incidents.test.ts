@@ -1,7 +1,7 @@
 import { addDays, addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createUser } from '../../../dev/server/factories.ts';
+import { createMember, createUser } from '../../../dev/server/factories.ts';
 import { responses } from '../../src/modules/alarms/tables.ts';
 import { memberships } from '../../src/modules/memberships/tables.ts';
 import { vehicles } from '../../src/modules/vehicles/tables.ts';
@@ -25,6 +25,10 @@ describe('history', () => {
     const { nextCursor } = await getPage();
     const ids = [...(await listIds()), ...(await listIds(`cursor=${nextCursor}`))];
     expect([ids.length, new Set(ids).size]).toEqual([35, 35]);
+  });
+
+  it('refuses a cursor without an id', async () => {
+    expect((await getPage(`cursor=1_${'-'.repeat(36)}`)).code).toBe('INVALID_REQUEST');
   });
 
   it('filters by Warsaw dates', async () => {
@@ -83,6 +87,18 @@ describe('report', () => {
     ['TIME_FAR_FROM_ALARM', { endedAt: addDays(ALARM_TIME, 30) }],
   ])('is refused with %s', async (code, fields) => {
     expect((await fixture.saveReport(await fixture.createAlarm(), fields)).json().code).toBe(code);
+  });
+
+  it('drops seconds, which would start another paid hour unseen', async () => {
+    const response = await fixture.recordTrip(ALARM_TIME, { endedAt: '2026-06-10T11:00:30+02:00' });
+    expect(response.json().report.endedAt).toBe('2026-06-10T09:00:00.000Z');
+  });
+
+  it('refuses an applicant who never joined', async () => {
+    const application = { status: 'pending' as const, joinedAt: null };
+    const applicant = await createMember(server.database, fixture.brigade.id, application);
+    const response = await fixture.recordTrip(ALARM_TIME, { crewIds: [applicant.id] });
+    expect(response.json().code).toBe('UNKNOWN_PARTICIPANT');
   });
 
   it('refuses a person from outside the brigade', async () => {

@@ -1,9 +1,12 @@
+import { existsSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createStaffedBrigade } from '../../../dev/server/factories.ts';
 import { deleteOrphanedMediaJob } from '../../src/modules/media/cleanup.ts';
+import { getMediaPath } from '../../src/modules/media/files.ts';
 import { MAX_DAILY_STORED_BYTES } from '../../src/modules/media/media.ts';
-import { MAX_UPLOAD_BYTES } from '../../src/modules/media/routes.ts';
+import { MAX_QUEUED_UPLOAD_COUNT, MAX_UPLOAD_BYTES } from '../../src/modules/media/routes.ts';
 import { media } from '../../src/modules/media/tables.ts';
 import { useTestServer } from '../support/test-server.ts';
 import {
@@ -96,6 +99,18 @@ describe('an upload is refused', () => {
     expect(response.statusCode).toBe(400);
   });
 
+  test('while the queue is full', async () => {
+    const image = await createImage().jpeg().toBuffer();
+    const { uploads, firstResponse } = await server.database.transaction(async (transaction) => {
+      // The lock stalls the upload that is being stored, so that the others fill the queue.
+      await transaction.execute(sql`lock table media in exclusive mode`);
+      const uploads = Array.from({ length: MAX_QUEUED_UPLOAD_COUNT + 2 }, () => upload(image));
+      return { uploads, firstResponse: await Promise.race(uploads) };
+    });
+    await Promise.all(uploads);
+    expect([firstResponse.statusCode, firstResponse.json().code]).toEqual([503, 'UPLOADS_BUSY']);
+  });
+
   test('above the daily quota', async () => {
     await server.database.insert(media).values({
       ownerId: staff.member.id,
@@ -114,6 +129,82 @@ test('a document has no public URL', async () => {
   const { id } = (await uploadFile(server, staff.member, image, 'document')).json();
   expect(await getStatusCode(`/media/${id}`)).toBe(404);
   expect(await getStatusCode(`/media/${id}/thumbnail`)).toBe(404);
+});
+
+describe('a photo stops being served at once', () => {
+  const callBrigadeApi = (user, method, path, body?) =>
+    server.request(user, method, `/brigades/${staff.brigade.id}${path}`, body);
+  const VEHICLE = { name: 'GBA', callsign: '', seats: 6 };
+
+  async function addVehicle(photoId: string) {
+    return (
+      await callBrigadeApi(staff.commander, 'POST', '/vehicles', { ...VEHICLE, photoId })
+    ).json();
+  }
+
+  test("when it is deleted from the brigade's photos", async () => {
+    const { id: mediaId, url } = await uploadPhoto(server, staff.admin);
+    const photo = (await callBrigadeApi(staff.admin, 'POST', '/photos', { mediaId })).json();
+    await callBrigadeApi(staff.admin, 'DELETE', `/photos/${photo.id}`);
+    expect(await getStatusCode(url)).toBe(404);
+  });
+
+  test.each([
+    ['loses it', 'PUT', VEHICLE],
+    ['is deleted', 'DELETE', undefined],
+  ])('when its vehicle %s', async (_, method, body) => {
+    const { id, url } = await uploadPhoto(server, staff.commander);
+    const vehicle = await addVehicle(id);
+    await callBrigadeApi(staff.commander, method, `/vehicles/${vehicle.id}`, body);
+    expect(await getStatusCode(url)).toBe(404);
+  });
+
+  test.each([
+    ['removes the avatar', 'PATCH', { avatarMediaId: null }],
+    ['deletes the account', 'DELETE', undefined],
+  ] as const)('when the user %s', async (_, method, body) => {
+    const { id, thumbnailUrl } = await uploadPhoto(server, staff.member);
+    await server.request(staff.member, 'PATCH', '/me', { avatarMediaId: id });
+    await server.request(staff.member, method, '/me', body);
+    expect(await getStatusCode(thumbnailUrl)).toBe(404);
+  });
+
+  test("unless a brigade's record still shows it", async () => {
+    const { id, url } = await uploadPhoto(server, staff.commander);
+    await addVehicle(id);
+    await server.request(staff.commander, 'DELETE', '/me');
+    expect(await getStatusCode(url)).toBe(200);
+  });
+});
+
+describe("a document's file is deleted", () => {
+  let documentId: string;
+  let qualificationPath: string;
+
+  beforeEach(async () => {
+    const path = `/brigades/${staff.brigade.id}/crew/${staff.member.membershipId}/qualifications`;
+    documentId = (await uploadDocument(server, staff.commander)).id;
+    const response = await server.request(staff.commander, 'POST', path, {
+      type: 'KPP',
+      documentId,
+    });
+    qualificationPath = `${path}/${response.json().id}`;
+  });
+
+  test.each([
+    ['with its qualification', () => server.request(staff.commander, 'DELETE', qualificationPath)],
+    [
+      'when it is detached',
+      () => server.request(staff.commander, 'PUT', qualificationPath, { type: 'KPP' }),
+    ],
+    ["with the member's account", () => server.request(staff.member, 'DELETE', '/me')],
+  ])('%s', async (_, removeDocument) => {
+    await removeDocument();
+    await server.waitForJobs();
+    expect(existsSync(getMediaPath(server.app.config.DATA_DIRECTORY, documentId, 'document'))).toBe(
+      false,
+    );
+  });
 });
 
 describe('the orphan clean-up', () => {

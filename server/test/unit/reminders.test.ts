@@ -85,3 +85,18 @@ test('a former member causes no reminder', async () => {
   await runRemindersOn('2030-06-01');
   expect(await listTitles(crew.staff.commander)).toEqual([]);
 });
+
+test.each([
+  ['loses the role', 'PUT', '/roles', { roles: ['member'] }],
+  ['is removed', 'DELETE', '', undefined],
+] as const)(
+  "a commander who %s no longer reads the crew's reminders",
+  async (_, method, suffix, body) => {
+    const { brigade, commander, admin } = crew.staff;
+    await crew.addMedicalCheck('2030-08-31');
+    await runRemindersOn('2030-08-01');
+    const path = `/brigades/${brigade.id}/members/${commander.membershipId}${suffix}`;
+    await server.request(admin, method, path, body);
+    expect((await listTitles(commander)).join()).not.toContain('Badania lekarskie');
+  },
+);

@@ -3,10 +3,14 @@ import type { Executor } from '../../database/client.ts';
 import { responses } from '../alarms/tables.ts';
 import { revokeSession } from '../auth/sessions.ts';
 import { sessions, signInCodes } from '../auth/tables.ts';
+import { qualifications } from '../crew/tables.ts';
+import { deleteUnreferencedMedia } from '../media/cleanup.ts';
+import { media } from '../media/tables.ts';
 import { listActiveUserIds } from '../memberships/active-membership.ts';
 import { assertNotLastAdmin, lockBrigade, lockUser } from '../memberships/invariants.ts';
-import { ENDED_MEMBERSHIP, updateMembership } from '../memberships/repository.ts';
+import { resetMembership } from '../memberships/repository.ts';
 import { memberships } from '../memberships/tables.ts';
+import { deleteBrigadeNotifications } from '../notifications/delete-notifications.ts';
 import { notifications } from '../notifications/tables.ts';
 import { matchUserRows, PERSONAL_DATA_SOURCES } from './personal-data.ts';
 import { users } from './tables.ts';
@@ -21,12 +25,12 @@ async function endAllMemberships(transaction: Executor, userId: string) {
     .where(eq(memberships.userId, userId))
     .orderBy(memberships.brigadeId);
   for (const membership of ownMemberships) {
-    const { id, brigadeId } = membership;
+    const { brigadeId } = membership;
     await lockBrigade(transaction, brigadeId);
     // A brigade's only member has nobody to name as a successor, and may still delete the account.
     const memberUserIds = await listActiveUserIds(transaction, brigadeId);
     if (memberUserIds.length > 1) await assertNotLastAdmin(transaction, userId, brigadeId);
-    await updateMembership(transaction, id, ENDED_MEMBERSHIP);
+    await resetMembership(transaction, membership.id);
     await deleteNotificationsAboutMember(transaction, membership);
   }
 }
@@ -36,10 +40,6 @@ async function deleteNotificationsAboutMember(
   transaction: Executor,
   { id, userId, brigadeId }: typeof memberships.$inferSelect,
 ) {
-  const brigadeUserIds = transaction
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(eq(memberships.brigadeId, brigadeId));
   const answeredAlarmIds = transaction
     .select({ id: responses.alarmId })
     .from(responses)
@@ -51,9 +51,7 @@ async function deleteNotificationsAboutMember(
       inArray(notifications.refId, answeredAlarmIds),
     ),
   );
-  await transaction
-    .delete(notifications)
-    .where(and(inArray(notifications.userId, brigadeUserIds), isAboutMember));
+  await deleteBrigadeNotifications(transaction, brigadeId, isAboutMember);
 }
 
 async function revokeAllSessions(transaction: Executor, userId: string) {
@@ -72,9 +70,26 @@ async function erasePersonalRows(transaction: Executor, userId: string) {
     .where(eq(responses.userId, userId));
 }
 
+/** The user's uploads, and the documents that commanders uploaded for the user. */
+async function listOwnMediaIds(transaction: Executor, userId: string) {
+  const rows = await transaction
+    .select({ id: media.id })
+    .from(media)
+    .where(eq(media.ownerId, userId))
+    .union(
+      transaction
+        .select({ id: media.id })
+        .from(qualifications)
+        .innerJoin(media, eq(media.id, qualifications.documentId))
+        .where(eq(qualifications.userId, userId)),
+    );
+  return rows.map(({ id }) => id);
+}
+
 export function deleteAccount(database: Executor, userId: string, now: Date) {
   return database.transaction(async (transaction) => {
     const { email } = await lockUser(transaction, userId);
+    const mediaIds = await listOwnMediaIds(transaction, userId);
     await endAllMemberships(transaction, userId);
     await revokeAllSessions(transaction, userId);
     await erasePersonalRows(transaction, userId);
@@ -83,5 +98,6 @@ export function deleteAccount(database: Executor, userId: string, now: Date) {
       .update(users)
       .set({ email: null, displayName: DELETED_USER_NAME, avatarUrl: null, deletedAt: now })
       .where(eq(users.id, userId));
+    await deleteUnreferencedMedia(transaction, inArray(media.id, mediaIds));
   });
 }

@@ -1,8 +1,11 @@
 import { and, eq, getTableColumns, getTableName, inArray } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { alarms } from '../alarms/tables.ts';
 import { memberships } from '../memberships/tables.ts';
+import { exportFiles } from './export-files.ts';
+import { exportReferences } from './export-references.ts';
 import { matchUserRows, PERSONAL_DATA_SOURCES, type PersonalDataSource } from './personal-data.ts';
 import { users } from './tables.ts';
 
@@ -32,18 +35,22 @@ function selectUserRows(executor: Executor, source: PersonalDataSource, userId: 
     .where(and(matchUserRows(source, userId), matchOwnBrigades(executor, table, userId)));
 }
 
-export async function exportUserData(executor: Executor, userId: string, exportedAt: Date) {
+export async function exportUserData(app: FastifyInstance, userId: string) {
+  const { database, clock } = app;
   const account = requireRow(
-    await executor.select().from(users).where(eq(users.id, userId)),
+    await database.select().from(users).where(eq(users.id, userId)),
     'User',
   );
   const records: Record<string, Record<string, unknown>[]> = {};
   for (const source of PERSONAL_DATA_SOURCES) {
-    records[getTableName(source.userColumns[0].table)] = await selectUserRows(
-      executor,
-      source,
-      userId,
-    );
+    const tableName = getTableName(source.userColumns[0].table);
+    records[tableName] = await selectUserRows(database, source, userId);
   }
-  return { exportedAt, account, records };
+  return {
+    exportedAt: clock.now(),
+    account,
+    records,
+    references: await exportReferences(database, userId),
+    files: await exportFiles(app, account),
+  };
 }

@@ -47,7 +47,7 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
   },
   { userColumns: [qualifications.userId], onAccountDeletion: 'erase' },
   { userColumns: [medicalChecks.userId], onAccountDeletion: 'erase' },
-  // A brigade's photos outlive the account. The media clean-up deletes the avatar and documents.
+  // A brigade's photos outlive the account. Media that no record references is deleted with it.
   { userColumns: [media.ownerId], onAccountDeletion: 'keep' },
   { userColumns: [memberships.userId], onAccountDeletion: 'keep' },
   {
@@ -55,7 +55,12 @@ export const PERSONAL_DATA_SOURCES: PersonalDataSource[] = [
     onAccountDeletion: 'keep',
     secretColumns: [alarms.contentHash, alarms.idempotencyHash],
   },
-  { userColumns: [responses.userId, responses.recordedBy], onAccountDeletion: 'keep' },
+  {
+    userColumns: [responses.userId, responses.recordedBy],
+    onAccountDeletion: 'keep',
+    // A response that the user recorded holds another member's live position.
+    secretColumns: [responses.lat, responses.lng],
+  },
   { userColumns: [deliveries.userId], onAccountDeletion: 'keep' },
   { userColumns: [timelineEntries.actorId, timelineEntries.userId], onAccountDeletion: 'keep' },
   { userColumns: [reports.authorId], userListColumn: reports.crewIds, onAccountDeletion: 'keep' },

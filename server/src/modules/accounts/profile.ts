@@ -2,8 +2,10 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { brigades } from '../brigades/tables.ts';
+import { releaseMedia } from '../media/cleanup.ts';
 import { requireOwnMedia } from '../media/media.ts';
-import { getThumbnailUrl } from '../media/urls.ts';
+import { getThumbnailUrl, parseMediaId } from '../media/urls.ts';
+import { lockUser } from '../memberships/invariants.ts';
 import { memberships } from '../memberships/tables.ts';
 import type { profileChangesSchema } from './schemas.ts';
 import { users } from './tables.ts';
@@ -29,17 +31,21 @@ export async function getProfile(executor: Executor, userId: string) {
   return { ...user, memberships: await listOwnMemberships(executor, userId) };
 }
 
-export async function updateProfile(
+export function updateProfile(
   executor: Executor,
   userId: string,
-  { avatarMediaId, ...changes }: z.infer<typeof profileChangesSchema>,
+  { avatarMediaId: mediaId, ...changes }: z.infer<typeof profileChangesSchema>,
 ) {
-  if (avatarMediaId)
-    await requireOwnMedia(executor, { mediaId: avatarMediaId, userId, kind: 'photo' });
-  // Null clears the column and undefined leaves it unchanged.
-  const avatarUrl = avatarMediaId && getThumbnailUrl(avatarMediaId);
-  await executor
-    .update(users)
-    .set({ ...changes, avatarUrl })
-    .where(eq(users.id, userId));
+  return executor.transaction(async (transaction) => {
+    // The lock also keeps a request that overlaps the account's deletion from restoring the name.
+    const current = await lockUser(transaction, userId);
+    if (mediaId) await requireOwnMedia(transaction, { mediaId, userId, kind: 'photo' });
+    // Null clears the column and undefined leaves it unchanged.
+    const avatarUrl = mediaId && getThumbnailUrl(mediaId);
+    await transaction
+      .update(users)
+      .set({ ...changes, avatarUrl })
+      .where(eq(users.id, userId));
+    await releaseMedia(transaction, parseMediaId(current.avatarUrl));
+  });
 }

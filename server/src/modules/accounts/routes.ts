@@ -30,7 +30,7 @@ export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: 'signedIn', rateLimit: { max: 10, timeWindow: '1 hour' } },
       schema: { response: { 200: dataExportSchema } },
     },
-    ({ session }) => exportUserData(app.database, session.userId, app.clock.now()),
+    ({ session }) => exportUserData(app, session.userId),
   );
 
   app.delete(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../lib/language.ts';
 import { textSchema } from '../../lib/schemas.ts';
+import { MEDIA_KINDS } from '../media/tables.ts';
 import { MEMBERSHIP_STATUSES, ROLES } from '../memberships/tables.ts';
 
 export const ownMembershipSchema = z
@@ -38,11 +39,19 @@ export const profileChangesSchema = z
   .refine((changes) => Object.keys(changes).length > 0, 'must change at least one field')
   .meta({ id: 'ProfileChanges' });
 
+const rowsByNameSchema = z.record(z.string(), z.array(z.record(z.string(), z.unknown())));
+
 export const dataExportSchema = z
   .object({
     exportedAt: z.date(),
     account: z.record(z.string(), z.unknown()),
     /** The user's rows, by table name. */
-    records: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+    records: rowsByNameSchema,
+    /** What the ids in `records` stand for. */
+    references: rowsByNameSchema,
+    /** `dataUrl` is null for a file beyond the export's size limit. */
+    files: z.array(
+      z.object({ id: z.uuid(), kind: z.enum(MEDIA_KINDS), dataUrl: z.string().nullable() }),
+    ),
   })
   .meta({ id: 'DataExport' });

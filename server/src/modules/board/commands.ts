@@ -1,8 +1,11 @@
+import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { type ActiveMembership, listActiveUserIds } from '../memberships/active-membership.ts';
+import { deleteBrigadeNotifications } from '../notifications/delete-notifications.ts';
 import { notifyUsers } from '../notifications/notify.ts';
+import { notifications } from '../notifications/tables.ts';
 import { matchBoardItem } from './queries.ts';
 import { scheduleBoardReminder } from './reminders.ts';
 import type { BoardItemFields } from './schemas.ts';
@@ -64,12 +67,15 @@ export function updateBoardItem(
   });
 }
 
-export async function deleteBoardItem(app: FastifyInstance, brigadeId: string, itemId: string) {
-  const rows = await app.database
-    .delete(boardItems)
-    .where(matchBoardItem(brigadeId, itemId))
-    .returning({ id: boardItems.id });
-  requireRow(rows, 'Board item');
+export function deleteBoardItem(app: FastifyInstance, brigadeId: string, itemId: string) {
+  return app.database.transaction(async (transaction) => {
+    const rows = await transaction
+      .delete(boardItems)
+      .where(matchBoardItem(brigadeId, itemId))
+      .returning({ id: boardItems.id });
+    requireRow(rows, 'Board item');
+    await deleteBrigadeNotifications(transaction, brigadeId, eq(notifications.refId, itemId));
+  });
 }
 
 export function answerBoardItem(

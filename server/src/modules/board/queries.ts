@@ -4,6 +4,7 @@ import { and, desc, eq, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm'
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { WARSAW_TIME_ZONE } from '../../lib/time.ts';
+import { compareDisplayNames } from '../accounts/display-names.ts';
 import { users } from '../accounts/tables.ts';
 import { type ActiveMembership, isActiveMembership } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -106,8 +107,7 @@ export function listMemberAnswers(executor: Executor, itemId: string) {
       boardAnswers,
       and(eq(boardAnswers.itemId, boardItems.id), eq(boardAnswers.userId, users.id)),
     )
-    .where(eq(boardItems.id, itemId))
-    .orderBy(users.displayName);
+    .where(eq(boardItems.id, itemId));
 }
 
 export async function getBoardItemDetails(
@@ -119,7 +119,7 @@ export async function getBoardItemDetails(
     await selectItems(executor, viewer, eq(boardItems.id, itemId)),
     'Board item',
   );
-  const members = await listMemberAnswers(executor, itemId);
+  const members = (await listMemberAnswers(executor, itemId)).sort(compareDisplayNames);
   const isCommander = viewer.roles.includes('commander');
   return { ...item, members: members.filter((member) => isCommander || member.answer) };
 }

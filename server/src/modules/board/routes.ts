@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { brigadeParamsSchema, noContentSchema } from '../../lib/schemas.ts';
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { calendarRoutes } from './calendar-routes.ts';
 import { answerBoardItem, createBoardItem, deleteBoardItem, updateBoardItem } from './commands.ts';
 import { getEngagement } from './engagement.ts';
@@ -97,7 +98,7 @@ export const boardRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: ['member'] },
       schema: {
-        params: brigadeParamsSchema.extend({ membershipId: z.uuid() }),
+        params: membershipParamsSchema,
         response: { 200: engagementSchema },
       },
     },

@@ -5,13 +5,21 @@ import { BOARD_ANSWERS } from './tables.ts';
 export const boardItemParamsSchema = brigadeParamsSchema.extend({ itemId: z.uuid() });
 export const boardAnswerSchema = z.enum(BOARD_ANSWERS).meta({ id: 'BoardAnswer' });
 
+const boardTimeSchema = timestampSchema
+  .refine(
+    (time) => time.getUTCFullYear() >= 2000 && time.getUTCFullYear() < 2100,
+    'must be between 2000 and 2099',
+  )
+  .nullable()
+  .default(null);
+
 export const boardItemFieldsSchema = z
   .object({
     title: textSchema(120).min(1),
     body: textSchema(4000).default(''),
-    eventAt: timestampSchema.nullable().default(null),
+    eventAt: boardTimeSchema,
     mandatory: z.boolean().default(false),
-    deadline: timestampSchema.nullable().default(null),
+    deadline: boardTimeSchema,
   })
   .refine((fields) => !fields.mandatory || fields.deadline, {
     path: ['deadline'],

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
+import { releaseMedia } from '../media/cleanup.ts';
 import { requireOwnMedia } from '../media/media.ts';
 import { getPhotoUrl, getThumbnailUrl } from '../media/urls.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
@@ -62,6 +63,9 @@ export async function updatePhoto(
   return toPhoto(requireRow(rows, 'Photo'));
 }
 
-export async function deletePhoto(executor: Executor, key: PhotoKey) {
-  requireRow(await executor.delete(photos).where(matchPhoto(key)).returning(), 'Photo');
+export function deletePhoto(executor: Executor, key: PhotoKey) {
+  return executor.transaction(async (transaction) => {
+    const rows = await transaction.delete(photos).where(matchPhoto(key)).returning();
+    await releaseMedia(transaction, requireRow(rows, 'Photo').mediaId);
+  });
 }

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
+import { compareDisplayNames } from '../accounts/display-names.ts';
 import { photos } from '../brigade-details/tables.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { getRingStatuses } from '../push/devices.ts';
@@ -9,8 +10,6 @@ import { type ExpiryStatus, getExpiryStatus } from './expiry.ts';
 import { listCurrentMedicalChecks, listMedicalChecks } from './medical-checks.ts';
 import { canReadPrivateRecords, listMembers } from './members.ts';
 import { listQualifications } from './qualifications.ts';
-
-const nameCollator = new Intl.Collator('pl');
 
 function getWorstQualificationStatus(userId: string, data: CapabilityData): ExpiryStatus {
   const statuses = (data.qualificationsByUserId.get(userId) ?? []).map(({ validUntil }) =>
@@ -51,7 +50,7 @@ async function loadCrew(app: FastifyInstance, viewer: ActiveMembership, membersh
 
 export async function listCrew(app: FastifyInstance, viewer: ActiveMembership) {
   const { members } = await loadCrew(app, viewer);
-  return members.sort((a, b) => nameCollator.compare(a.displayName, b.displayName));
+  return members.sort(compareDisplayNames);
 }
 
 export async function getMemberDetails(

@@ -1,13 +1,13 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { noContentSchema } from '../../lib/schemas.ts';
 import { getWarsawDate } from '../../lib/time.ts';
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { createMedicalCheck, deleteMedicalCheck, updateMedicalCheck } from './medical-checks.ts';
 import { requireMember } from './members.ts';
 import {
   createdRecordSchema,
   medicalCheckFieldsSchema,
   medicalCheckParamsSchema,
-  memberParamsSchema,
 } from './record-schemas.ts';
 
 export const medicalCheckRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -18,7 +18,7 @@ export const medicalCheckRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: ['commander'] },
       schema: {
-        params: memberParamsSchema,
+        params: membershipParamsSchema,
         body: medicalCheckFieldsSchema,
         response: { 201: createdRecordSchema },
       },

@@ -3,6 +3,7 @@ import { ForbiddenError } from '../../lib/errors.ts';
 import { brigadeParamsSchema, listSchema, noContentSchema } from '../../lib/schemas.ts';
 import { getMediaPath } from '../media/files.ts';
 import { sendMediaFile } from '../media/send-file.ts';
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { listQualificationTypes } from './brigade-qualification-types.ts';
 import { canReadPrivateRecords, requireMember } from './members.ts';
 import {
@@ -13,7 +14,6 @@ import {
 } from './qualifications.ts';
 import {
   createdRecordSchema,
-  memberParamsSchema,
   qualificationFieldsSchema,
   qualificationParamsSchema,
   qualificationTypeSchema,
@@ -37,7 +37,7 @@ export const qualificationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: ['commander'] },
       schema: {
-        params: memberParamsSchema,
+        params: membershipParamsSchema,
         body: qualificationFieldsSchema,
         response: { 201: createdRecordSchema },
       },

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../../lib/language.ts';
+import { foldText } from '../search/query/words.ts';
 
 interface CatalogueEntry {
   type: string;
@@ -56,11 +57,7 @@ export const CATALOGUE: CatalogueEntry[] = [
 
 /** Two spellings are the same type if they differ only in case, spacing or diacritics. */
 export function getTypeKey(type: string) {
-  return type
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\p{Mark}\s]/gu, '')
-    .replaceAll('ł', 'l');
+  return foldText(type).replace(/\s/g, '');
 }
 
 const catalogueByKey = new Map(

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
+import { releaseMedia } from '../media/cleanup.ts';
 import { requireOwnMedia } from '../media/media.ts';
 import { media } from '../media/tables.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -104,15 +105,18 @@ export function updateQualification(
       .update(qualifications)
       .set({ ...fields, type: resolveType(fields.type), remindedStage })
       .where(eq(qualifications.id, id));
+    await releaseMedia(transaction, current.documentId);
   });
 }
 
-export async function deleteQualification(executor: Executor, owner: RecordOwner, id: string) {
-  const rows = await executor
-    .delete(qualifications)
-    .where(and(matchOwner(owner), eq(qualifications.id, id)))
-    .returning();
-  requireRow(rows, 'Qualification');
+export function deleteQualification(executor: Executor, owner: RecordOwner, id: string) {
+  return executor.transaction(async (transaction) => {
+    const rows = await transaction
+      .delete(qualifications)
+      .where(and(matchOwner(owner), eq(qualifications.id, id)))
+      .returning();
+    await releaseMedia(transaction, requireRow(rows, 'Qualification').documentId);
+  });
 }
 
 export async function getDocument(executor: Executor, owner: RecordOwner, qualificationId: string) {

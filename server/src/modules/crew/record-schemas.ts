@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { brigadeParamsSchema, textSchema } from '../../lib/schemas.ts';
+import { textSchema } from '../../lib/schemas.ts';
 import { MEDIA_MIME_TYPES } from '../media/tables.ts';
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { EXPIRY_STATUSES } from './expiry.ts';
 import { normalizeType } from './qualification-types.ts';
 
-export const memberParamsSchema = brigadeParamsSchema.extend({ membershipId: z.uuid() });
-export const qualificationParamsSchema = memberParamsSchema.extend({ qualificationId: z.uuid() });
-export const medicalCheckParamsSchema = memberParamsSchema.extend({ checkId: z.uuid() });
+export const qualificationParamsSchema = membershipParamsSchema.extend({
+  qualificationId: z.uuid(),
+});
+export const medicalCheckParamsSchema = membershipParamsSchema.extend({ checkId: z.uuid() });
 export const createdRecordSchema = z.object({ id: z.uuid() });
 
 export const localizedTextSchema = z

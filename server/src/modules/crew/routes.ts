@@ -1,10 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { brigadeParamsSchema, listSchema } from '../../lib/schemas.ts';
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { getMemberDetails, getUnitSummary, listCrew } from './crew.ts';
 import { getExpiryMatrix } from './expiry-matrix.ts';
 import { medicalCheckRoutes } from './medical-check-routes.ts';
 import { qualificationRoutes } from './qualification-routes.ts';
-import { expiryMatrixSchema, memberParamsSchema } from './record-schemas.ts';
+import { expiryMatrixSchema } from './record-schemas.ts';
 import { sendExpiryReminders, sendExpiryRemindersJob } from './reminders.ts';
 import { crewMemberSchema, memberDetailsSchema, unitSummarySchema } from './schemas.ts';
 
@@ -47,7 +48,7 @@ export const crewRoutes: FastifyPluginAsyncZod = async (app) => {
     '/brigades/:brigadeId/crew/:membershipId',
     {
       config: { access: ['member'] },
-      schema: { params: memberParamsSchema, response: { 200: memberDetailsSchema } },
+      schema: { params: membershipParamsSchema, response: { 200: memberDetailsSchema } },
     },
     ({ membership, params }) => getMemberDetails(app, membership, params.membershipId),
   );

@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { compareDisplayNames } from '../accounts/display-names.ts';
 import { users } from '../accounts/tables.ts';
 import { isActiveMembership } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -11,16 +12,14 @@ export const personColumns = {
   avatarUrl: users.avatarUrl,
 };
 
-const polishCollator = new Intl.Collator('pl');
-
-/** Searches everyone who has or had a membership, so that history names former members too. */
+/** Searches everyone who has ever joined, so that history names former members too. */
 async function selectPeople(executor: Executor, brigadeId: string, filter: SQL | undefined) {
   const people = await executor
     .select(personColumns)
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.brigadeId, brigadeId), filter));
-  return people.sort((left, right) => polishCollator.compare(left.displayName, right.displayName));
+    .where(and(eq(memberships.brigadeId, brigadeId), isNotNull(memberships.joinedAt), filter));
+  return people.sort(compareDisplayNames);
 }
 
 function selectVehicles(executor: Executor, brigadeId: string, filter: SQL | undefined) {

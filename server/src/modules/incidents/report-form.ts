@@ -53,7 +53,7 @@ async function suggestValues(app: FastifyInstance, incident: Incident): Promise<
     type: incident.type,
     incidentClass: incident.incidentClass,
     address: incident.address,
-    // The form shows minutes, and hidden seconds could start another paid hour.
+
     departedAt: startOfMinute(min([crewReadyAt, endedAt])),
     endedAt: startOfMinute(endedAt),
     vehicleIds: await suggestVehicleIds(app.database, incident.brigadeId),

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns';
 import { z } from 'zod';
 import { textSchema, timestampSchema } from '../../lib/schemas.ts';
 import { ALARM_STATUSES, INCIDENT_CLASSES, RESPONSE_CHOICES } from '../alarms/tables.ts';
@@ -8,7 +9,11 @@ const MAX_VEHICLE_COUNT = 30;
 const MAX_RATE_GROSZE = 100_000;
 
 const incidentClassSchema = z.enum(INCIDENT_CLASSES);
-const optionalTimestampSchema = timestampSchema.nullable().default(null);
+/** Forms and documents show minutes, and hidden seconds could start another paid hour. */
+const reportTimeSchema = timestampSchema
+  .transform((time) => startOfMinute(time))
+  .nullable()
+  .default(null);
 const idListSchema = (maxLength: number) =>
   z
     .array(z.uuid().toLowerCase())
@@ -30,7 +35,7 @@ export const historyQuerySchema = z.object({
   /** The `nextCursor` of the previous page. */
   cursor: z
     .string()
-    .regex(/^\d{1,13}_[0-9a-f-]{36}$/)
+    .regex(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
     .optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
@@ -58,9 +63,9 @@ export const reportFieldsSchema = z
     incidentClass: incidentClassSchema,
     address: textSchema(1000),
     controlRoomNumber: textSchema(40).default(''),
-    departedAt: optionalTimestampSchema,
-    arrivedAt: optionalTimestampSchema,
-    endedAt: optionalTimestampSchema,
+    departedAt: reportTimeSchema,
+    arrivedAt: reportTimeSchema,
+    endedAt: reportTimeSchema,
     vehicleIds: idListSchema(MAX_VEHICLE_COUNT),
     crewIds: idListSchema(MAX_CREW_COUNT),
     description: textSchema(4000).default(''),

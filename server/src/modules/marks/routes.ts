@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { brigadeParamsSchema, listSchema, noContentSchema } from '../../lib/schemas.ts';
-import { memberParamsSchema } from '../crew/record-schemas.ts';
+
+import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { assignMarks, createMark, deleteMark, listMarks, updateMark } from './marks.ts';
 import {
   functionMarkSchema,
@@ -63,7 +64,7 @@ export const markRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: ['commander'] },
       schema: {
-        params: memberParamsSchema,
+        params: membershipParamsSchema,
         body: markAssignmentSchema,
         response: { 204: noContentSchema },
       },

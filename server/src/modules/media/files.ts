@@ -14,8 +14,10 @@ export async function writeMediaFile(filePath: string, content: Buffer) {
   await writeFile(filePath, content, { flush: true });
 }
 
-export async function deleteMediaFiles(dataDirectory: string, mediaId: string) {
-  for (const variant of FILE_VARIANTS) {
-    await rm(getMediaPath(dataDirectory, mediaId, variant), { force: true });
+export async function deleteMediaFiles(dataDirectory: string, mediaIds: string[]) {
+  for (const mediaId of mediaIds) {
+    for (const variant of FILE_VARIANTS) {
+      await rm(getMediaPath(dataDirectory, mediaId, variant), { force: true });
+    }
   }
 }

@@ -58,3 +58,9 @@ export async function requireOwnMedia(
     throw new ApiError(422, 'MEDIA_NOT_FOUND', `The user has uploaded no ${kind} with this id.`);
   }
 }
+
+/** The row decides, because the files of deleted media remain until a job removes them. */
+export async function requirePhoto(executor: Executor, mediaId: string) {
+  const isPhoto = and(eq(media.id, mediaId), eq(media.kind, 'photo'));
+  requireRow(await executor.select({ id: media.id }).from(media).where(isPhoto), 'Photo');
+}

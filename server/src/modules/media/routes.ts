@@ -5,20 +5,21 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { ApiError, getErrorCode } from '../../lib/errors.ts';
-import { deleteOrphanedMedia, deleteOrphanedMediaJob } from './cleanup.ts';
-import { getMediaPath } from './files.ts';
-import { checkUploadQuota, storeMedia } from './media.ts';
+import { deleteMediaFilesJob, deleteOrphanedMedia, deleteOrphanedMediaJob } from './cleanup.ts';
+import { deleteMediaFiles, getMediaPath } from './files.ts';
+import { checkUploadQuota, requirePhoto, storeMedia } from './media.ts';
 import { sendMediaFile } from './send-file.ts';
 import { MEDIA_KINDS } from './tables.ts';
 import { getPhotoUrl, getThumbnailUrl } from './urls.ts';
 
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
-const MAX_QUEUED_UPLOAD_COUNT = 32;
+export const MAX_QUEUED_UPLOAD_COUNT = 32;
 const BUSY_RETRY_SECONDS = 10;
 
 const PHOTO_HEADERS = {
   'content-type': 'image/jpeg',
-  'cache-control': 'public, max-age=604800, immutable',
+  // Private, so that no proxy keeps serving a deleted photo.
+  'cache-control': 'private, max-age=604800, immutable',
   'cross-origin-resource-policy': 'cross-origin',
 };
 
@@ -47,6 +48,9 @@ export const mediaRoutes: FastifyPluginAsyncZod = async (app) => {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 1024 },
   });
   app.jobs.schedule(deleteOrphanedMediaJob, '43 * * * *', () => deleteOrphanedMedia(app));
+  app.jobs.handle(deleteMediaFilesJob, ({ mediaIds }) =>
+    deleteMediaFiles(app.config.DATA_DIRECTORY, mediaIds),
+  );
 
   // One image at a time occupies one thread of libuv's pool, which route and DNS calls also need.
   const encodingQueue = pLimit(1);
@@ -88,8 +92,9 @@ export const mediaRoutes: FastifyPluginAsyncZod = async (app) => {
     app.get(
       url,
       { config: { access: 'public' }, schema: { params: z.object({ mediaId: z.uuid() }) } },
-      (request, reply) => {
-        const filePath = getMediaPath(app.config.DATA_DIRECTORY, request.params.mediaId, variant);
+      async ({ params }, reply) => {
+        await requirePhoto(app.mapDatabase, params.mediaId);
+        const filePath = getMediaPath(app.config.DATA_DIRECTORY, params.mediaId, variant);
         return sendMediaFile(reply, filePath, PHOTO_HEADERS);
       },
     );

@@ -1,11 +1,11 @@
 import type { Executor } from '../../database/client.ts';
 import { NotFoundError } from '../../lib/errors.ts';
 import { assertNotLastAdmin, lockBrigade } from './invariants.ts';
-import { notifyMember } from './notifications.ts';
+import { deleteCrewReminders, notifyMember } from './notifications.ts';
 import {
-  ENDED_MEMBERSHIP,
   getBrigadeMembership,
   type MembershipReference,
+  resetMembership,
   updateMembership,
 } from './repository.ts';
 import { type Role, ROLES } from './tables.ts';
@@ -30,6 +30,7 @@ export function setRoles(
       await assertNotLastAdmin(transaction, member.userId, member.brigadeId);
     }
     await updateMembership(transaction, member.id, { roles });
+    if (!roles.includes('commander')) await deleteCrewReminders(transaction, member);
     return roles;
   });
 }
@@ -43,7 +44,8 @@ export function endMembership(
   return database.transaction(async (transaction) => {
     const member = await lockActiveMember(transaction, reference);
     await assertNotLastAdmin(transaction, member.userId, member.brigadeId);
-    await updateMembership(transaction, member.id, ENDED_MEMBERSHIP);
+    await resetMembership(transaction, member.id);
+    await deleteCrewReminders(transaction, member);
     if (member.userId !== actingUserId)
       await notifyMember(transaction, member, 'membershipRemoved');
   });

@@ -1,5 +1,7 @@
+import { and, eq, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { notifyUsers } from '../notifications/notify.ts';
+import { notifications } from '../notifications/tables.ts';
 import { listActiveUserIds } from './active-membership.ts';
 
 interface Subject {
@@ -35,4 +37,18 @@ export async function notifyAdminsOfRequest(
     refId: id,
     title: { pl: `${applicantName} prosi o dołączenie`, en: `${applicantName} asks to join` },
   });
+}
+
+/** A commander's reminders state other members' medical checks, so they end with the role. */
+export async function deleteCrewReminders(executor: Executor, { id, userId, brigadeId }: Subject) {
+  await executor
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.brigadeId, brigadeId),
+        eq(notifications.kind, 'expiryReminder'),
+        ne(notifications.refId, id),
+      ),
+    );
 }

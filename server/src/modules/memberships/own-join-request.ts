@@ -6,8 +6,8 @@ import { listActiveUserIds } from './active-membership.ts';
 import { assertBelowMembershipLimit, lockUser } from './invariants.ts';
 import { notifyAdminsOfRequest } from './notifications.ts';
 import {
-  ENDED_MEMBERSHIP,
   findMembership,
+  resetMembership,
   updateMembership,
   upsertMembership,
 } from './repository.ts';
@@ -82,6 +82,6 @@ export function withdrawJoinRequest(database: Executor, { userId, brigadeId }: A
     if (request?.status === 'active') {
       throw new ApiError(409, 'ALREADY_MEMBER', 'The request is already approved.');
     }
-    if (request) await updateMembership(transaction, request.id, ENDED_MEMBERSHIP);
+    if (request) await resetMembership(transaction, request.id);
   });
 }

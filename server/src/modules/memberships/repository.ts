@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { calendarFeeds } from '../board/tables.ts';
 import { membershipChangedEvent } from './events.ts';
 import { memberships } from './tables.ts';
 
@@ -10,8 +11,7 @@ export interface MembershipReference {
 
 type MembershipChanges = Partial<typeof memberships.$inferInsert>;
 
-/** Roles and marks are reset, so that a returning member starts without them. */
-export const ENDED_MEMBERSHIP: MembershipChanges = {
+const ENDED_MEMBERSHIP: MembershipChanges = {
   status: 'left',
   roles: ['member'],
   markIds: [],
@@ -30,6 +30,12 @@ export async function updateMembership(
     .where(eq(memberships.id, membershipId))
     .returning({ userId: memberships.userId, brigadeId: memberships.brigadeId });
   await membershipChangedEvent.publish(transaction, requireRow(rows, 'Membership'));
+}
+
+/** Ends a membership or a request. A returning member starts without roles, marks and feed. */
+export async function resetMembership(transaction: Executor, membershipId: string) {
+  await updateMembership(transaction, membershipId, ENDED_MEMBERSHIP);
+  await transaction.delete(calendarFeeds).where(eq(calendarFeeds.membershipId, membershipId));
 }
 
 /** Creates the user's row in the brigade, or reuses an earlier one. Returns its id. */

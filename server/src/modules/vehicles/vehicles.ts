@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
+import { releaseMedia } from '../media/cleanup.ts';
 import { requireOwnMedia } from '../media/media.ts';
 import { getPhotoUrl, getThumbnailUrl } from '../media/urls.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
@@ -51,31 +52,38 @@ export async function createVehicle(
   return toVehicle(requireRow(rows, 'Vehicle'));
 }
 
-export async function updateVehicle(
+async function lockVehicle(transaction: Executor, brigadeId: string, vehicleId: string) {
+  const condition = matchVehicle(brigadeId, vehicleId);
+  return requireRow(
+    await transaction.select().from(vehicles).where(condition).for('update'),
+    'Vehicle',
+  );
+}
+
+export function updateVehicle(
   executor: Executor,
   { brigadeId, userId }: ActiveMembership,
   vehicleId: string,
   fields: VehicleFields,
 ) {
-  const condition = matchVehicle(brigadeId, vehicleId);
-  const current = requireRow(await executor.select().from(vehicles).where(condition), 'Vehicle');
-  if (fields.photoId && fields.photoId !== current.photoId) {
-    await requireOwnMedia(executor, { mediaId: fields.photoId, userId, kind: 'photo' });
-  }
-  const rows = await executor.update(vehicles).set(fields).where(condition).returning();
-  return toVehicle(requireRow(rows, 'Vehicle'));
+  return executor.transaction(async (transaction) => {
+    const current = await lockVehicle(transaction, brigadeId, vehicleId);
+    if (fields.photoId && fields.photoId !== current.photoId) {
+      await requireOwnMedia(transaction, { mediaId: fields.photoId, userId, kind: 'photo' });
+    }
+    await transaction.update(vehicles).set(fields).where(eq(vehicles.id, vehicleId));
+    await releaseMedia(transaction, current.photoId);
+    return toVehicle({ ...current, ...fields });
+  });
 }
 
-export async function deleteVehicle(
-  executor: Executor,
-  brigadeId: string,
-  vehicleId: string,
-  now: Date,
-) {
-  const rows = await executor
-    .update(vehicles)
-    .set({ deletedAt: now, photoId: null })
-    .where(matchVehicle(brigadeId, vehicleId))
-    .returning();
-  requireRow(rows, 'Vehicle');
+export function deleteVehicle(executor: Executor, brigadeId: string, vehicleId: string, now: Date) {
+  return executor.transaction(async (transaction) => {
+    const { photoId } = await lockVehicle(transaction, brigadeId, vehicleId);
+    await transaction
+      .update(vehicles)
+      .set({ deletedAt: now, photoId: null })
+      .where(eq(vehicles.id, vehicleId));
+    await releaseMedia(transaction, photoId);
+  });
 }
