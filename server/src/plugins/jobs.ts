@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
@@ -8,6 +9,7 @@ import {
   run,
   type Runner,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import { createDatabase, type Executor } from '../database/client.ts';
 
@@ -55,6 +57,8 @@ class JobRunner {
     else this.log.debug(message);
   });
   private runner?: Runner;
+  private workerPoolId?: string;
+  private pendingRestart?: Promise<void>;
   private restartTimer?: NodeJS.Timeout;
   private isStopped = false;
 
@@ -91,17 +95,24 @@ class JobRunner {
   }
 
   async start() {
-    this.runner = await run({
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({ workerPool }) => (this.workerPoolId = workerPool.id));
+    const runner = await run({
       pgPool: this.pool,
       taskList: this.taskList,
       crontab: this.crontabLines.join('\n'),
       concurrency: WORKER_CONCURRENCY,
       noHandleSignals: true,
       logger: this.logger,
+      events,
+      // Only batched results are retried. A failed unbatched write is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    // graphile-worker stops for good when it cannot record a job's result, as during an outage.
-    const restart = () => this.scheduleRestart();
-    this.runner.promise.then(restart, restart);
+    this.runner = runner;
+    // A runner whose first query has failed caches that failure and never takes a job.
+    events.once('worker:getJob:error', () => this.stopRunner());
+    const scheduleRestart = () => this.scheduleRestart();
+    runner.promise.then(scheduleRestart, scheduleRestart);
   }
 
   /** Deletes the jobs that have used all their attempts. Each failure is in the log. */
@@ -117,20 +128,33 @@ class JobRunner {
   async stop() {
     this.isStopped = true;
     clearTimeout(this.restartTimer);
-    await this.runner
-      ?.stop()
-      .catch((error) => this.log.warn({ err: error }, 'Stopping jobs failed'));
+    await this.pendingRestart;
+    await this.stopRunner();
     await this.pool.end();
+  }
+
+  private async stopRunner() {
+    const { runner } = this;
+    this.runner = undefined;
+    await runner?.stop().catch((error) => this.log.warn({ err: error }, 'Stopping jobs failed'));
   }
 
   private scheduleRestart() {
     this.runner = undefined;
     if (this.isStopped) return;
-    this.log.warn('The job runner has stopped and will restart');
-    this.restartTimer = setTimeout(
-      () => this.start().catch(() => this.scheduleRestart()),
-      RESTART_DELAY_MS,
-    );
+    this.restartTimer = setTimeout(() => (this.pendingRestart = this.restart()), RESTART_DELAY_MS);
+  }
+
+  private async restart() {
+    try {
+      // Jobs that the last runner locked as it lost its connection would wait for four hours.
+      const workerIds = [this.workerPoolId];
+      await this.pool.query('select graphile_worker.force_unlock_workers($1)', [workerIds]);
+      await this.start();
+    } catch (error) {
+      this.log.warn({ err: error }, 'Restarting the job runner failed');
+      this.scheduleRestart();
+    }
   }
 }
 

@@ -11,14 +11,17 @@ export interface Mailer {
   send(message: MailMessage): Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 8000;
+const DEFAULT_TIMEOUT_MS = 8000;
 
-export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+export function createSmtpMailer(
+  config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Mailer {
   const transport = nodemailer.createTransport({
     url: config.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async send(message) {
