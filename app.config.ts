@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
 import packageJson from './package.json';
@@ -8,6 +9,26 @@ const ALARM_RED = '#D91A1A';
 /** Apple grants this entitlement per developer account; a build without the grant fails to sign. */
 const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 const usageTexts = englishTexts.ios;
+/** Not all of `/app/`: the portal's sign-in ends at `/app/auth-callback` and must stay in the browser. */
+const SHARE_LINK_PATH = '/app/brigades/';
+
+/** Both systems verify a link against the server, and only over HTTPS. */
+function getLinkHost(apiUrl = ''): string | undefined {
+  return apiUrl.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+}
+
+/** With a source map, Hermes leaves 1.2 MB of debug tables out of the bundle, as on Android. */
+const withIosSourceMap: ConfigPlugin = (expoConfig) =>
+  withXcodeProject(expoConfig, (mod) => {
+    mod.modResults.addBuildProperty(
+      'SOURCEMAP_FILE',
+      '"$(PROJECT_DIR)/main.jsbundle.map"',
+      'Release',
+    );
+    return mod;
+  });
+
+const linkHost = getLinkHost(process.env.EXPO_PUBLIC_API_URL);
 
 const config: ExpoConfig = {
   name: 'Zastęp',
@@ -23,7 +44,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
@@ -36,6 +57,16 @@ const config: ExpoConfig = {
     allowBackup: false,
     permissions: ['ACCESS_NOTIFICATION_POLICY', 'POST_NOTIFICATIONS', 'VIBRATE'],
     blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, pathPrefix: SHARE_LINK_PATH },
+          },
+        ]
+      : undefined,
   },
   plugins: [
     [
@@ -83,4 +114,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withIosSourceMap(config);

@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@fortawesome/react-native-fontawesome',
   '@shopify/flash-list',
   'gifted-charts-core',
   'supercluster',

@@ -8,13 +8,16 @@ const { resolve: resolveModule } = createRequire(import.meta.url);
 export function startMetro(settings: DevSettings) {
   const nodeArguments = ['--require', resolveModule('./node-20-polyfill.cjs')];
   const expoArguments = ['start', 'dev/app', '--dev-client', '--web', `--port=${settings.appPort}`];
-  // EXPO_OFFLINE rules out --localhost and --lan, so the variable selects the advertised host.
+  // Without --localhost, Metro listens on every interface.
+  expoArguments.push(settings.isLanEnabled ? '--lan' : '--localhost');
   const env = {
     ...process.env,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     BROWSER: 'none',
-    REACT_NATIVE_PACKAGER_HOSTNAME: new URL(settings.appUrl).hostname,
+    ...(settings.isLanEnabled && {
+      REACT_NATIVE_PACKAGER_HOSTNAME: new URL(settings.appUrl).hostname,
+    }),
     EXPO_PUBLIC_API_URL: settings.serverUrl,
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
   };

@@ -8,6 +8,7 @@ const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 5_500_000;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|portal|test|e2e)\//;
 
+/** A source map moves the debug tables out of the bytecode, and release builds write one too. */
 function exportBundles(outputDirectory: string) {
   const platformArguments = PLATFORMS.map((platform) => `--platform=${platform}`);
   execFileSync(

@@ -33,6 +33,7 @@ let readOutput: ReturnType<typeof runPrebuild>;
 beforeAll(() => {
   readOutput = runPrebuild('all', {
     IOS_CRITICAL_ALERTS: 'true',
+    EXPO_PUBLIC_API_URL: 'https://zastep.example.org',
     ANDROID_MAPS_API_KEY: 'maps-key',
   });
 }, PREBUILD_TIMEOUT_MS);
@@ -62,6 +63,14 @@ describe('iOS', () => {
 
   test('bundles the siren', () => {
     expect(readOutput('ios/Zastep.xcodeproj/project.pbxproj')).toContain('siren.wav in Resources');
+  });
+
+  test("claims the server's links", () => {
+    expect(readOutput(ENTITLEMENTS_PATH)).toContain('applinks:zastep.example.org');
+  });
+
+  test('compiles the release bundle with a source map, as the size check assumes', () => {
+    expect(readOutput('ios/Zastep.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = ');
   });
 
   test('may receive location updates in the background', () => {
@@ -102,6 +111,12 @@ describe('Android', () => {
 
   test('bundles the siren', () => {
     expect(readOutput('android/app/src/main/res/raw/siren.wav')).toMatch(/^RIFF/);
+  });
+
+  test("claims the server's share links", () => {
+    expect(readManifest()).toMatch(
+      /android:autoVerify="true"[^]*?android:host="zastep.example.org" android:pathPrefix="\/app\/brigades\/"/,
+    );
   });
 
   test('carries the Maps key', () => {

@@ -1,12 +1,19 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
 import type { AlarmDetail } from '@/models/alarm';
 import { recordResponse } from '@/services/responseSender';
 
 import { createMe, USER_ID } from '../../test/accountFixtures';
-import { ALARM_ID, createAlarm, createAlarmMember, createResponse, createSummary } from '../../test/alarmFixtures';
+import {
+  ALARM_ID,
+  createAlarm,
+  createAlarmMember,
+  createResponse,
+  createSummary,
+} from '../../test/alarmFixtures';
 import { NEVER_ANSWERED } from '../../test/fakeApi';
-import { acceptSocket, installFakeSocket } from '../../test/fakeSocket';
+import { acceptSocket, FakeWebSocket, installFakeSocket } from '../../test/fakeSocket';
 import { renderScreen } from '../../test/renderScreen';
 import { AlarmRuntime } from './AlarmRuntime';
 
@@ -24,6 +31,8 @@ async function startRuntime(alarms: AlarmDetail[] = []) {
   return { ...view, ...(await acceptSocket(alarms)) };
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('takeover', () => {
   test.each([
     ['a commander raised', createAlarm()],
@@ -39,7 +48,10 @@ describe('takeover', () => {
   test.each([
     ['raised', { createdBy: USER_ID }],
     ['answered', { responses: [createResponse(USER_ID)] }],
-    ['is unavailable for', { members: [createAlarmMember(USER_ID, 'Jan', { delivery: 'unavailable' })] }],
+    [
+      'is unavailable for',
+      { members: [createAlarmMember(USER_ID, 'Jan', { delivery: 'unavailable' })] },
+    ],
   ])('does not open an alarm that the user %s', async (_name, overrides) => {
     const { getCurrentRoute } = await startRuntime([createAlarm(overrides)]);
 
@@ -60,7 +72,11 @@ describe('location updates', () => {
   test('stop when the alarm closes', async () => {
     const { sendEvent, backgroundLocation } = await startSharing();
 
-    await sendEvent({ type: 'alarm.closed', alarmId: ALARM_ID, alarm: createAlarm({ status: 'closed' }) });
+    await sendEvent({
+      type: 'alarm.closed',
+      alarmId: ALARM_ID,
+      alarm: createAlarm({ status: 'closed' }),
+    });
 
     expect(backgroundLocation.stop).toHaveBeenCalled();
   });
@@ -86,10 +102,27 @@ describe('location updates', () => {
     const { sendEvent, services } = await startRuntime([createAlarm()]);
     const response = createResponse(USER_ID, { recordedBy: 'anna', sharingEndsAt: null });
 
-    await sendEvent({ type: 'response.updated', alarmId: ALARM_ID, response, summary: createSummary() });
+    await sendEvent({
+      type: 'response.updated',
+      alarmId: ALARM_ID,
+      response,
+      summary: createSummary(),
+    });
 
     expect(services.backgroundLocation?.start).not.toHaveBeenCalled();
   });
+});
+
+test('a return to the app reconnects without waiting for the backoff', async () => {
+  const { socket } = await startRuntime();
+  jest.useFakeTimers();
+  await act(() => socket.closeFromServer(1006));
+
+  await act(() => focusManager.setFocused(false));
+  await act(() => focusManager.setFocused(true));
+  await act(() => jest.advanceTimersByTimeAsync(1));
+
+  expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
 test('registers the device again when its push token changes', async () => {

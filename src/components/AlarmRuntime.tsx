@@ -4,10 +4,12 @@ import { useLocationSharing } from '@/hooks/alarms/useLocationSharing';
 import { usePushHandling } from '@/hooks/alarms/usePushHandling';
 import { usePushSetup } from '@/hooks/alarms/usePushSetup';
 import { useResponseDelivery } from '@/hooks/alarms/useResponseDelivery';
+import { useSessionRecovery } from '@/hooks/useSessionRecovery';
 import { useStationRoutePrefetch } from '@/hooks/guidance/useStationRoute';
 
 /** The parts of dispatch that run whichever screen is open, and when a screen has crashed. */
 export function AlarmRuntime() {
+  useSessionRecovery();
   useAlarmSocket();
   usePushSetup();
   usePushHandling();

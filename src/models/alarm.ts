@@ -27,6 +27,11 @@ export function omitRoster({ members, responses, summary, ...alarm }: AlarmDetai
   return alarm;
 }
 
+export function omitPositions(alarm: AlarmDetail): AlarmDetail {
+  const responses = alarm.responses.map((response) => ({ ...response, lat: null, lng: null }));
+  return { ...alarm, responses };
+}
+
 export function getIncidentPoint({ lat, lng }: Pick<Alarm, 'lat' | 'lng'>) {
   return lat === null || lng === null ? null : { lat, lng };
 }

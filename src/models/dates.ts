@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -13,9 +13,34 @@ export type DateValue = string | number | Date;
 
 const DATE_LOCALES = { pl, en: enGB };
 
-/** The same instant, with getters and date-fns arithmetic in Warsaw time. */
-export function toWarsawDate(value: DateValue): TZDate {
-  return new TZDate(new Date(value).getTime(), TIME_ZONE);
+const HOUR_MS = 60 * 60 * 1000;
+const MARCH_INDEX = 2;
+const OCTOBER_INDEX = 9;
+
+/** Clocks in the EU change at 01:00 UTC on the last Sunday of the month. */
+function getClockChangeTime(year: number, monthIndex: number): number {
+  const lastDayWeekday = new Date(Date.UTC(year, monthIndex, 31)).getUTCDay();
+  return Date.UTC(year, monthIndex, 31 - lastDayWeekday, 1);
+}
+
+/** Computed here because time zone libraries need parts of `Intl` that Hermes does not provide. */
+function getWarsawOffsetMs(instant: Date): number {
+  const year = instant.getUTCFullYear();
+  const isSummerTime =
+    instant.getTime() >= getClockChangeTime(year, MARCH_INDEX) &&
+    instant.getTime() < getClockChangeTime(year, OCTOBER_INDEX);
+  return (isSummerTime ? 2 : 1) * HOUR_MS;
+}
+
+/**
+ * The Warsaw wall-clock time of `value`, for getters, formatting and calendar arithmetic.
+ * The result is not the same instant, so never send or compare its timestamp.
+ * A date derived from an earlier result is already in Warsaw time and is returned unchanged.
+ */
+export function toWarsawDate(value: DateValue): Date {
+  if (value instanceof UTCDateMini) return value;
+  const instant = new Date(value);
+  return new UTCDateMini(instant.getTime() + getWarsawOffsetMs(instant));
 }
 
 /** The Warsaw calendar date of `value` as `yyyy-MM-dd`. */

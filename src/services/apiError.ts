@@ -34,3 +34,8 @@ export function isTransientError(error: unknown): boolean {
   const { status } = toApiError(error);
   return status === undefined || status === 408 || status === 429 || status >= 500;
 }
+
+/** Whether our server gave a final refusal. A proxy's error page has no code and does not count. */
+export function isRefusal(error: unknown): boolean {
+  return !isTransientError(error) && toApiError(error).code !== 'UNKNOWN';
+}

@@ -18,9 +18,13 @@ export function startConnectivityTracking(): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    // The system can start the app in the background, and no event reports the initial state.
+    setFocused(AppState.currentState !== 'background');
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // A suspended app misses network changes, and a stale "offline" would pause every query.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

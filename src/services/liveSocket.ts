@@ -41,8 +41,10 @@ export function openLiveSocket<Message>(options: LiveSocketOptions<Message>) {
     pongTimer = undefined;
   }
 
-  function sendPing() {
-    if (send({ type: 'ping' })) pongTimer ??= setTimeout(() => socket.reconnect(), PONG_TIMEOUT_MS);
+  function sendPing(): boolean {
+    const isOpen = send({ type: 'ping' });
+    if (isOpen) pongTimer ??= setTimeout(() => socket.reconnect(), PONG_TIMEOUT_MS);
+    return isOpen;
   }
 
   socket.onopen = () => send({ type: 'auth', token: options.token });
@@ -60,7 +62,7 @@ export function openLiveSocket<Message>(options: LiveSocketOptions<Message>) {
   return {
     /** Returns false, and drops the message, when the socket is not open. */
     send,
-    /** Tests the connection now instead of at the next interval. */
+    /** Tests the connection now instead of at the next interval. Returns false when it is not open. */
     checkConnection: sendPing,
     close() {
       clearInterval(pingTimer);

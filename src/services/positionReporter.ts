@@ -3,9 +3,10 @@ import { focusManager } from '@tanstack/react-query';
 import type { Coordinates } from '@/models/geo';
 import { sendPosition } from '@/services/alarmService';
 import { sendSocketMessage } from '@/services/alarmSocket';
-import { isTransientError } from '@/services/apiError';
+import { isRefusal } from '@/services/apiError';
 import type { DevicePosition } from '@/services/device/location';
 import { findQueuedResponse, useResponseQueue } from '@/services/local/responseQueue';
+import { getSessionToken } from '@/services/local/sessionStore';
 import {
   revokeExpiredSharing,
   revokeSharing,
@@ -25,7 +26,7 @@ async function sendAlarmPosition(alarmId: string, position: Coordinates): Promis
   try {
     await sendPosition(alarmId, position);
   } catch (error) {
-    if (!isTransientError(error)) revokeSharing(alarmId);
+    if (isRefusal(error)) revokeSharing(alarmId);
   }
 }
 
@@ -34,7 +35,7 @@ export async function reportPosition({ lat, lng, timestamp }: DevicePosition): P
   // In the background nothing else retries a queued response.
   if (useResponseQueue.getState().responses.length > 0) await flushResponseQueue();
   revokeExpiredSharing();
-  if (Date.now() - timestamp > MAX_POSITION_AGE_MS) return;
+  if (!getSessionToken() || Date.now() - timestamp > MAX_POSITION_AGE_MS) return;
 
   const grants = useSharingStore
     .getState()

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
+import { omitPositions, type AlarmDetail } from '@/models/alarm';
 import { isTransientError } from '@/services/apiError';
 
 declare module '@tanstack/react-query' {
@@ -32,11 +36,30 @@ function shouldPersistQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.persist !== false;
 }
 
+/** A phone that is switched off would keep responders' positions after the alarm has closed. */
+function toStoredData([resource, kind]: QueryKey, data: unknown): unknown {
+  if (resource !== 'alarms') return data;
+  if (kind === 'active') return (data as AlarmDetail[]).map(omitPositions);
+  return kind === 'detail' ? omitPositions(data as AlarmDetail) : data;
+}
+
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, data: toStoredData(query.queryKey, query.state.data) },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
 export function createPersistOptions(
   appVersion: string,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'zastep.queryCache' }),
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'zastep.queryCache',
+      serialize: serializeCache,
+    }),
     maxAge: CACHE_MAX_AGE_MS,
     buster: appVersion,
     dehydrateOptions: {

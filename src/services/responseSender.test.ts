@@ -31,6 +31,7 @@ test('keeps separate responses for two alarms', () => {
 test.each([
   ['no answer', NETWORK_FAILURE],
   ['a server failure', failWith(503, 'SERVICE_UNAVAILABLE')],
+  ["a proxy's error page", failWith(404, 'UNKNOWN')],
 ])('keeps the response queued after %s', async (_name, failure) => {
   installFakeApi({ [RESPONSE_ROUTE]: failure });
   recordResponse(alarm, '10');

@@ -1,7 +1,8 @@
 import type { AlarmReference, AlarmResponse, ResponseChoice } from '@/models/alarm';
 import { sendResponse } from '@/services/alarmService';
-import { isTransientError } from '@/services/apiError';
+import { isRefusal } from '@/services/apiError';
 import { dequeueResponse, enqueueResponse, useResponseQueue } from '@/services/local/responseQueue';
+import { getSessionToken } from '@/services/local/sessionStore';
 import { grantSharing, revokeSharing } from '@/services/local/sharingStore';
 
 interface FlushListener {
@@ -19,12 +20,13 @@ export function recordResponse(alarm: AlarmReference, choice: ResponseChoice): v
 
 /** Sends the queue. A response stays queued until the server accepts or refuses it. */
 export async function flushResponseQueue({ onSent, onRefused }: FlushListener = {}): Promise<void> {
+  if (!getSessionToken()) return;
   const requests = useResponseQueue.getState().responses.map(async (response) => {
     try {
       const result = await sendResponse(response);
       onSent?.(result);
     } catch (error) {
-      if (isTransientError(error)) return;
+      if (!isRefusal(error)) return;
       revokeSharing(response.alarmId);
       onRefused?.(error);
     }

@@ -1,11 +1,47 @@
 import type { ApiSchema } from '@/models/api';
-import { httpClient } from '@/services/httpClient';
+import { isRefusal } from '@/services/apiError';
+import { httpClient, publicHttpClient } from '@/services/httpClient';
+import { clearResponseQueue } from '@/services/local/responseQueue';
+import {
+  clearSession,
+  getSessionToken,
+  loadUnrevokedToken,
+  removeUnrevokedToken,
+  saveUnrevokedToken,
+  startSession,
+} from '@/services/local/sessionStore';
+import { revokeAllSharing } from '@/services/local/sharingStore';
 
 export async function fetchMe(): Promise<ApiSchema<'Me'>> {
   return (await httpClient.get<ApiSchema<'Me'>>('/me')).data;
 }
 
-/** Revokes the token, and with it the push registration of this device. */
-export async function revokeSession(): Promise<void> {
-  await httpClient.post('/auth/sign-out');
+export async function signIn(token: string): Promise<void> {
+  // A session whose token was lost never ended, so it may have left these behind.
+  clearResponseQueue();
+  revokeAllSharing();
+  await startSession(token);
+}
+
+/** Revokes `token` and its push registration. Returns false when it may still be valid. */
+async function revokeToken(token: string): Promise<boolean> {
+  const headers = { Authorization: `Bearer ${token}` };
+  return publicHttpClient
+    .post('/auth/sign-out', undefined, { headers })
+    .then(() => true, isRefusal);
+}
+
+/** Always ends the session on this device. Until `isRevoked`, the device can still ring. */
+export async function signOut(): Promise<{ isRevoked: boolean }> {
+  const token = getSessionToken();
+  const isRevoked = token === null || (await revokeToken(token));
+  if (!isRevoked) await saveUnrevokedToken(token);
+  clearSession();
+  return { isRevoked };
+}
+
+/** Completes a sign-out that did not reach the server. */
+export async function retryTokenRevocation(): Promise<void> {
+  const token = await loadUnrevokedToken().catch(() => null);
+  if (token && (await revokeToken(token))) await removeUnrevokedToken();
 }

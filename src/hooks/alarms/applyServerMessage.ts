@@ -1,23 +1,23 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { meKeys } from '@/hooks/useMe';
-import { findResponse, mergeMembers, mergeResponse } from '@/models/alarm';
+import { mergeMembers, mergeResponse, type AlarmResponse } from '@/models/alarm';
 import type { ApiSchema } from '@/models/api';
 import type { ServerMessage } from '@/services/alarmSocket';
 import { findQueuedResponse } from '@/services/local/responseQueue';
 import { revokeSharing, revokeSharingExcept } from '@/services/local/sharingStore';
 
-import { getCachedAlarm, storeActiveAlarms, storeAlarm, updateCachedAlarm } from './alarmCache';
+import { storeActiveAlarms, storeAlarm, updateCachedAlarm } from './alarmCache';
 
 const NOTIFICATIONS_KEY = ['notifications'];
 const INCIDENTS_KEY = ['incidents'];
 
 /** Covers a "Not coming" that another device or a commander recorded for this user. */
-function revokeSharingIfRefused(queryClient: QueryClient, alarmId: string): void {
-  const alarm = getCachedAlarm(queryClient, alarmId);
-  const userId = queryClient.getQueryData<ApiSchema<'Me'>>(meKeys.all)?.id;
-  const ownResponse = alarm && findResponse(alarm, userId);
-  if (ownResponse?.sharingEndsAt === null && !findQueuedResponse(alarmId)) revokeSharing(alarmId);
+function revokeSharingIfRefused(queryClient: QueryClient, response: AlarmResponse): void {
+  const { alarmId, userId, sharingEndsAt } = response;
+  const isOwnResponse = userId === queryClient.getQueryData<ApiSchema<'Me'>>(meKeys.all)?.id;
+  if (isOwnResponse && sharingEndsAt === null && !findQueuedResponse(alarmId))
+    revokeSharing(alarmId);
 }
 
 export function applyServerMessage(queryClient: QueryClient, message: ServerMessage): void {
@@ -40,7 +40,7 @@ export function applyServerMessage(queryClient: QueryClient, message: ServerMess
         ...mergeResponse(alarm, message.response),
         summary: message.summary,
       }));
-      return revokeSharingIfRefused(queryClient, message.alarmId);
+      return revokeSharingIfRefused(queryClient, message.response);
     case 'members.updated':
       return updateCachedAlarm(queryClient, message.alarmId, (alarm) => ({
         ...mergeMembers(alarm, message.members),

@@ -17,13 +17,20 @@ export function useAlarmSocket(): void {
 
   useEffect(() => {
     if (!token || !isOnline || isRestoring) return;
-    const socket = openAlarmSocket(token, {
-      onMessage: (message) => applyServerMessage(queryClient, message),
-      // If the token is revoked, this request answers 401 and ends the session.
-      onRefusal: () => void queryClient.invalidateQueries({ queryKey: meKeys.all }),
-    });
+    const openSocket = () =>
+      openAlarmSocket(token, {
+        onMessage: (message) => applyServerMessage(queryClient, message),
+        // If the token is revoked, this request answers 401 and ends the session.
+        onRefusal: () => void queryClient.invalidateQueries({ queryKey: meKeys.all }),
+      });
+    let socket = openSocket();
     // The system may have dropped the connection of a suspended app without telling it.
-    const unsubscribe = focusManager.subscribe(socket.checkConnection);
+    const unsubscribe = focusManager.subscribe((isFocused) => {
+      if (!isFocused || socket.checkConnection()) return;
+      // A new socket connects at once, while the old one would first wait out its backoff.
+      socket.close();
+      socket = openSocket();
+    });
     return () => {
       unsubscribe();
       socket.close();

@@ -1,7 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import {
@@ -12,10 +12,6 @@ import {
 
 /** True when the system refused to start updates, as it does while location services are off. */
 const useHasStartFailed = create<boolean>(() => false);
-
-function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
 
 /** Runs location updates exactly while a sharing grant exists. */
 export function useLocationSharing(): void {

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useIsSignedIn } from '@/hooks/useSession';
 import type { PushData } from '@/models/alarm';
 import { getOpenAlarmRouteName, openAlarm } from '@/navigation/openAlarm';
 import { openNotificationSubject } from '@/navigation/openNotificationSubject';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import type { PushInteraction } from '@/services/device/push';
+import { getSessionToken, useSessionStore } from '@/services/local/sessionStore';
 import { handlePushReceipt } from '@/services/pushReceipt';
 
 import { alarmKeys } from './alarmCache';
@@ -16,7 +16,7 @@ import { useRespond } from './useRespond';
 export function usePushHandling(): void {
   const { push } = useDeviceServices();
   const queryClient = useQueryClient();
-  const isSignedIn = useIsSignedIn();
+  const isSessionLoaded = useSessionStore((session) => session.isLoaded);
   const respond = useRespond();
 
   const handleReceipt = useEffectEvent((data: PushData) => {
@@ -25,8 +25,9 @@ export function usePushHandling(): void {
     if ('alarmId' in data) void queryClient.invalidateQueries({ queryKey: alarmKeys.active });
   });
 
-  const handleInteraction = useEffectEvent(({ data, choice }: PushInteraction) => {
-    if (data.kind === 'alertTest') return;
+  const handleInteraction = useEffectEvent(({ data, choice, leavesAppClosed }: PushInteraction) => {
+    // Dropped rather than kept for later, when someone else may have signed in.
+    if (!getSessionToken() || data.kind === 'alertTest') return;
     if (data.kind === 'notification') {
       return openNotificationSubject({ ...data, kind: data.notificationKind });
     }
@@ -34,17 +35,17 @@ export function usePushHandling(): void {
     void handlePushReceipt(data);
     if (choice) respond(alarm, choice);
 
-    // On Android "Not coming" leaves the app closed, so it must not queue a screen.
-    if (choice === 'no' && !getOpenAlarmRouteName(alarm.id)) return;
+    // A screen opened now would appear only at the next launch, long after the alarm.
+    if (leavesAppClosed && !getOpenAlarmRouteName(alarm.id)) return;
     openAlarm(data.kind === 'alarm' && !choice ? 'Alarm' : 'LiveAlarm', alarm);
   });
 
   useEffect(() => {
-    if (!push || !isSignedIn) return;
+    if (!push || !isSessionLoaded) return;
     const removers = [
       push.onReceive((data) => handleReceipt(data)),
       push.onInteraction((interaction) => handleInteraction(interaction)),
     ];
     return () => removers.forEach((removeListener) => removeListener());
-  }, [push, isSignedIn]);
+  }, [push, isSessionLoaded]);
 }

@@ -1,13 +1,19 @@
 import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction } from '@/components/ui';
-import { useSaveMutation } from '@/hooks/useSaveMutation';
+import { Button, confirmAction, showToast } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const signOut = useSaveMutation({ mutationFn: useSession().signOut });
+  const signOut = useMutation({
+    mutationFn: useSession().signOut,
+    networkMode: 'always',
+    onSuccess: ({ isRevoked }) => {
+      if (!isRevoked) showToast({ message: t('menu.signOut.unconfirmed'), tone: 'warning' });
+    },
+  });
 
   async function confirmSignOut() {
     const isConfirmed = await confirmAction({
@@ -20,6 +26,12 @@ export function SignOutButton() {
   }
 
   return (
-    <Button variant="dangerTonal" icon={faRightFromBracket} label={t('menu.signOut.action')} loading={signOut.isPending} onPress={confirmSignOut} />
+    <Button
+      variant="dangerTonal"
+      icon={faRightFromBracket}
+      label={t('menu.signOut.action')}
+      loading={signOut.isPending}
+      onPress={confirmSignOut}
+    />
   );
 }

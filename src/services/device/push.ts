@@ -21,6 +21,8 @@ export interface PushInteraction {
   data: PushData;
   /** The button that was pressed; absent for a tap on the notification itself. */
   choice?: ResponseChoice;
+  /** True for a button that acts without bringing the app to the front. */
+  leavesAppClosed?: boolean;
 }
 
 /** Each `on…` method returns the function that removes the listener. */

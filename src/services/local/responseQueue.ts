@@ -22,7 +22,11 @@ export const useResponseQueue = create<ResponseQueue>()(
   persist((): ResponseQueue => ({ responses: [] }), createStoreOptions('responseQueue')),
 );
 
-onSessionEnd(() => useResponseQueue.setState({ responses: [] }));
+export function clearResponseQueue(): void {
+  useResponseQueue.setState({ responses: [] });
+}
+
+onSessionEnd(clearResponseQueue);
 
 export function enqueueResponse(alarmId: string, choice: ResponseChoice): void {
   const response = { alarmId, choice, respondedAt: new Date().toISOString() };

@@ -15,14 +15,19 @@ const PERSISTED_STORES = [
   useSavedAreaStore,
 ];
 
+let runningRestore: Promise<unknown> | undefined;
+
 /**
  * Loads whatever is not loaded yet, at app start and in background tasks.
  * Unreadable storage leaves the defaults in place, because the public map must still open.
  */
 export async function restoreLocalState(secureStorage: SecureStorage): Promise<void> {
   const unloadedStores = PERSISTED_STORES.filter(({ persist }) => !persist.hasHydrated());
-  await Promise.allSettled([
+  // The app and a task can start together. A second load would overwrite what the first caller
+  // has written in the meantime, such as a queued response.
+  runningRestore ??= Promise.allSettled([
     restoreSession(secureStorage),
     ...unloadedStores.map(({ persist }) => persist.rehydrate()),
-  ]);
+  ]).finally(() => (runningRestore = undefined));
+  await runningRestore;
 }

@@ -21,7 +21,11 @@ export const useSharingStore = create<SharingState>()(
   persist((): SharingState => ({ grants: [] }), createStoreOptions('locationSharing')),
 );
 
-onSessionEnd(() => useSharingStore.setState({ grants: [] }));
+export function revokeAllSharing(): void {
+  useSharingStore.setState({ grants: [] });
+}
+
+onSessionEnd(revokeAllSharing);
 
 function removeGrants(shouldRemove: (grant: SharingGrant) => boolean): void {
   const { grants } = useSharingStore.getState();

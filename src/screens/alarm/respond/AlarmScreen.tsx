@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppText, Button, Icon, Notice, QueryView, Stack } from '@/components/ui';
 import { createStyles, sizes, spacing, ThemeProvider } from '@/constants/theme';
 import { useAlarm, useOwnChoice } from '@/hooks/alarms/useAlarm';
@@ -53,12 +54,15 @@ function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
 
   return (
     <SafeAreaView edges={['bottom']} style={styles.screen}>
-      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
-        <AlarmHeadline alarm={alarm} onClose={navigation.goBack} />
-        <View style={[styles.column, styles.grow, styles.details]}>
-          <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
-        </View>
-      </ScrollView>
+      {/* The buttons stay usable if the details fail to render. */}
+      <ErrorBoundary>
+        <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+          <AlarmHeadline alarm={alarm} onClose={navigation.goBack} />
+          <View style={[styles.column, styles.grow, styles.details]}>
+            <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
+          </View>
+        </ScrollView>
+      </ErrorBoundary>
       {alarm?.status === 'closed' && (
         <View style={[styles.column, styles.footer]}>
           <Notice title={t('alarm.closed.title')} message={t('alarm.closed.message')} />

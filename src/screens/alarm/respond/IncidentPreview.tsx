@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppMap } from '@/components/map';
 import { AppText } from '@/components/ui';
 import { radii } from '@/constants/theme';
@@ -23,12 +24,14 @@ export function IncidentPreview({ alarm }: { alarm: Alarm }) {
       {alarm.description !== '' && <AppText weight="medium">{alarm.description}</AppText>}
       {incident ? (
         <View style={styles.map}>
-          <AppMap
-            label={t('alarm.map.incident')}
-            target={{ lat: incident.lat, lng: incident.lng, zoom }}
-            markers={alarm.isApproximate ? [incident] : [...waterSources, incident]}
-            isInteractive={false}
-          />
+          <ErrorBoundary fallback={null}>
+            <AppMap
+              label={t('alarm.map.incident')}
+              target={{ lat: incident.lat, lng: incident.lng, zoom }}
+              markers={alarm.isApproximate ? [incident] : [...waterSources, incident]}
+              isInteractive={false}
+            />
+          </ErrorBoundary>
         </View>
       ) : (
         <AppText color="textSecondary">{t('alarm.respond.detailsAtStation')}</AppText>

@@ -3,14 +3,16 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { parsePushData } from '@/models/alarm';
+import { isResponseChoice, parsePushData } from '@/models/alarm';
 import { restoreLocalState } from '@/services/local/restoreLocalState';
+import { getSessionToken } from '@/services/local/sessionStore';
 import { useSharingStore } from '@/services/local/sharingStore';
 import { POSITION_INTERVAL_MS, reportPosition } from '@/services/positionReporter';
 import { handlePushReceipt } from '@/services/pushReceipt';
 import { flushResponseQueue, recordResponse } from '@/services/responseSender';
 
 import { toDevicePosition } from '../location';
+import { opensApp } from './notificationSetup';
 import { LOCATION_TASK_NAME, phoneBackgroundLocation } from './phoneBackgroundLocation';
 import { phonePush } from './phonePush';
 import { phoneSecureStorage } from './phoneSecureStorage';
@@ -41,19 +43,31 @@ function parseRawContent(content: object) {
   return typeof json === 'string' ? parsePushData(JSON.parse(json)) : undefined;
 }
 
-/** Android runs it for every push and every button. Only "Not coming" leaves the app closed. */
+/** Records the choice here, so that it reaches the server even if the app then fails to open. */
+async function handleButtonPress({
+  actionIdentifier: choice,
+  notification,
+}: Notifications.NotificationResponse): Promise<void> {
+  const data = parseRawContent(notification.request.content);
+  if (data?.kind !== 'alarm' || !isResponseChoice(choice) || !getSessionToken()) return;
+  recordResponse({ id: data.alarmId, createdAt: data.alarmCreatedAt }, choice);
+  // Otherwise the app would apply the button again whenever it is next opened.
+  if (!opensApp(choice)) Notifications.clearLastNotificationResponse();
+  await phonePush.dismissAlarm(data.alarmId);
+}
+
+/** Android runs it for every push, and for a button pressed while the app is not in front. */
 async function runNotificationTask(payload: Notifications.NotificationTaskPayload): Promise<void> {
   await restoreLocalState(phoneSecureStorage);
 
-  if (!('actionIdentifier' in payload)) {
+  if ('actionIdentifier' in payload) {
+    await handleButtonPress(payload);
+  } else {
     const data = parseRawContent(payload.data);
     if (data) await handlePushReceipt(data);
-  } else if (payload.actionIdentifier === 'no') {
-    const data = parseRawContent(payload.notification.request.content);
-    if (data?.kind !== 'alarm') return;
-    recordResponse({ id: data.alarmId, createdAt: data.alarmCreatedAt }, 'no');
-    await Promise.all([phonePush.dismissAlarm(data.alarmId), flushResponseQueue()]);
   }
+  // Also after a push: in a closed app nothing else retries a "Not coming" chosen offline.
+  await flushResponseQueue();
   await stopUpdatesWithoutGrants();
 }
 

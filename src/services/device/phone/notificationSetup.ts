@@ -28,13 +28,16 @@ export function setAlarmChannel(): Promise<Notifications.NotificationChannel | n
   });
 }
 
+/** Location sharing can start only in the foreground, and iOS runs no task for a button. */
+export function opensApp(choice: ResponseChoice): boolean {
+  return choice !== 'no' || Platform.OS === 'ios';
+}
+
 function createAction(choice: ResponseChoice): Notifications.NotificationAction {
-  // Location sharing can start only in the foreground, and iOS runs no task for a button.
-  const opensAppToForeground = choice !== 'no' || Platform.OS === 'ios';
   return {
     identifier: choice,
     buttonTitle: i18n.t(`alarm.choice.${choice}`),
-    options: { opensAppToForeground, isDestructive: choice === 'no' },
+    options: { opensAppToForeground: opensApp(choice), isDestructive: choice === 'no' },
   };
 }
 

@@ -10,7 +10,7 @@ import {
   openBatterySettings,
   requestAlertPermission,
 } from './alertPermissions';
-import { configureNotifications } from './notificationSetup';
+import { configureNotifications, opensApp } from './notificationSetup';
 
 function toPushToken({ data }: Notifications.DevicePushToken): PushToken {
   return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
@@ -53,7 +53,8 @@ export const phonePush: PushService = {
       Notifications.clearLastNotificationResponse();
       const data = getPushData(notification);
       const choice = isResponseChoice(actionIdentifier) ? actionIdentifier : undefined;
-      if (data) listener({ data, choice });
+      const leavesAppClosed = choice !== undefined && !opensApp(choice);
+      if (data) listener({ data, choice, leavesAppClosed });
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

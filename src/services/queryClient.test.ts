@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { storeAlarm } from '@/hooks/alarms/alarmCache';
+
+import { createAlarm, createResponse } from '../../test/alarmFixtures';
+import { createPersistOptions, createQueryClient } from './queryClient';
+
+test("stores an alarm without the responders' positions", async () => {
+  const queryClient = createQueryClient();
+  const response = createResponse('responder-1', { lat: 50.98765, lng: 17.54321 });
+  storeAlarm(queryClient, createAlarm({ responses: [response] }));
+
+  await persistQueryClientSave({ queryClient, ...createPersistOptions('1.0.0') });
+
+  const storedCache = await AsyncStorage.getItem('zastep.queryCache');
+  expect(storedCache).toContain('responder-1');
+  expect(storedCache).not.toMatch(/50\.98765|17\.54321/);
+});
