@@ -8,7 +8,7 @@ import { createCircle } from '../../../dev/sample-region/shapes.ts';
 import { parsePoints } from '../../../dev/sample-region/vectors.ts';
 import { createUser } from '../../../dev/server/factories.ts';
 import type { Tags } from '../../src/modules/osm/elements.ts';
-import type { Route } from '../../src/modules/routing/schemas.ts';
+import { routeSchema } from '../../src/modules/routing/schemas.ts';
 import { importExtract } from '../support/import-extract.ts';
 import { useTestServer } from '../support/test-server.ts';
 
@@ -54,7 +54,7 @@ function requestRoute(from: Vector, to: Vector, parameters = '') {
 async function getRoute(from: Vector, to: Vector, parameters = '') {
   const response = await requestRoute(from, to, parameters);
   expect(response.statusCode).toBe(200);
-  return response.json<Route>();
+  return routeSchema.parse(response.json());
 }
 
 beforeAll(async () => {
@@ -136,6 +136,12 @@ describe('GET /route', () => {
     const route = await getRoute([0, -500], [50, -1150]);
     expect(route.destinationGapMeters).toBeGreaterThan(100);
     expect(route.destinationGapMeters).toBeLessThan(200);
+  });
+
+  it('starts on another road when the nearest one is cut off', async () => {
+    const route = await getRoute([50, -1150], [0, -500]);
+    expect(route.originGapMeters).toBeGreaterThan(100);
+    expect(route.destinationGapMeters).toBe(0);
   });
 
   it('refuses a destination outside the imported area', async () => {

@@ -9,6 +9,12 @@ export interface RouteRequest {
   heading?: number;
 }
 
+/** The route may start and end on any road within this many metres. With 0, on the nearest one. */
+export interface SnapRadii {
+  origin: number;
+  destination: number;
+}
+
 /** A heavy tanker engine, in tonnes and metres. */
 const FIRE_ENGINE_SIZE = { weight: 16, axle_load: 9, height: 3.3, width: 2.5, length: 8 };
 
@@ -32,26 +38,30 @@ const COSTINGS = {
   car: { costing: 'auto', costing_options: { auto: { use_tracks: 0.3, use_ferry: 0 } } },
 };
 
-/** With `radius`, the route may end on any road within that many metres of the destination. */
-function createQuery({ from, to, vehicle, heading }: RouteRequest, radius: number) {
+function createQuery({ from, to, vehicle, heading }: RouteRequest, radii?: SnapRadii) {
   return {
     ...COSTINGS[vehicle],
     locations: [
-      { lat: from.lat, lon: from.lng, heading: heading && Math.round(heading) },
-      { lat: to.lat, lon: to.lng, radius },
+      {
+        lat: from.lat,
+        lon: from.lng,
+        heading: heading && Math.round(heading),
+        radius: radii?.origin,
+      },
+      { lat: to.lat, lon: to.lng, radius: radii?.destination },
     ],
   };
 }
 
-export function createRouteQuery(request: RouteRequest, radius = 0) {
+export function createRouteQuery(request: RouteRequest, radii?: SnapRadii) {
   return {
-    ...createQuery(request, radius),
+    ...createQuery(request, radii),
     format: 'osrm',
     shape_format: 'geojson',
     directions_type: 'maneuvers',
   };
 }
 
-export function createDurationQuery(request: RouteRequest, radius = 0) {
-  return { ...createQuery(request, radius), directions_type: 'none' };
+export function createDurationQuery(request: RouteRequest, radii?: SnapRadii) {
+  return { ...createQuery(request, radii), directions_type: 'none' };
 }
