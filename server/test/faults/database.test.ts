@@ -104,9 +104,10 @@ describe('after an outage', () => {
     await expectAlarmsToWork(server);
   });
 
+  // The triggers are the job's payload and the name of graphile-worker's prepared statement.
   it.each([
     ['its reply to the runner was lost', 'lost-in-transit'],
-    ['its result could not be recorded at first', 'delete from "graphile_worker"'],
+    ['its result could not be recorded at first', 'complete_job'],
   ])('a job is completed although %s', async (_description, dropTrigger) => {
     proxy.dropTrigger = dropTrigger;
     await deleteExpiredSignInDataJob.enqueue(directDatabase, { marker: 'lost-in-transit' });
