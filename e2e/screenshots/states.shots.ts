@@ -98,7 +98,7 @@ for (const [name, { path, pathGlob, emptyKey }] of Object.entries(SCREENS)) {
 
     await page.context().setOffline(false);
     await forceError(page, pathGlob);
-    await page.reload();
+    await page.goto(`/app/${path}`);
     const retryButton = page.getByRole('button', { name: translate('ui.retry') }).last();
     await retryButton.waitFor();
     await captureScreen(page, `${name}-error`);

@@ -29,7 +29,8 @@ test('crew', async ({ openApp }) => {
   await captureAfterPress(page, translate('unit.medical.add'), 'medical-form');
   await goBack(page);
   await captureAfterPress(page, translate('unit.expiry.expired'), 'qualification-form');
-  await captureAfterPress(page, translate('ui.delete'), 'delete-confirmation');
+  await page.getByRole('button', { name: translate('ui.delete'), exact: true }).click();
+  await captureScreen(page, 'delete-confirmation');
 });
 
 test('vehicles and marks', async ({ openApp }) => {

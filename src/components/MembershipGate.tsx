@@ -3,7 +3,7 @@ import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen } from '@/components/ui';
+import { EmptyState, PageTitle, QueryView, Screen } from '@/components/ui';
 import { ActiveMembershipContext, useMembershipSelection } from '@/hooks/useActiveMembership';
 import { useMe } from '@/hooks/useMe';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -49,7 +49,7 @@ function JoinPrompt({ me }: { me: ApiSchema<'Me'> }) {
 }
 
 /** Renders its children for an active member, and remounts them when the brigade changes. */
-export function MembershipGate({ children }: PropsWithChildren) {
+export function MembershipGate({ title, children }: PropsWithChildren<{ title?: string }>) {
   const isSignedIn = useIsSignedIn();
   const meQuery = useMe();
   const { selectedMembership: membership } = useMembershipSelection();
@@ -58,17 +58,18 @@ export function MembershipGate({ children }: PropsWithChildren) {
     () => (userId && membership ? { userId, membership } : null),
     [userId, membership],
   );
+  const header = title ? <PageTitle title={title} /> : null;
 
   if (!isSignedIn) {
     return (
-      <Screen>
+      <Screen header={header}>
         <SignInPrompt />
       </Screen>
     );
   }
   if (!context) {
     return (
-      <Screen onRefresh={meQuery.refetch}>
+      <Screen header={header} onRefresh={meQuery.refetch}>
         <QueryView query={meQuery}>{(me) => <JoinPrompt me={me} />}</QueryView>
       </Screen>
     );

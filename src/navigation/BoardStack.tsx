@@ -1,4 +1,5 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { MembershipGate } from '@/components/MembershipGate';
 import { BoardItemFormScreen } from '@/screens/board/BoardItemFormScreen';
@@ -32,8 +33,9 @@ export const boardScreens = (
 );
 
 export function BoardStack() {
+  const { t } = useTranslation();
   return (
-    <MembershipGate>
+    <MembershipGate title={t('common.tabs.board')}>
       <Stack.Navigator {...stackDefaults}>{boardScreens}</Stack.Navigator>
     </MembershipGate>
   );

@@ -1,4 +1,5 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { MembershipGate } from '@/components/MembershipGate';
 import { IncidentScreen } from '@/screens/incidents/details/IncidentScreen';
@@ -37,8 +38,9 @@ export const incidentsScreens = (
 );
 
 export function IncidentsStack() {
+  const { t } = useTranslation();
   return (
-    <MembershipGate>
+    <MembershipGate title={t('common.tabs.incidents')}>
       <Stack.Navigator {...stackDefaults}>{incidentsScreens}</Stack.Navigator>
     </MembershipGate>
   );

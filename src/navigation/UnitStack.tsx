@@ -1,4 +1,5 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { MembershipGate } from '@/components/MembershipGate';
 import { IntakeKeysScreen } from '@/screens/alarm/intake/IntakeKeysScreen';
@@ -85,8 +86,9 @@ export const unitScreens = (
 );
 
 export function UnitStack() {
+  const { t } = useTranslation();
   return (
-    <MembershipGate>
+    <MembershipGate title={t('common.tabs.unit')}>
       <Stack.Navigator {...stackDefaults}>{unitScreens}</Stack.Navigator>
     </MembershipGate>
   );

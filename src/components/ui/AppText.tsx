@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
+  MAX_FONT_SCALES,
   typography,
   useTheme,
   type ColorName,
@@ -31,11 +32,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLargeVariant = variant === 'display' || variant === 'title';
 
   return (
     <Text
-      maxFontSizeMultiplier={isLargeVariant ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
         { color: tint ?? colors[color], textAlign: align },

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
-import { createStyles, radii, sizes, spacing, useTheme, type ColorName } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, radii, sizes, spacing, useTheme, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -46,6 +47,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
+  const isLargeText = useIsLargeText();
   const isLarge = size === 'large';
 
   return (
@@ -65,11 +67,12 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!loading && icon && <Icon icon={icon} color={color} size={isLarge ? 20 : 17} />}
+      {!loading && icon && !(fill && isLargeText) && <Icon icon={icon} color={color} size={isLarge ? 20 : 17} />}
       <AppText
         variant={isLarge ? 'rowTitle' : 'label'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={fill ? MAX_FIXED_FONT_SCALE : MAX_FONT_SCALES.rowTitle}
         style={styles.label}
       >
         {label}

@@ -2,7 +2,7 @@ import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircl
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing, useTheme } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, radii, spacing, useTheme } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AppText } from './AppText';
@@ -17,7 +17,7 @@ export function OfflineBanner({ message }: { message?: string }) {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon icon={faPlugCircleXmark} size={16} tint={tones.neutral.text} />
-      <AppText variant="meta" tint={tones.neutral.text} style={styles.message}>
+      <AppText variant="meta" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} tint={tones.neutral.text} style={styles.message}>
         {message ?? t('ui.offline.banner')}
       </AppText>
     </View>

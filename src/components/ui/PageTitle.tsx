@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Longer titles use the section size, so that a brigade's full name fits on two lines. */
+/** Longer titles use the section size, so that a brigade's full name fits on three lines. */
 const MAX_LARGE_TITLE_LENGTH = 22;
 
 interface PageTitleProps {
@@ -25,7 +25,7 @@ export function PageTitle({ title, actions, onPress, pressLabel = title }: PageT
     <AppText
       variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
       role="heading"
-      numberOfLines={2}
+      numberOfLines={3}
       style={styles.text}
     >
       {title}

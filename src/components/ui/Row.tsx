@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -50,10 +51,16 @@ export function Row({
   label = [title, subtitle, value].filter(Boolean).join(', '),
   children,
 }: RowProps) {
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <AppText variant="meta" color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} size={20} color={destructive ? 'danger' : 'accent'} />}
+      {icon && !isLargeText && <Icon icon={icon} size={20} color={destructive ? 'danger' : 'accent'} />}
       <View style={styles.text}>
         <AppText
           variant={emphasized ? 'rowTitle' : 'body'}
@@ -67,13 +74,10 @@ export function Row({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
         {children}
       </View>
-      {value ? (
-        <AppText variant="meta" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {checked && <Icon icon={faCheck} color="accent" />}
       {chevron && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
@@ -104,6 +108,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
   disabled: { opacity: 0.45 },
 });

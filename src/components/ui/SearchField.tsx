@@ -4,7 +4,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
-import { createStyles, fontFamilies, radii, sizes, spacing, useTheme } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, fontFamilies, radii, sizes, spacing, useTheme } from '@/constants/theme';
 
 import { GlassSurface } from './GlassSurface';
 import { Icon } from './Icon';
@@ -45,7 +45,7 @@ export function SearchField({ floating, loading, leading, ...inputProps }: Searc
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
         onFocus={(event) => {

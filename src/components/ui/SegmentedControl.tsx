@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="meta"
                 weight="semibold"
                 color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
+                align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
                 {option.label}
               </AppText>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import type { IconDefinition } from './Icon';
@@ -30,7 +30,7 @@ export function StackHeader({ title, actions, onBack, backIcon = faArrowLeft }: 
         label={t('ui.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText variant="rowTitle" role="heading" numberOfLines={2} style={styles.title}>
+      <AppText variant="rowTitle" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.title}>
         {title}
       </AppText>
       {actions}

@@ -28,7 +28,7 @@ export function SummaryStrip({ items, unknownLabel = '—' }: SummaryStripProps)
           accessible
           style={[
             styles.item,
-            !isStacked && styles.rowItem,
+            isStacked ? styles.stackedItem : styles.rowItem,
             !isStacked && index > 0 && styles.separated,
           ]}
         >
@@ -68,9 +68,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   row: { flexDirection: 'row' },
-  column: { gap: spacing.md },
+  column: { gap: spacing.xs },
   item: { paddingHorizontal: spacing.xs },
   unknown: { paddingVertical: 3.5 },
+  stackedItem: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
   rowItem: { flex: 1 },
   separated: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

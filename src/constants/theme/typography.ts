@@ -19,5 +19,20 @@ export const typography = {
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
 };
 
+/** Text grows with the system setting until its longest Polish words would break on a phone. */
+export const MAX_FONT_SCALES = {
+  display: 1.2,
+  title: 1.3,
+  section: 1.6,
+  rowTitle: 1.7,
+  body: 2,
+  label: 2,
+  meta: 2,
+  caption: 2,
+} satisfies Record<TextVariant, number>;
+
+/** For headers, bars and controls that share a line, none of which scrolls. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
+
 export type FontWeightName = keyof typeof fontFamilies;
 export type TextVariant = keyof typeof typography;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, showActionMenu, Stack, Touchable } from '@/components/ui';
-import { createStyles, incidentClassColors, sizes, spacing } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, incidentClassColors, sizes, spacing } from '@/constants/theme';
 import { useActiveAlarms } from '@/hooks/alarms/useAlarm';
 import { useMe } from '@/hooks/useMe';
 import { findResponse, type AlarmDetail } from '@/models/alarm';
@@ -59,10 +59,10 @@ export function ActiveAlarmBar() {
       >
         <Icon icon={faBell} color="onFill" size={20} />
         <Stack gap="none" fill>
-          <AppText variant="meta" weight="bold" color="onFill" numberOfLines={1}>
+          <AppText variant="meta" weight="bold" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
             {title}
           </AppText>
-          <AppText variant="caption" color="onFill" numberOfLines={1}>
+          <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
             {subtitle}
           </AppText>
         </Stack>
@@ -71,7 +71,7 @@ export function ActiveAlarmBar() {
           weight="semibold"
           color="onFill"
           tabular
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           <ElapsedTime since={shownAlarm.createdAt} />
         </AppText>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText, Stack, Touchable } from '@/components/ui';
-import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import type { ResponseChoice } from '@/models/alarm';
 
 const TIMED_CHOICES = ['5', '10', '15'] as const;
@@ -33,7 +33,7 @@ export function ResponsePad({ selectedChoice, onChoose }: ResponsePadProps) {
             {...getButtonProps(choice, [styles.timed, !isCompact && styles.tall])}
           >
             <AppText variant="title" color="onFill">{`≤${choice}`}</AppText>
-            <AppText variant="label" color="onFill" maxFontSizeMultiplier={1.4}>
+            <AppText variant="label" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {t('alarm.minuteUnit')}
             </AppText>
           </Touchable>
@@ -41,7 +41,7 @@ export function ResponsePad({ selectedChoice, onChoose }: ResponsePadProps) {
       </Stack>
       <Stack direction="row" gap="sm" align="stretch">
         <Touchable {...getButtonProps('later', styles.later)}>
-          <AppText variant="rowTitle" weight="bold" align="center" maxFontSizeMultiplier={1.4}>
+          <AppText variant="rowTitle" weight="bold" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t('alarm.choice.later')}
           </AppText>
         </Touchable>
@@ -51,7 +51,7 @@ export function ResponsePad({ selectedChoice, onChoose }: ResponsePadProps) {
             weight="bold"
             align="center"
             color="danger"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {t('alarm.choice.no')}
           </AppText>

@@ -1,6 +1,7 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState, ListFooter, QueryView, useRefreshControl } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
@@ -39,6 +40,7 @@ export function BoardItemList() {
           showsVerticalScrollIndicator={false}
           refreshControl={refreshControl}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          contentContainerStyle={styles.content}
           ListEmptyComponent={emptyState}
           ListFooterComponent={<ListFooter query={query} />}
         />
@@ -46,3 +48,5 @@ export function BoardItemList() {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton, Stack } from '@/components/ui';
-import { createStyles, incidentClassColors, sizes, spacing } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, incidentClassColors, sizes, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Alarm } from '@/models/alarm';
 
@@ -23,8 +24,9 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
   const styles = useStyles();
   const title = alarm?.type ?? t('alarm.title');
   const isNarrow = useIsNarrowWindow();
-  // A narrow window and a long text each take one step down, to keep the address in view.
-  const reductionCount = Number(isNarrow) + Number(title.length > LONG_TYPE_LENGTH);
+  const isLargeText = useIsLargeText();
+  // Little room and a long title each take one step down, to keep the address in view.
+  const reductionCount = Number(isNarrow || isLargeText) + Number(title.length > LONG_TYPE_LENGTH);
   const isClosed = alarm?.status === 'closed';
 
   return (
@@ -36,11 +38,11 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
         <Stack direction="row" gap="sm" style={styles.topRow}>
           <Icon icon={faBell} color="onFill" size={20} />
           <Stack gap="none" fill>
-            <AppText variant="label" color="onFill">
+            <AppText variant="label" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {alarm?.brigade.name}
             </AppText>
             {alarm && (
-              <AppText variant="meta" color="onFill" tabular>
+              <AppText variant="meta" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} tabular>
                 {formatTime(alarm.createdAt)}
                 {!isClosed && (
                   <>
@@ -60,7 +62,7 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
           />
         </Stack>
         {alarm?.isTest && (
-          <AppText variant="section" color="onFill">
+          <AppText variant="section" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t('alarm.test').toUpperCase()}
           </AppText>
         )}
@@ -68,7 +70,7 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
           {title}
         </AppText>
         {alarm && (
-          <AppText variant={ADDRESS_VARIANTS[reductionCount]} weight="semibold" color="onFill">
+          <AppText variant={ADDRESS_VARIANTS[reductionCount]} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} weight="semibold" color="onFill">
             {alarm.address || t('alarm.noAddress')}
           </AppText>
         )}

@@ -28,7 +28,7 @@ export function IncidentResponses({ responses }: Pick<ApiSchema<'Incident'>, 're
               key={id}
               person={person}
               subtitle={formatTime(respondedAt)}
-              trailing={<Chip tone={CHOICE_TONES[choice]} label={t(`alarm.choice.${choice}`)} />}
+              trailing={<Chip size="small" tone={CHOICE_TONES[choice]} label={t(`alarm.choice.${choice}`)} />}
             />
           ))}
         </RowGroup>

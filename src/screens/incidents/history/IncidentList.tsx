@@ -75,7 +75,8 @@ export function IncidentList({ filter, Table }: IncidentListProps) {
                 </>
               );
             }}
-            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+          maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
             onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
@@ -96,5 +97,6 @@ export function IncidentList({ filter, Table }: IncidentListProps) {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   month: { paddingTop: spacing.lg, paddingBottom: spacing.xxs },
 });

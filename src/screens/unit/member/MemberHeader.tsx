@@ -21,8 +21,10 @@ export function MemberHeader({ member }: { member: MemberDetails }) {
 
   return (
     <Stack>
-      <Stack align="center" gap="sm">
+      <Stack gap="sm">
+        <Stack align="center">
         <Avatar size={80} name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
+        </Stack>
         <Stack gap="xxs">
           <AppText variant="section" align="center" role="heading">
             {displayName}
