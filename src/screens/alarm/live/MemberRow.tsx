@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { MarkBadge } from '@/components/MarkBadge';
 import { AppText, Avatar, Chip, Stack, Touchable } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, sizes, spacing } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
@@ -66,7 +66,9 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
         size={isNarrow ? 32 : 44}
       />
       <Stack gap="xxs" fill>
-        <AppText variant="label">{displayName}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.section}>
+          {displayName}
+        </AppText>
         <MemberBadges entry={entry} />
         {note && (
           <AppText variant="caption" color={note.color}>
@@ -81,7 +83,12 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
           </AppText>
         )}
         {detail && (
-          <AppText variant="caption" color="textSecondary" align="right">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {detail}
           </AppText>
         )}
