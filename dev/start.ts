@@ -28,6 +28,7 @@ function printAddresses(settings: DevSettings) {
   }
   lines.push('', 'Test logins (the dev panel signs in with one tap and shows e-mailed codes):');
   lines.push(...TEST_LOGINS.map(({ label, email }) => `  ${label.padEnd(15)}${email}`));
+  lines.push(`For the portal, the newest code is at ${settings.serverUrl}/dev/last-code`);
   console.log(`\nZastęp is running. Ctrl-C stops it.\n\n${lines.join('\n')}\n`);
 }
 

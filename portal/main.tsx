@@ -1,3 +1,4 @@
+import { config as fontAwesomeConfig } from '@fortawesome/fontawesome-svg-core';
 import { lazy } from 'react';
 import { createRoot } from 'react-dom/client';
 
@@ -17,6 +18,8 @@ const Page = lazy(async () => ({
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with the id "root".');
 
+// The icons need no style sheet, and the Content-Security-Policy would block an inline one.
+fontAwesomeConfig.autoAddCss = false;
 configureApp({ apiUrl: location.origin });
 createRoot(container).render(
   <PortalProviders>

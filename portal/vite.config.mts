@@ -47,7 +47,12 @@ export default defineConfig(({ mode }) => ({
       // As in Metro: libraries import native-only names that they never use in a browser.
       shimMissingExports: true,
       // Libraries use "use client" and `eval` for server rendering, which the portal does not do.
-      checks: { moduleLevelDirective: false, eval: false, pluginTimings: false },
+      checks: {
+        moduleLevelDirective: false,
+        eval: false,
+        pluginTimings: false,
+        shimmedExport: false,
+      },
     },
   },
 }));

@@ -21,7 +21,7 @@
 }
 
 .table .compact {
-  padding-inline: 4px;
+  padding-inline: 2px;
   font-size: 12px;
   text-align: center;
 }

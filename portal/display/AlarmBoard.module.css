@@ -57,6 +57,18 @@
   min-height: 0;
 }
 
+.maps {
+  position: relative;
+  display: flex;
+  flex: 1;
+  gap: 4px;
+}
+
+.closeUp {
+  display: flex;
+  width: 45%;
+}
+
 .facts {
   position: absolute;
   top: 10px;
@@ -64,6 +76,7 @@
   left: 10px;
   display: flex;
   flex-wrap: wrap;
+  justify-content: space-between;
   gap: 8px;
 }
 

@@ -24,13 +24,13 @@ function ReadinessLine({ alarm, isLive }: { alarm: DisplayAlarm; isLive: boolean
   const { t } = useTranslation();
   const getTitle = useReadinessTitle();
   const { readiness } = alarm.summary;
-  const { crewCount, minimumCrewCount, status } = readiness;
+  const { crewCount, status } = readiness;
   const { text, background } = useTheme().tones[isLive ? READINESS_TONES[status] : 'neutral'];
 
   return (
     <p role="status" className={styles.readiness} style={{ color: text, background }}>
       <strong>{getTitle(readiness)}</strong>
-      <strong>{t('alarm.readiness.crew', { crewCount, minimumCrewCount })}</strong>
+      <strong>{t('alarm.readiness.largeCrew', { crewCount })}</strong>
     </p>
   );
 }

@@ -7,6 +7,7 @@ import { AppMap } from '@/components/map';
 import { Icon, type IconDefinition } from '@/components/ui';
 import { useTheme } from '@/constants/theme';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
+import type { Coordinates } from '@/models/geo';
 import { createAlarmMarkers } from '@/screens/alarm/useAlarmMarkers';
 
 import styles from './AlarmBoard.module.css';
@@ -15,6 +16,11 @@ import type { DisplayAlarm } from './useDisplayFeed';
 const MAP_PADDING = { top: 36 };
 const MAX_ZOOM = 17;
 const ROUTE_WIDTH = 6;
+const FITTED_HYDRANT_COUNT = 2;
+
+function fitPoints(points: Coordinates[]) {
+  return { points: points.map(({ lat, lng }) => ({ lat, lng })), maxZoom: MAX_ZOOM };
+}
 
 function Fact({
   icon,
@@ -68,6 +74,7 @@ function ApproachFacts({ alarm: { approach, lat, isApproximate } }: { alarm: Dis
   );
 }
 
+/** The whole route, beside a close-up in which the hydrants do not overlap. */
 export function ApproachMap({ alarm }: { alarm: DisplayAlarm }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -75,20 +82,33 @@ export function ApproachMap({ alarm }: { alarm: DisplayAlarm }) {
   const { station, incident, waterSources } = createAlarmMarkers(alarm, hydrants, t);
   const endpoints = incident ? [station, incident] : [station];
   const geometry = route?.geometry ?? [];
-  const points = [...endpoints, ...geometry].map(({ lat, lng }) => ({ lat, lng }));
+  const polylines = route
+    ? [{ id: 'route', points: geometry, color: colors.route, width: ROUTE_WIDTH }]
+    : [];
 
   return (
-    <AppMap
-      label={t('portal.display.map')}
-      target={{ points, maxZoom: MAX_ZOOM }}
-      padding={MAP_PADDING}
-      isInteractive={false}
-      markers={[...waterSources, ...endpoints]}
-      polylines={
-        route ? [{ id: 'route', points: geometry, color: colors.route, width: ROUTE_WIDTH }] : []
-      }
-    >
+    <div className={styles.maps}>
+      <AppMap
+        label={t('portal.display.map')}
+        target={fitPoints([...endpoints, ...geometry])}
+        padding={MAP_PADDING}
+        isInteractive={false}
+        markers={endpoints}
+        polylines={polylines}
+      />
+      {incident && waterSources.length > 0 && (
+        <div className={styles.closeUp}>
+          <AppMap
+            label={t('portal.display.hydrantMap')}
+            target={fitPoints([incident, ...waterSources.slice(0, FITTED_HYDRANT_COUNT)])}
+            padding={MAP_PADDING}
+            isInteractive={false}
+            markers={[...waterSources, incident]}
+            polylines={polylines}
+          />
+        </div>
+      )}
       <ApproachFacts alarm={alarm} />
-    </AppMap>
+    </div>
   );
 }

@@ -10,6 +10,7 @@ import { TabBar } from '@/navigation/TabBar';
 import type { TabParamList } from '@/navigation/types';
 import { unitScreens } from '@/navigation/UnitStack';
 import { ActiveAlarmBar } from '@/screens/alarm/ActiveAlarmBar';
+import { UnitScreen } from '@/screens/unit/UnitScreen';
 
 import { useHasSidebar } from '../shell/useHasSidebar';
 import { BoardOverview } from '../views/BoardOverview';
@@ -29,10 +30,14 @@ export const TAB_ROOT_NAMES: Record<keyof TabParamList, string> = {
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+function UnitView() {
+  return <UnitScreen showsNewAlarmButton={!useHasSidebar()} />;
+}
+
 function UnitPanes() {
   return (
     <MembershipGate>
-      <PaneNavigator views={{ Crew: CrewView }} overview={<UnitOverview />}>
+      <PaneNavigator views={{ Unit: UnitView, Crew: CrewView }} overview={<UnitOverview />}>
         {unitScreens}
       </PaneNavigator>
     </MembershipGate>

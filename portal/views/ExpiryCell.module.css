@@ -1,9 +1,10 @@
 .cell {
   display: inline-grid;
   justify-items: center;
-  padding: 3px 6px;
+  padding: 3px 4px;
   border-radius: 6px;
   vertical-align: middle;
+  white-space: nowrap;
 }
 
 .cell small {

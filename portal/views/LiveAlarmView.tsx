@@ -19,7 +19,7 @@ import { Pane } from '../shell/Pane';
 const MIN_MAP_WINDOW_WIDTH = 960;
 const ROSTER_WIDTH = 480;
 const MAX_ZOOM = 17;
-const MAP_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
+const MAP_PADDING = { top: 64, right: 64, bottom: 0, left: 64 };
 
 /** Follows everyone until the user moves it. */
 function LargeResponderMap({ alarm }: { alarm: Alarm }) {

@@ -11,7 +11,8 @@ import { AlarmSettings } from './AlarmSettings';
 import { UnitCounts } from './UnitCounts';
 import { UnitSections } from './UnitSections';
 
-export function UnitScreen() {
+/** `showsNewAlarmButton` is false where the navigation has such a button. */
+export function UnitScreen({ showsNewAlarmButton = true }) {
   const { brigadeId, isCommander } = useActiveMembership();
   const summaryQuery = useUnitSummary(brigadeId);
   const queryClient = useQueryClient();
@@ -19,7 +20,7 @@ export function UnitScreen() {
   return (
     <Screen
       header={<BrigadeSwitcher />}
-      footer={isCommander && <NewAlarmButton />}
+      footer={isCommander && showsNewAlarmButton && <NewAlarmButton />}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: ['brigades', brigadeId] })}
     >
       <AlertWarning />

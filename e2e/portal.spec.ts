@@ -1,0 +1,139 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page, Response } from '@playwright/test';
+
+import { callApi, createBrigade, getDemoBrigade, signInAs } from './support/api';
+import { expect, test } from './support/portal';
+
+const MAX_FIRST_LOAD_BYTES = 900_000;
+const MAX_TAB_PRESS_COUNT = 40;
+const AUDITED_PATHS = ['unit', 'unit/crew', 'incidents', 'incidents/statistics', 'board', 'menu'];
+
+async function expectNoSeriousViolation(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(findings, page.url()).toEqual([]);
+}
+
+async function pressTabUntilFocused(page: Page, target: Locator) {
+  await target.waitFor();
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount++) {
+    await page.keyboard.press('Tab');
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+  }
+  await expect(target).toBeFocused();
+}
+
+test('a visitor finds a brigade, and its URL survives reload and Back', async ({ openPortal }) => {
+  const { id, name } = await getDemoBrigade();
+  const page = await openPortal();
+  const heading = page.getByRole('heading', { name });
+
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button', { name }).first().click();
+  await expect(page).toHaveURL(`/app/brigades/${id}`);
+  await page.reload();
+  await expect(heading).toBeVisible();
+  await expectNoSeriousViolation(page);
+
+  await page.goBack();
+  await expect(page).toHaveURL('/app/map');
+  await expect(heading).toBeHidden();
+});
+
+test('the first load, fonts included, is at most 900 KB', async ({ openPortal }) => {
+  const responses: Response[] = [];
+  const page = await openPortal({
+    locale: 'pl-PL',
+    prepare: async (page) => page.on('response', (response) => responses.push(response)),
+  });
+  await page.getByRole('searchbox').waitFor();
+  await page.evaluate(() => document.fonts.ready);
+
+  const files = responses.filter((response) =>
+    /^\/(assets\/|$)/.test(new URL(response.url()).pathname),
+  );
+  const sizes = await Promise.all(files.map((response) => response.request().sizes()));
+  const totalBytes = sizes.reduce((sum, { responseBodySize }) => sum + responseBodySize, 0);
+  console.log(`The portal's first load is ${Math.round(totalBytes / 1000)} KB.`);
+
+  expect(files.map((response) => response.url()).join()).toContain('.woff2');
+  expect(totalBytes).toBeLessThanOrEqual(MAX_FIRST_LOAD_BYTES);
+});
+
+test('a member opens beside the crew with the keyboard alone', async ({ openPortal }) => {
+  const { commander, member } = await createBrigade();
+  const page = await openPortal({ user: commander, path: '/app/unit/crew' });
+  const memberButton = page.getByRole('table').getByRole('button', { name: member.displayName });
+
+  await pressTabUntilFocused(page, memberButton);
+  await expect(memberButton).toHaveCSS('outline-style', 'solid');
+  await page.keyboard.press('Enter');
+
+  await expect(page).toHaveURL(`/app/unit/crew/${member.membershipId}`);
+  await expect(page.getByRole('heading', { name: member.displayName })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Crew' })).toBeVisible();
+});
+
+test('Back and Forward follow the sidebar and the panes', async ({ openPortal }) => {
+  const { commander } = await createBrigade();
+  const page = await openPortal({ user: commander, path: '/app/board' });
+
+  await page.getByRole('link', { name: 'Unit' }).click();
+  await page.getByRole('button', { name: /^Marks/ }).click();
+  await page.getByRole('button', { name: /^Vehicles/ }).click();
+  await expect(page).toHaveURL('/app/unit/vehicles');
+
+  await page.goBack();
+  await expect(page).toHaveURL('/app/unit');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Board' })).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('button', { name: /^Vehicles/ })).toBeVisible();
+});
+
+test('an open tab shows a new alarm, and answering shares no position', async ({ openPortal }) => {
+  const { brigade, commander, member } = await createBrigade();
+  const page = await openPortal({
+    user: member,
+    path: '/app/board',
+    geolocation: { latitude: brigade.lat + 0.004, longitude: brigade.lng },
+  });
+  await page.getByRole('heading', { name: 'Board' }).waitFor();
+
+  const { id } = await callApi<{ id: string }>(
+    commander,
+    'POST',
+    `/brigades/${brigade.id}/alarms`,
+    { type: 'Pożar traw' },
+  );
+  await page.getByRole('dialog', { name: 'Alarm' }).getByRole('button', { name: '≤5 min' }).click();
+  await expect(page.getByLabel(`${member.displayName}, ≤5 min`)).toBeVisible();
+  await expectNoSeriousViolation(page);
+
+  await expect(page.getByRole('button', { name: 'Navigate' })).toBeHidden();
+  expect(await callApi(commander, 'GET', `/alarms/${id}`)).toMatchObject({
+    responses: [{ choice: '5', lat: null, lng: null }],
+  });
+});
+
+test("axe finds nothing serious on an admin's views", async ({ openPortal }) => {
+  const page = await openPortal({ user: await signInAs('admin') });
+  for (const path of AUDITED_PATHS) {
+    await page.goto(`/app/${path}`);
+    await expectNoSeriousViolation(page);
+  }
+});
+
+test('a window 360 wide has the tab bar and one pane', async ({ openPortal }) => {
+  const { commander } = await createBrigade();
+  const viewport = { width: 360, height: 740 };
+  const page = await openPortal({ user: commander, path: '/app/unit/vehicles', viewport });
+
+  await expect(page.getByRole('heading', { name: 'Vehicles', exact: true })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Unit' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Marks/ })).toBeHidden();
+});
