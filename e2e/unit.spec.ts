@@ -1,4 +1,4 @@
-import { createBrigade } from './support/api';
+import { callApi, createBrigade } from './support/api';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 08: a mark is greyed until the member has its qualification', async ({
@@ -45,4 +45,17 @@ test('a photo whose upload failed reaches the public card after a retry', async 
 
   const visitorPage = await openApp({ path: `/app/brigades/${brigade.id}` });
   await expect(visitorPage.locator('img[src*="/media/"]').first()).toBeVisible();
+});
+
+test('a tab shows what another device changed while it was hidden', async ({ openApp }) => {
+  const { brigade, commander, member } = await createBrigade();
+  const page = await openApp({ user: member, path: '/app/unit/vehicles' });
+  await page.getByText('No vehicles yet').waitFor();
+  await page.getByRole('tab', { name: 'Menu' }).click();
+
+  const vehicle = { name: 'GCBA 5/32', callsign: '439 E 25', seats: 6 };
+  await callApi(commander, 'POST', `/brigades/${brigade.id}/vehicles`, vehicle);
+  await page.getByRole('tab', { name: 'Unit' }).click();
+
+  await expect(page.getByText('439 E 25')).toBeVisible();
 });

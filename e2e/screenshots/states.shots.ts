@@ -51,6 +51,11 @@ const SCREENS: Record<string, QueryScreen> = {
     pathGlob: '/brigades/*/intake-keys',
     emptyKey: 'alarm.intake.emptyTitle',
   },
+  display: {
+    path: 'unit/display-links',
+    pathGlob: '/brigades/*/display-links',
+    emptyKey: 'portal.displayLinks.emptyTitle',
+  },
   incidents: {
     path: 'incidents',
     pathGlob: '/brigades/*/incidents*',

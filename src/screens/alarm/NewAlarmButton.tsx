@@ -2,6 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import { useActiveAlarms } from '@/hooks/alarms/useAlarm';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -9,13 +10,15 @@ export function NewAlarmButton() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { brigadeId, isCommander } = useActiveMembership();
+  const hasActiveAlarm = Boolean(useActiveAlarms().data?.length);
   if (!isCommander) return null;
 
   return (
     <Button
       label={t('alarm.form.newTitle')}
       icon={faBell}
-      variant="danger"
+      // The red bar of an active alarm is right below, and must not be mistaken for this button.
+      variant={hasActiveAlarm ? 'dangerTonal' : 'danger'}
       onPress={() => navigation.navigate('NewAlarm', { brigadeId })}
     />
   );

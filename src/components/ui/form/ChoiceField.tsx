@@ -1,5 +1,3 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,9 +25,6 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
   const { label, hint, options, multiple } = props;
   const { value, onChange, error } = useFormField(props);
   const selectedValues: unknown[] = [value ?? []].flat();
-  // Both states have an icon of the same width, so that a tap does not reflow the chips.
-  const getStateIcon = (optionValue: unknown) =>
-    selectedValues.includes(optionValue) ? faCheck : faPlus;
 
   return (
     <FormField label={label} error={error} hint={hint}>
@@ -39,7 +34,7 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
             key={option.value}
             role={multiple ? 'checkbox' : 'radio'}
             label={option.label}
-            icon={multiple ? getStateIcon(option.value) : option.icon}
+            icon={option.icon}
             selected={selectedValues.includes(option.value)}
             onPress={() =>
               onChange(multiple ? toggleItem(selectedValues, option.value) : option.value)

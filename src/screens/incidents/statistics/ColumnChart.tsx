@@ -56,7 +56,7 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <View style={[styles.plot, { height }]}>
+      <View style={[styles.plot, { height, paddingLeft: gap / 2 }]}>
         {width > 0 && (
           <BarChart
             stackData={stackData}
@@ -66,11 +66,13 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
             maxValue={maxTotal}
             barWidth={columnWidth - gap}
             spacing={gap}
-            initialSpacing={gap / 2}
+            // The library applies this twice, which would shift the bars off their labels.
+            initialSpacing={0}
             endSpacing={0}
             stackBorderTopLeftRadius={BAR_RADIUS}
             stackBorderTopRightRadius={BAR_RADIUS}
             yAxisLabelWidth={0}
+            yAxisThickness={0}
             hideAxesAndRules
             hideYAxisText
             disableScroll

@@ -77,7 +77,7 @@ it('dials the first listed number', async () => {
 
 it('opens a mail to the brigade', async () => {
   await renderCard({ email: 'osp@example.org' });
-  await fireEvent.press(screen.getByRole('button', { name: 'Write' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Send e-mail' }));
   expect(Linking.openURL).toHaveBeenLastCalledWith('mailto:osp@example.org');
 });
 
