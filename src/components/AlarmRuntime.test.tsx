@@ -136,3 +136,12 @@ test('registers the device again when its push token changes', async () => {
 
   await waitFor(() => expect(api.getRequests('PUT /devices').at(-1)?.body).toMatchObject(newToken));
 });
+
+test('a response fetches the route from the station', async () => {
+  const alarm = createAlarm();
+  const { api } = await startRuntime([alarm]);
+
+  await act(() => recordResponse(alarm, '5'));
+
+  await waitFor(() => expect(api.getRequests('GET /route')).toHaveLength(1));
+});

@@ -28,6 +28,8 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
   // Not limited to 0–360, so that the transition from 359° to 1° takes the short way.
   const headingRef = useRef(0);
   const hasRotatedRef = useRef(false);
+  // Leaflet drops a move that arrives during a zoom animation, so the last one is repeated after it.
+  const lastCameraRef = useRef<CameraMove['camera']>(null);
 
   const reportCamera = useEffectEvent(() => {
     const { lat, lng } = map.getCenter();
@@ -42,11 +44,13 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
     layOutContainer(map, size, hasRotatedRef.current);
     rotateContainer(map, headingRef.current, durationMs);
     const animation = { animate: durationMs > 0, duration: durationMs / 1000, easeLinearity: 1 };
+    lastCameraRef.current = camera;
     map.setView(camera, camera.zoom, animation);
   });
 
   // Leaflet's gestures assume a north-up container, so a rotated map turns north first.
   const handleGestureStart = useEffectEvent(({ type }: Event) => {
+    lastCameraRef.current = null;
     if (headingRef.current === 0 && type === 'pointerdown') return;
     headingRef.current = 0;
     rotateContainer(map, 0, 0);
@@ -57,6 +61,11 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
   useEffect(() => {
     const handlers = {
       moveend: () => reportCamera(),
+      zoomend() {
+        const camera = lastCameraRef.current;
+        lastCameraRef.current = null;
+        if (camera) map.setView(camera, camera.zoom, { animate: false });
+      },
       dragstart: () => reportGesture(),
       dblclick: () => reportGesture(),
     };

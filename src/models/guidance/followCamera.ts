@@ -39,6 +39,13 @@ export function getFollowZoom(route: MeasuredRoute, { offsetMeters }: RouteProgr
   return distanceMeters > OPEN_ROAD_METERS ? OPEN_ROAD_ZOOM : JUNCTION_ZOOM;
 }
 
+/** The offset of the next junction to mark. For a roundabout that is its exit. */
+export function findTurnOffset({ maneuvers }: MeasuredRoute, offsetMeters: number) {
+  return maneuvers.find(
+    (each) => each.offsetMeters > offsetMeters && !['roundabout', 'arrive'].includes(each.type),
+  )?.offsetMeters;
+}
+
 /** The two lines of an arrow that is drawn on the route through a junction. */
 export function createTurnArrow(route: MeasuredRoute, offsetMeters: number) {
   const { lat } = getPointAt(route, offsetMeters);

@@ -21,6 +21,8 @@ export const INITIAL_PROGRESS: RouteProgress = {
 };
 
 const MIN_TOLERANCE_METERS = 30;
+/** Applies beyond the end of a segment, so that a missed turn shows sooner. */
+const OVERSHOOT_TOLERANCE_FACTOR = 0.7;
 const MAX_HEADING_DIFFERENCE_DEGREES = 70;
 /** Below this speed a receiver's heading is noise. */
 const MIN_HEADING_SPEED_METERS_PER_SECOND = 2.5;
@@ -53,7 +55,8 @@ function matchFix(route: MeasuredRoute, fix: DevicePosition, expectedMeters: num
     if (angle > MAX_HEADING_DIFFERENCE_DEGREES) continue;
     const fraction = projectOntoSegment(fix, segment.start, segment.end);
     const distance = getDistanceMeters(fix, interpolatePoint(segment.start, segment.end, fraction));
-    if (distance > getToleranceMeters(fix)) continue;
+    const toleranceFactor = fraction === 1 ? OVERSHOOT_TOLERANCE_FACTOR : 1;
+    if (distance > toleranceFactor * getToleranceMeters(fix)) continue;
 
     const offsetMeters = segment.offsetMeters + fraction * segment.lengthMeters;
     const cost = distance + JUMP_COST_FACTOR * Math.abs(offsetMeters - expectedMeters);

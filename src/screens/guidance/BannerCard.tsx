@@ -7,12 +7,14 @@ import { createStyles, radii, shadows, spacing } from '@/constants/theme';
 /** The banner must leave room for the map at the largest text size. */
 export const MAX_FONT_SCALE = 1.3;
 
+const SUBTITLE_VARIANTS = { display: 'section', section: 'label', rowTitle: 'meta' } as const;
+
 interface BannerCardProps {
   /** Green carries an instruction, and plain carries everything else. */
   variant: 'instruction' | 'plain';
   leading: ReactNode;
   title: string;
-  titleVariant?: 'display' | 'title' | 'section' | 'rowTitle';
+  titleVariant?: keyof typeof SUBTITLE_VARIANTS;
   subtitle: string;
   /** Replaces the texts for assistive technology. */
   label?: string;
@@ -40,7 +42,7 @@ export function BannerCard({ variant, titleVariant = 'section', ...props }: Bann
           {props.subtitle !== '' && (
             <AppText
               {...textProps}
-              variant={isInstruction ? 'section' : 'meta'}
+              variant={SUBTITLE_VARIANTS[titleVariant]}
               weight={isInstruction ? 'semibold' : 'medium'}
               color={isInstruction ? 'onFill' : 'textSecondary'}
             >

@@ -52,7 +52,6 @@ function ArrivalBanner({ route, isApproximate }: { route: MeasuredRoute; isAppro
     <BannerCard
       {...getTexts()}
       variant="instruction"
-      titleVariant="title"
       leading={<Icon icon={faFlagCheckered} size={44} color="onFill" />}
     />
   );

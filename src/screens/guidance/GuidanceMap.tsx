@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppMap, MARKER_Z_INDEXES, MarkerGraphic, type AppMapHandle } from '@/components/map';
 import type { Guidance } from '@/hooks/guidance/useGuidance';
+import { getDistanceMeters } from '@/models/geo';
 import { getFollowZoom, getVehiclePose, isNearDestination } from '@/models/guidance/followCamera';
 import type { MapPadding, MapTarget } from '@/models/mapCamera';
 import type { MapMarker } from '@/services/device/mapView';
@@ -15,6 +16,8 @@ import { useRouteLines } from './useRouteLines';
 const FOLLOW_DURATION_MS = 1000;
 const OVERVIEW_MAX_ZOOM = 17;
 const ARRIVAL_MAX_ZOOM = 18;
+/** Within it the dot of the own position would hide the station's marker. */
+const STATION_RADIUS_METERS = 50;
 /** Added above the vehicle while following, as a share of the uncovered height. */
 const LOOK_AHEAD_SHARE = 0.5;
 
@@ -62,6 +65,7 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
   // A marker jumps from fix to fix while the camera glides, so a followed vehicle is a fixed view.
   const isVehicleFixed = followTarget !== undefined && isFollowing;
   const markers: MapMarker[] = [station, ...(incident ? [incident] : [])];
+  const isAtStation = position && getDistanceMeters(position, station) < STATION_RADIUS_METERS;
   if (isNearEnd) markers.push(...waterSources);
   if (pose && !isVehicleFixed) {
     markers.push({
@@ -71,7 +75,7 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
       lng: pose.lng,
       rotationDegrees: pose.headingDegrees - mapHeadingDegrees,
       label: t('map.ownPosition'),
-      zIndex: MARKER_Z_INDEXES.ownPosition,
+      zIndex: MARKER_Z_INDEXES.responder,
     });
   }
 
@@ -86,7 +90,7 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
         layers={{ houseNumbers: isNearEnd || !activeRoute, hydrants: isNearEnd }}
         markers={markers}
         polylines={polylines}
-        ownPosition={pose ? null : position}
+        ownPosition={pose || isAtStation ? null : position}
         onRegionChange={({ headingDegrees }) => setMapHeadingDegrees(headingDegrees)}
         onUserGesture={onUserGesture}
       >

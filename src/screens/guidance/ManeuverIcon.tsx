@@ -37,7 +37,7 @@ export const ManeuverIcon = memo(function ManeuverIcon(props: {
       </Svg>
       {hasRing && size >= MIN_NUMBERED_SIZE && (
         <AppText
-          variant="meta"
+          variant="rowTitle"
           weight="bold"
           color="onFill"
           allowFontScaling={false}
@@ -52,5 +52,5 @@ export const ManeuverIcon = memo(function ManeuverIcon(props: {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  exitNumber: { position: 'absolute' },
+  exitNumber: { position: 'absolute', paddingTop: 2 },
 });

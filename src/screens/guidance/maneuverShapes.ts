@@ -22,14 +22,14 @@ const FERRY = {
 };
 const ARRIVE = { path: 'M11 44V6M11 8H39L32 17L39 26H11' };
 
-const RING = 'M24 13.5a10.5 10.5 0 1 0 0 21a10.5 10.5 0 1 0 0-21';
+const RING = 'M24 12a13 13 0 1 0 0 26a13 13 0 1 0 0-26';
 
 /** Traffic circles anticlockwise, so the exit to the left is no mirror image of the right one. */
 const ROUNDABOUTS = {
-  right: 'M24 48V34.5A10.5 10.5 0 0 0 34.5 24H50M44 17.5L50.5 24L44 30.5',
-  straight: 'M24 48V34.5A10.5 10.5 0 0 0 24 13.5V-2M17.5 4L24-2.5L30.5 4',
-  left: 'M24 48V34.5A10.5 10.5 0 1 0 13.5 24H-2M4 17.5L-2.5 24L4 30.5',
-  uturn: 'M31 48V31.8A10.5 10.5 0 1 0 17 31.8V48M10.5 42L17 48.5L23.5 42',
+  right: 'M24 49V38A13 13 0 0 0 37 25H50M44.5 19L50.5 25L44.5 31',
+  straight: 'M24 49V38A13 13 0 0 0 24 12V-2M18 3.5L24-2.5L30 3.5',
+  left: 'M24 49V38A13 13 0 1 0 11 25H-2M3.5 19L-2.5 25L3.5 31',
+  uturn: 'M32 49V35.2A13 13 0 1 0 16 35.2V49M10 43.5L16 49.5L22 43.5',
 };
 
 const TURNS: Record<NonNullable<Maneuver['modifier']>, ManeuverShape> = {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useTheme } from '@/constants/theme';
 import type { Guidance } from '@/hooks/guidance/useGuidance';
-import { createTurnArrow } from '@/models/guidance/followCamera';
+import { createTurnArrow, findTurnOffset } from '@/models/guidance/followCamera';
 import { getManeuversAround, getPointAt, sliceRoute } from '@/models/guidance/route';
 import type { MapPolyline } from '@/services/device/mapView';
 
@@ -17,7 +17,7 @@ export function useRouteLines({ alarm, routing, activeRoute, progress }: Guidanc
   const { lat, lng } = alarm;
   const maneuvers = activeRoute && getManeuversAround(activeRoute, progress.offsetMeters);
   const startMeters = (maneuvers?.previous?.offsetMeters ?? 0) - TRAIL_METERS;
-  const turnMeters = maneuvers?.following && maneuvers.next.offsetMeters;
+  const turnMeters = activeRoute && findTurnOffset(activeRoute, progress.offsetMeters);
   const width = activeRoute ? 10 : 6;
 
   return useMemo(() => {
