@@ -90,7 +90,7 @@ async function insertIncident(
     responderIds.map((userId) => {
       const respondedAt = addSeconds(createdAt, random.getNumber(8, 100));
       const choice = crewIds.includes(userId)
-        ? '5'
+        ? ('5' as const)
         : random.pickItem(['no', 'no', 'later', '15'] as const);
       return { alarmId, userId, choice, respondedAt, firstRespondedAt: respondedAt };
     }),

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 
 import { Button } from '@/components/ui';
 
@@ -35,7 +35,7 @@ function createForm(values = {}) {
 }
 
 /** Remounts the report, as leaving and reopening its screen does. */
-function ReopenableReport(props) {
+function ReopenableReport(props: ComponentProps<typeof ReportScreen>) {
   const [mountCount, setMountCount] = useState(0);
   return (
     <>
