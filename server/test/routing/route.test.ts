@@ -128,6 +128,12 @@ describe('GET /route', () => {
     expect(geometry[1].lng).toBeGreaterThan(geometry[0].lng);
   });
 
+  it('makes a U-turn instead of a long detour', async () => {
+    const { steps, distanceMeters } = await getRoute([1250, 0], [1100, 0], '&heading=90');
+    expect(steps[1]).toMatchObject({ type: 'turn', modifier: 'uturn' });
+    expect(distanceMeters).toBeCloseTo(450, -1);
+  });
+
   it('states how far the road ends short of the destination', async () => {
     expect((await getRoute([1100, 0], [2400, 0])).destinationGapMeters).toBeCloseTo(400, -1);
   });

@@ -97,6 +97,6 @@ export function convertOsrmResponse({ routes: [route], waypoints }: OsrmResponse
     geometry: route.geometry.coordinates.map(([lng, lat]) => ({ lat, lng })),
     steps: steps.map((step, index) => convertStep(step, steps[index + 1])),
     originGapMeters: Math.round(waypoints[0]?.distance ?? 0),
-    destinationGapMeters: Math.round(waypoints[1]?.distance ?? 0),
+    destinationGapMeters: Math.round(waypoints.at(-1)?.distance ?? 0),
   };
 }

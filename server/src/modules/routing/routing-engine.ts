@@ -1,7 +1,9 @@
 import { Actor } from '@valhallajs/valhallajs';
 import { getErrorCode } from '../../lib/errors.ts';
+import { getDistanceMeters } from '../search/geometry.ts';
 import { RoutingError } from './errors.ts';
 import { convertOsrmResponse, type OsrmResponse } from './osrm-response.ts';
+import type { Route } from './schemas.ts';
 import { createValhallaConfig } from './valhalla-config.ts';
 import {
   createDurationQuery,
@@ -22,6 +24,10 @@ const RADII_ATTEMPTS: SnapRadii[] = [
   { origin: 0, destination: 1000 },
 ];
 
+/** Leaves time to speak the instruction and to brake. */
+const MIN_U_TURN_LEAD_METERS = 100;
+const U_TURN_SECONDS = 45;
+
 /** Loads the native library, so only the routing process imports this module. */
 export class RoutingEngine {
   private readonly actor: Actor;
@@ -31,13 +37,31 @@ export class RoutingEngine {
   }
 
   async getRouteJson(request: RouteRequest) {
-    const response = await this.findPath((radii) => createRouteQuery(request, radii));
-    return JSON.stringify(convertOsrmResponse(response as OsrmResponse));
+    const route = await this.findRoute(request);
+    const uTurnRoute =
+      request.heading === undefined ? null : await this.findUTurnRoute(request, route);
+    return JSON.stringify(uTurnRoute ?? route);
   }
 
   async getDurationSeconds(request: RouteRequest) {
     const response = await this.findPath((radii) => createDurationQuery(request, radii));
     return Math.round((response as { trip: { summary: { time: number } } }).trip.summary.time);
+  }
+
+  private async findRoute(request: RouteRequest) {
+    const response = await this.findPath((radii) => createRouteQuery(request, radii));
+    return convertOsrmResponse(response as OsrmResponse);
+  }
+
+  /** From a heading, Valhalla prefers any detour to a U-turn. Returns null if that is no slower. */
+  private async findUTurnRoute(request: RouteRequest, forwardRoute: Route) {
+    const turningPoint = forwardRoute.geometry.find(
+      (point) => getDistanceMeters(request.from, point) >= MIN_U_TURN_LEAD_METERS,
+    );
+    if (!turningPoint) return null;
+    const route = await this.findRoute({ ...request, turningPoint }).catch(() => null);
+    const isFaster = route && route.durationSeconds + U_TURN_SECONDS < forwardRoute.durationSeconds;
+    return isFaster ? route : null;
   }
 
   private async findPath(createQuery: (radii: SnapRadii) => object): Promise<unknown> {

@@ -6,7 +6,7 @@ export const MAX_SNAP_METERS = 3000;
 
 const costingLimits = {
   max_distance: MAX_ROUTE_METERS,
-  max_locations: 2,
+  max_locations: 3,
   max_matrix_distance: 0,
   max_matrix_location_pairs: 0,
 };

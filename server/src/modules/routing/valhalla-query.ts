@@ -7,6 +7,8 @@ export interface RouteRequest {
   vehicle: VehicleKind;
   /** The direction of travel at `from`, in degrees from north. */
   heading?: number;
+  /** A point that the route must pass, and at which it may make a U-turn. */
+  turningPoint?: Position;
 }
 
 /** The route may start and end on any road within this many metres. With 0, on the nearest one. */
@@ -38,7 +40,10 @@ const COSTINGS = {
   car: { costing: 'auto', costing_options: { auto: { use_tracks: 0.3, use_ferry: 0 } } },
 };
 
-function createQuery({ from, to, vehicle, heading }: RouteRequest, radii?: SnapRadii) {
+function createQuery(
+  { from, to, vehicle, heading, turningPoint }: RouteRequest,
+  radii?: SnapRadii,
+) {
   return {
     ...COSTINGS[vehicle],
     locations: [
@@ -48,6 +53,7 @@ function createQuery({ from, to, vehicle, heading }: RouteRequest, radii?: SnapR
         heading: heading && Math.round(heading),
         radius: radii?.origin,
       },
+      ...(turningPoint ? [{ lat: turningPoint.lat, lon: turningPoint.lng, type: 'via' }] : []),
       { lat: to.lat, lon: to.lng, radius: radii?.destination },
     ],
   };
