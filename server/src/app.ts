@@ -2,6 +2,7 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { AppDependencies } from './dependencies.ts';
 import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
+import { answerWriterPlugin } from './modules/alarms/answer-writer.ts';
 import { positionWriterPlugin } from './modules/alarms/position-writer.ts';
 import { modules } from './modules/index.ts';
 import { metricsServerPlugin } from './modules/metrics/metrics-server.ts';
@@ -59,6 +60,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(healthPlugin);
   await app.register(routerPlugin);
   await app.register(pushSenderPlugin);
+  await app.register(answerWriterPlugin);
   await app.register(positionWriterPlugin);
   await app.register(alarmFeedsPlugin);
   await app.register(socketServerPlugin);

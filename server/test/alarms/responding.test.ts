@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addMinutes, addSeconds } from 'date-fns';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addQualifications, DRIVER_TYPES } from '../../../dev/server/unit-factories.ts';
@@ -50,6 +51,24 @@ describe('answers', () => {
   it('can be changed', async () => {
     await alarm.respond(member, '5');
     expect((await alarm.respond(member, 'no')).json().choice).toBe('no');
+  });
+
+  it('of one member that arrive together are applied in the order of their taps', async () => {
+    const now = server.clock.now();
+    await Promise.all([
+      alarm.respond(member, '5', { respondedAt: now, sentAt: now }),
+      alarm.respond(member, 'no', { respondedAt: new Date(now.getTime() - 1000), sentAt: now }),
+    ]);
+    expect((await alarm.getResponse(member))?.choice).toBe('5');
+  });
+
+  it('are saved although one that arrives with them cannot be stored', async () => {
+    const answer = { alarmId: alarm.id, choice: '5', receivedAt: server.clock.now() } as const;
+    const results = await Promise.allSettled([
+      server.app.writeAnswer({ ...answer, userId: randomUUID() }),
+      server.app.writeAnswer({ ...answer, userId: member.id }),
+    ]);
+    expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
   });
 
   it('are refused after the close', async () => {
@@ -135,6 +154,17 @@ describe('positions', () => {
     await alarm.respond(member, 'no');
     expect((await alarm.sendPosition(member, HOME)).statusCode).toBe(409);
     await expectErasure();
+  });
+
+  it('are erased by a delayed "Not coming" that a commander has overridden', async () => {
+    server.clock.advanceMinutes(1);
+    const respondedAt = server.clock.now();
+    server.clock.advanceMinutes(1);
+    await alarm.respondFor(member, '10');
+
+    await alarm.respond(member, 'no', { respondedAt, sentAt: server.clock.now() });
+
+    expect(await alarm.getStoredResponse(member)).toMatchObject({ choice: '10', lat: null, sharingEndsAt: null });
   });
 
   it('are erased by a close that races with a position', async () => {

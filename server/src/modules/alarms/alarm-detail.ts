@@ -1,14 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
 import { isActiveMembership } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
 import { type AlarmState, loadAlarmStates } from './alarm-state.ts';
 import { getCrewReadiness } from './readiness.ts';
-import { isActiveAlarm } from './repository.ts';
 import { compareByEta, toAlarmResponse } from './response-view.ts';
 import type { AlarmDetail, AlarmResponse, AlarmSummary } from './schemas.ts';
-import { alarms } from './tables.ts';
 
 function summarizeAlarm(state: AlarmState, sortedResponses: AlarmResponse[]): AlarmSummary {
   const responsesByUserId = new Map(sortedResponses.map((row) => [row.userId, row]));
@@ -43,16 +41,16 @@ export function toAlarmDetail(state: AlarmState, now: Date): AlarmDetail {
 }
 
 export async function getAlarmDetail({ database, clock }: FastifyInstance, alarmId: string) {
-  const states = await loadAlarmStates(database, eq(alarms.id, alarmId), clock.now());
+  const states = await loadAlarmStates(database, { alarmIds: [alarmId], brigadeIds: [] }, clock.now());
   return toAlarmDetail(requireRow(states, 'Alarm'), clock.now());
 }
 
 export async function listActiveAlarms({ database, clock }: FastifyInstance, userId: string) {
-  const brigadeIds = database
+  const rows = await database
     .select({ id: memberships.brigadeId })
     .from(memberships)
     .where(and(eq(memberships.userId, userId), isActiveMembership));
-  const condition = and(inArray(alarms.brigadeId, brigadeIds), isActiveAlarm);
-  const states = await loadAlarmStates(database, condition, clock.now());
+  const brigadeIds = rows.map((row) => row.id);
+  const states = await loadAlarmStates(database, { alarmIds: [], brigadeIds }, clock.now());
   return states.map((state) => toAlarmDetail(state, clock.now()));
 }

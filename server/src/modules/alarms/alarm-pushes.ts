@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
 import { brigades } from '../brigades/tables.ts';
 import { isActiveMembership } from '../memberships/active-membership.ts';
@@ -17,8 +18,8 @@ const STAND_DOWN_EXPIRY_MINUTES = 60;
 
 type Recipient = Awaited<ReturnType<typeof listRecipients>>[number];
 
-function listRecipients(executor: Executor, alarm: AlarmRow) {
-  return executor
+const recipientsStatement = defineStatement('list_alarm_recipients', (executor) =>
+ executor
     .select({
       userId: memberships.userId,
       unavailableUntil: memberships.unavailableUntil,
@@ -29,8 +30,11 @@ function listRecipients(executor: Executor, alarm: AlarmRow) {
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(brigades, eq(brigades.id, memberships.brigadeId))
-    .leftJoin(responses, and(eq(responses.alarmId, alarm.id), eq(responses.userId, users.id)))
-    .where(and(eq(memberships.brigadeId, alarm.brigadeId), isActiveMembership));
+    .leftJoin(responses, and(eq(responses.alarmId, sql.placeholder('alarmId')), eq(responses.userId, users.id)))
+    .where(and(eq(memberships.brigadeId, sql.placeholder('brigadeId')), isActiveMembership)));
+
+function listRecipients(executor: Executor, { id: alarmId, brigadeId }: AlarmRow) {
+  return recipientsStatement(executor).execute({ alarmId, brigadeId });
 }
 
 const getUserIds = (recipients: Recipient[]) => recipients.map((recipient) => recipient.userId);

@@ -1,6 +1,8 @@
-import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement, inPlaceholder } from '../../database/prepared.ts';
 import { brigades } from '../brigades/tables.ts';
+import { isActiveAlarm } from './repository.ts';
 import { loadRoster, type RosterEntry } from './roster.ts';
 import { type Alarm, type AlarmMember, alarmSchema } from './schemas.ts';
 import { alarms, deliveries, type ResponseRow, responses } from './tables.ts';
@@ -36,22 +38,37 @@ export function keepMemberResponses(responseRows: ResponseRow[], members: AlarmM
   return responseRows.filter((row) => memberIds.has(row.userId));
 }
 
-/** Returns the alarms that match `condition`, newest first. */
-export async function loadAlarmStates(executor: Executor, condition: SQL | undefined, now: Date) {
+const alarmsStatement = defineStatement('list_alarms', (executor) => {
   const { id, name, lat, lng, minimumCrewCount } = brigades;
-  const alarmRows = await executor
+  const isActiveInBrigades = and(inPlaceholder(alarms.brigadeId, 'brigadeIds'), isActiveAlarm);
+  return executor
     .select({ row: alarms, brigade: { id, name, lat, lng }, minimumCrewCount })
     .from(alarms)
     .innerJoin(brigades, eq(brigades.id, alarms.brigadeId))
-    .where(condition)
+    .where(or(inPlaceholder(alarms.id, 'alarmIds'), isActiveInBrigades))
     .orderBy(desc(alarms.createdAt));
+});
+const responsesStatement = defineStatement('list_alarm_responses', (executor) =>
+  executor.select().from(responses).where(inPlaceholder(responses.alarmId, 'alarmIds')),
+);
+const deliveriesStatement = defineStatement('list_alarm_deliveries', (executor) =>
+  executor.select().from(deliveries).where(inPlaceholder(deliveries.alarmId, 'alarmIds')),
+);
+
+/** Returns the alarms of `alarmIds` and the active alarms of `brigadeIds`, newest first. */
+export async function loadAlarmStates(
+  executor: Executor,
+  selection: { alarmIds: string[]; brigadeIds: string[] },
+  now: Date,
+) {
+  const alarmRows = await alarmsStatement(executor).execute(selection);
   if (alarmRows.length === 0) return [];
 
   const alarmIds = alarmRows.map(({ row }) => row.id);
   const brigadeIds = [...new Set(alarmRows.map(({ row }) => row.brigadeId))];
   const [allResponses, allDeliveries, rosters] = await Promise.all([
-    executor.select().from(responses).where(inArray(responses.alarmId, alarmIds)),
-    executor.select().from(deliveries).where(inArray(deliveries.alarmId, alarmIds)),
+    responsesStatement(executor).execute({ alarmIds }),
+    deliveriesStatement(executor).execute({ alarmIds }),
     Promise.all(brigadeIds.map((brigadeId) => loadRoster(executor, brigadeId, now))),
   ]);
 

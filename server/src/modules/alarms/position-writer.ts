@@ -6,8 +6,8 @@ import type { Executor } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
 import type { Position } from '../../lib/schemas.ts';
 import type { Session } from '../auth/sessions.ts';
-import { EtaUpdater } from './eta-updater.ts';
-import { type ParticipantKey, publishParticipantChanges } from './events.ts';
+import { createEtaQueue } from './eta-queue.ts';
+import { getParticipantId, type ParticipantKey, publishParticipantChanges } from './events.ts';
 
 /** Positions that arrive within this time are written by one statement. */
 const BATCH_WINDOW_MS = 100;
@@ -21,14 +21,12 @@ interface PositionReport extends Position {
 
 type StoredPosition = ParticipantKey & { from: Position; to: Position; isAtStation: boolean };
 
-const getKey = ({ alarmId, userId }: { alarmId: string; userId: string }) => `${alarmId}/${userId}`;
-
 /**
  * Stores only the positions of members who share. `sharing_ends_at` is on the updated row, so a
  * concurrent close or "Not coming" cannot be overwritten with a position.
  */
 async function storePositions(executor: Executor, reports: readonly PositionReport[], now: Date) {
-  const latestReports = [...new Map(reports.map((report) => [getKey(report), report])).values()];
+  const latestReports = [...new Map(reports.map((report) => [getParticipantId(report), report])).values()];
   const { rows } = await executor.execute<StoredPosition & Record<string, unknown>>(sql`
     with accepted as materialized (
       select report.*, brigades.id as brigade_id,
@@ -60,14 +58,14 @@ async function storePositions(executor: Executor, reports: readonly PositionRepo
 }
 
 class PositionWriter {
-  readonly etaUpdater: EtaUpdater;
+  readonly etaQueue;
   private readonly batcher = new DataLoader(
     (reports: readonly PositionReport[]) => this.writeBatch(reports),
     { cache: false, batchScheduleFn: (dispatch) => setTimeout(dispatch, BATCH_WINDOW_MS) },
   );
 
   constructor(private readonly app: FastifyInstance) {
-    this.etaUpdater = new EtaUpdater(app);
+    this.etaQueue = createEtaQueue(app);
   }
 
   async write(session: Session, alarmId: string, { lat, lng }: Position) {
@@ -88,10 +86,10 @@ class PositionWriter {
     const storedPositions = await storePositions(database, reports, positionAt);
     await publishParticipantChanges(database, storedPositions);
     for (const stored of storedPositions) {
-      if (!stored.isAtStation) this.etaUpdater.request(getKey(stored), { ...stored, positionAt });
+      if (!stored.isAtStation) this.etaQueue.add(getParticipantId(stored), { ...stored, positionAt });
     }
-    const acceptedKeys = new Set(storedPositions.map(getKey));
-    return reports.map((report) => acceptedKeys.has(getKey(report)));
+    const acceptedKeys = new Set(storedPositions.map(getParticipantId));
+    return reports.map((report) => acceptedKeys.has(getParticipantId(report)));
   }
 }
 
@@ -103,5 +101,5 @@ declare module 'fastify' {
 
 export const positionWriterPlugin = fastifyPlugin(async (app) => {
   app.decorate('positionWriter', new PositionWriter(app));
-  app.addHook('onClose', () => app.positionWriter.etaUpdater.stop());
+  app.addHook('onClose', () => app.positionWriter.etaQueue.stop());
 });

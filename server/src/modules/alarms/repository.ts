@@ -1,30 +1,35 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { defineStatement, inPlaceholder } from '../../database/prepared.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { alarmChangedEvent } from './events.ts';
 import { type AlarmRow, alarms, timelineEntries } from './tables.ts';
 
-export const isActiveAlarm = eq(alarms.status, 'active');
+/** A literal, so that the generic plan of a prepared statement can use the partial index. */
+export const isActiveAlarm = sql`${alarms.status} = 'active'`;
 
-/** Answers hold `share` locks and so run in parallel; changes of the alarm wait for them. */
-type LockStrength = 'share' | 'no key update';
-
-export async function lockAlarm(
-  transaction: Executor,
-  alarmId: string,
-  strength: LockStrength = 'no key update',
-) {
-  const rows = await transaction.select().from(alarms).where(eq(alarms.id, alarmId)).for(strength);
-  return requireRow(rows, 'Alarm');
+export class AlarmClosedError extends ApiError {
+  constructor() {
+    super(409, 'ALARM_CLOSED', 'The alarm is closed.');
+  }
 }
 
-export async function lockActiveAlarm(
-  transaction: Executor,
-  alarmId: string,
-  strength?: LockStrength,
-) {
-  const alarm = await lockAlarm(transaction, alarmId, strength);
-  if (alarm.status !== 'active') throw new ApiError(409, 'ALARM_CLOSED', 'The alarm is closed.');
+const lockStatement = defineStatement('lock_alarms', (executor) =>
+  executor.select().from(alarms).where(inPlaceholder(alarms.id, 'alarmIds')).orderBy(alarms.id).for('no key update'),
+);
+
+/** Every change of an alarm or of its answers holds this lock. */
+export function lockAlarms(transaction: Executor, alarmIds: string[]) {
+  return lockStatement(transaction).execute({ alarmIds });
+}
+
+export async function lockAlarm(transaction: Executor, alarmId: string) {
+  return requireRow(await lockAlarms(transaction, [alarmId]), 'Alarm');
+}
+
+export async function lockActiveAlarm(transaction: Executor, alarmId: string) {
+  const alarm = await lockAlarm(transaction, alarmId);
+  if (alarm.status !== 'active') throw new AlarmClosedError();
   return alarm;
 }
 

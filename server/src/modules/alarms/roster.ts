@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
 import { listCrewCapabilities } from '../crew/capabilities.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -12,16 +13,20 @@ export interface RosterEntry {
 
 const nameCollator = new Intl.Collator('pl');
 
-/** Includes former members, whom past alarms still name. */
-export async function loadRoster(executor: Executor, brigadeId: string, now: Date) {
+const rosterStatement = defineStatement('list_roster', (executor) => {
   const { id: userId, displayName, avatarUrl } = users;
   const { status, unavailableUntil } = memberships;
+  return executor
+    .select({ userId, displayName, avatarUrl, status, unavailableUntil })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.brigadeId, sql.placeholder('brigadeId')));
+});
+
+/** Includes former members, whom past alarms still name. */
+export async function loadRoster(executor: Executor, brigadeId: string, now: Date) {
   const [rows, capabilitiesByUserId] = await Promise.all([
-    executor
-      .select({ userId, displayName, avatarUrl, status, unavailableUntil })
-      .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(eq(memberships.brigadeId, brigadeId)),
+    rosterStatement(executor).execute({ brigadeId }),
     listCrewCapabilities(executor, brigadeId, now),
   ]);
   return rows

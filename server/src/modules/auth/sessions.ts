@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { generateToken, hashToken } from '../../lib/tokens.ts';
 import { defineEvent } from '../../plugins/events.ts';
 import { sessions } from './tables.ts';
@@ -18,11 +19,15 @@ export async function createSession(executor: Executor, userId: string) {
   return token;
 }
 
-export async function findSession(executor: Executor, token: string): Promise<Session | undefined> {
-  const [session] = await executor
+const sessionStatement = defineStatement('find_session', (executor) =>
+  executor
     .select({ id: sessions.id, userId: sessions.userId })
     .from(sessions)
-    .where(eq(sessions.tokenHash, hashToken(token)));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+export async function findSession(executor: Executor, token: string): Promise<Session | undefined> {
+  const [session] = await sessionStatement(executor).execute({ tokenHash: hashToken(token) });
   return session;
 }
 

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { getWarsawDate } from '../../lib/time.ts';
 import { evaluateMark } from '../marks/applicability.ts';
 import { listMarks } from '../marks/marks.ts';
@@ -10,18 +11,16 @@ import { qualifications } from './tables.ts';
 
 const COMMAND_TYPES = ['commander', 'chief'];
 
+const qualificationsStatement = defineStatement('list_held_qualifications', (executor) => {
+  const { userId, type, validUntil, brigadeId } = qualifications;
+  return executor.select({ userId, type, validUntil }).from(qualifications).where(eq(brigadeId, sql.placeholder('brigadeId')));
+});
+
 /** Loads what `getCapabilities` needs for every member of the brigade. */
 export async function loadCapabilityData(executor: Executor, brigadeId: string, now: Date) {
   const marks = await listMarks(executor, brigadeId);
   const vehicles = await listVehicles(executor, brigadeId);
-  const qualificationRows = await executor
-    .select({
-      userId: qualifications.userId,
-      type: qualifications.type,
-      validUntil: qualifications.validUntil,
-    })
-    .from(qualifications)
-    .where(eq(qualifications.brigadeId, brigadeId));
+  const qualificationRows = await qualificationsStatement(executor).execute({ brigadeId });
   const qualificationsByUserId = new Map<string, typeof qualificationRows>();
   for (const row of qualificationRows) {
     qualificationsByUserId.set(row.userId, [

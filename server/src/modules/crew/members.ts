@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
 import { type ActiveMembership, isActiveMembership } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
@@ -15,8 +16,7 @@ export interface RecordOwner {
   userId: string;
 }
 
-/** Lists the brigade's active members, or only the one that `membershipId` identifies. */
-export function listMembers(executor: Executor, brigadeId: string, membershipId?: string) {
+function selectMembers(executor: Executor, condition: SQL | undefined) {
   return executor
     .select({
       membershipId: memberships.id,
@@ -31,13 +31,17 @@ export function listMembers(executor: Executor, brigadeId: string, membershipId?
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.brigadeId, brigadeId),
-        isActiveMembership,
-        membershipId ? eq(memberships.id, membershipId) : undefined,
-      ),
-    );
+    .where(and(isActiveMembership, condition));
+}
+
+const membersStatement = defineStatement('list_members', (executor) =>
+  selectMembers(executor, eq(memberships.brigadeId, sql.placeholder('brigadeId'))),
+);
+
+/** Lists the brigade's active members, or only the one that `membershipId` identifies. */
+export async function listMembers(executor: Executor, brigadeId: string, membershipId?: string) {
+  if (!membershipId) return membersStatement(executor).execute({ brigadeId });
+  return selectMembers(executor, and(eq(memberships.brigadeId, brigadeId), eq(memberships.id, membershipId)));
 }
 
 export type Member = Awaited<ReturnType<typeof listMembers>>[number];

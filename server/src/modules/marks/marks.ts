@@ -1,5 +1,6 @@
 import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { ApiError, getErrorCode, NotFoundError } from '../../lib/errors.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
 import { loadTypeResolver } from '../crew/brigade-qualification-types.ts';
@@ -34,12 +35,12 @@ async function resolveRequiredTypes(executor: Executor, brigadeId: string, field
   return { ...fields, requiredQualTypes: fields.requiredQualTypes.map(resolveType) };
 }
 
+const marksStatement = defineStatement('list_marks', (executor) =>
+  executor.select().from(functionMarks).where(eq(functionMarks.brigadeId, sql.placeholder('brigadeId'))).orderBy(functionMarks.createdAt, functionMarks.label),
+);
+
 export async function listMarks(executor: Executor, brigadeId: string) {
-  const rows = await executor
-    .select()
-    .from(functionMarks)
-    .where(eq(functionMarks.brigadeId, brigadeId))
-    .orderBy(functionMarks.createdAt, functionMarks.label);
+  const rows = await marksStatement(executor).execute({ brigadeId });
   return rows.map(addTypeNames);
 }
 

@@ -1,5 +1,6 @@
-import { and, arrayContains, eq, inArray } from 'drizzle-orm';
+import { and, arrayContains, eq, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { alarms } from '../alarms/tables.ts';
 import { memberships, type Role } from './tables.ts';
 
@@ -14,28 +15,37 @@ type BrigadeScope = { brigadeId: string } | { alarmId: string };
 
 export const isActiveMembership = eq(memberships.status, 'active');
 
-export function matchScope(executor: Executor, scope: BrigadeScope) {
-  if ('brigadeId' in scope) return eq(memberships.brigadeId, scope.brigadeId);
-  return inArray(
-    memberships.brigadeId,
-    executor.select({ id: alarms.brigadeId }).from(alarms).where(eq(alarms.id, scope.alarmId)),
+export function matchAlarmBrigade(alarmId: string | SQLWrapper) {
+  return sql`${memberships.brigadeId} =
+    (select ${alarms.brigadeId} from ${alarms} where ${alarms.id} = ${alarmId})`;
+}
+
+function defineMembershipStatement(name: string, isInScope: SQLWrapper) {
+  const { id, userId, brigadeId, roles } = memberships;
+  return defineStatement(name, (executor) =>
+    executor
+      .select({ id, userId, brigadeId, roles })
+      .from(memberships)
+      .where(and(eq(userId, sql.placeholder('userId')), isActiveMembership, isInScope)),
   );
 }
+
+const brigadeMembershipStatement = defineMembershipStatement(
+  'find_brigade_membership',
+  eq(memberships.brigadeId, sql.placeholder('brigadeId')),
+);
+const alarmMembershipStatement = defineMembershipStatement(
+  'find_alarm_membership',
+  matchAlarmBrigade(sql.placeholder('alarmId')),
+);
 
 export async function findActiveMembership(
   executor: Executor,
   userId: string,
   scope: BrigadeScope,
 ): Promise<ActiveMembership | undefined> {
-  const [membership] = await executor
-    .select({
-      id: memberships.id,
-      userId: memberships.userId,
-      brigadeId: memberships.brigadeId,
-      roles: memberships.roles,
-    })
-    .from(memberships)
-    .where(and(eq(memberships.userId, userId), isActiveMembership, matchScope(executor, scope)));
+  const statement = 'brigadeId' in scope ? brigadeMembershipStatement : alarmMembershipStatement;
+  const [membership] = await statement(executor).execute({ ...scope, userId });
   return membership;
 }
 

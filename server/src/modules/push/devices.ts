@@ -1,6 +1,7 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement, inPlaceholder } from '../../database/prepared.ts';
 import type { Session } from '../auth/sessions.ts';
 import type { NewDevice } from './schemas.ts';
 import { devices } from './tables.ts';
@@ -26,8 +27,12 @@ export async function registerDevice(app: FastifyInstance, session: Session, dev
   await app.pushGateway.register(token);
 }
 
+const devicesStatement = defineStatement('list_devices', (executor) =>
+  executor.select().from(devices).where(inPlaceholder(devices.userId, 'userIds')),
+);
+
 export function listDevices(executor: Executor, userIds: string[]) {
-  return executor.select().from(devices).where(inArray(devices.userId, userIds));
+  return devicesStatement(executor).execute({ userIds });
 }
 
 /** The result has an entry for each of `userIds`. */

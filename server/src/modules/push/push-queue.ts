@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { addMilliseconds, addSeconds } from 'date-fns';
-import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { defineStatement, inPlaceholder, selectJsonRows, toJsonRows } from '../../database/prepared.ts';
 import { defineEvent } from '../../plugins/events.ts';
 import { RELAY_TIMEOUT_MS } from './gorush-gateway.ts';
 import type { PushContent } from './push-gateway.ts';
@@ -33,23 +35,40 @@ function truncateMessage(message: string) {
   return `${characters.slice(0, MAX_MESSAGE_LENGTH).join('')}…`;
 }
 
+const insertStatement = defineStatement('insert_push_jobs', (executor) =>
+  executor.insert(pushJobs).select(selectJsonRows(pushJobs)).onConflictDoNothing(),
+);
+
 /** The pushes are stored with the transaction, and any instance sends them after the commit. */
 export async function enqueuePushes(executor: Executor, pushes: NewPush[], dueAt: Date) {
   if (pushes.length === 0) return;
   const rows = pushes.map((push) => ({
     ...push,
+    id: randomUUID(),
+    sentDeviceIds: [],
+    attemptCount: 0,
     message: truncateMessage(push.message),
     priority: PRIORITIES[push.data.kind],
     dueAt,
   }));
-  await executor.insert(pushJobs).values(rows).onConflictDoNothing();
+  await insertStatement(executor).execute({ rows: toJsonRows(rows) });
   await pushQueuedEvent.publish(executor, undefined);
 }
 
-export async function cancelPushes(executor: Executor, tag: string, userIds: string[]) {
-  await executor
-    .delete(pushJobs)
-    .where(and(inArray(pushJobs.userId, userIds), eq(pushJobs.tag, tag)));
+const cancelStatement = defineStatement('cancel_push_jobs', (executor) =>
+  executor.delete(pushJobs).where(sql`(${pushJobs.userId}, ${pushJobs.tag}) in
+    (select * from unnest(${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('tags')}::text[]))`),
+);
+
+export async function cancelTaggedPushes(executor: Executor, pushes: Pick<NewPush, 'userId' | 'tag'>[]) {
+  await cancelStatement(executor).execute({
+    userIds: pushes.map((push) => push.userId),
+    tags: pushes.map((push) => push.tag),
+  });
+}
+
+export function cancelPushes(executor: Executor, tag: string, userIds: string[]) {
+  return cancelTaggedPushes(executor, userIds.map((userId) => ({ userId, tag })));
 }
 
 /** Skips rows that another transaction is claiming or cancelling, so the sender never waits. */
@@ -61,26 +80,28 @@ function selectUnlockedIds(executor: Executor, condition: SQL) {
     .for('update', { skipLocked: true });
 }
 
-export function claimDueJobs(executor: Executor, now: Date, limit: number) {
-  const dueIds = selectUnlockedIds(executor, lte(pushJobs.dueAt, now))
+const claimStatement = defineStatement('claim_push_jobs', (executor) => {
+  const dueIds = selectUnlockedIds(executor, lte(pushJobs.dueAt, sql.placeholder('now')))
     .orderBy(pushJobs.priority, pushJobs.dueAt)
-    .limit(limit);
+    .limit(sql.placeholder('limit'));
   return executor
     .update(pushJobs)
-    .set({ dueAt: addMilliseconds(now, LEASE_MS), attemptCount: sql`${pushJobs.attemptCount} + 1` })
+    .set({ dueAt: sql`${sql.placeholder('leaseEnd')}`, attemptCount: sql`${pushJobs.attemptCount} + 1` })
     .where(sql`${pushJobs.id} = any(array${dueIds})`)
     .returning();
+});
+
+export function claimDueJobs(executor: Executor, now: Date, limit: number) {
+  return claimStatement(executor).execute({ now, limit, leaseEnd: addMilliseconds(now, LEASE_MS) });
 }
 
+const deleteStatement = defineStatement('delete_push_jobs', (executor) => {
+  const listedIds = selectUnlockedIds(executor, inPlaceholder(pushJobs.id, 'ids'));
+  return executor.delete(pushJobs).where(sql`${pushJobs.id} = any(array${listedIds})`);
+});
+
 export async function deleteJobs(executor: Executor, jobs: PushJob[]) {
-  if (jobs.length === 0) return;
-  const isListed = inArray(
-    pushJobs.id,
-    jobs.map((job) => job.id),
-  );
-  await executor
-    .delete(pushJobs)
-    .where(inArray(pushJobs.id, selectUnlockedIds(executor, isListed)));
+  if (jobs.length > 0) await deleteStatement(executor).execute({ ids: jobs.map((job) => job.id) });
 }
 
 export async function scheduleRetry(executor: Executor, job: PushJob, now: Date) {

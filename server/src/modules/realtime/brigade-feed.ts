@@ -1,13 +1,10 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { coalesceRuns } from '../../lib/coalesce.ts';
 import { toAlarmDetail } from '../alarms/alarm-detail.ts';
 import { type AlarmState, loadAlarmStates } from '../alarms/alarm-state.ts';
 import type { ParticipantKey } from '../alarms/events.ts';
-import { isActiveAlarm } from '../alarms/repository.ts';
 import { getNextChangeTime } from '../alarms/response-view.ts';
 import type { AlarmDetail } from '../alarms/schemas.ts';
-import { alarms } from '../alarms/tables.ts';
 import { getAlarmEvents } from './alarm-events.ts';
 import { applyParticipants, type ParticipantLoader } from './participant-loader.ts';
 import type { AlarmEvent } from './schemas.ts';
@@ -86,11 +83,8 @@ export class BrigadeFeed {
     const now = this.app.clock.now();
     this.loadTime = now.getTime();
     // Cached alarms that are no longer active are read too, for their `alarm.closed` event.
-    const condition = or(
-      and(eq(alarms.brigadeId, this.brigadeId), isActiveAlarm),
-      inArray(alarms.id, [...this.cachedAlarms.keys()]),
-    );
-    const states = await loadAlarmStates(this.app.database, condition, now);
+    const selection = { alarmIds: [...this.cachedAlarms.keys()], brigadeIds: [this.brigadeId] };
+    const states = await loadAlarmStates(this.app.database, selection, now);
     for (const state of states.toReversed()) this.emitChanges(state);
   }
 

@@ -1,5 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, sql } from 'drizzle-orm';
 import { type Executor, requireRow } from '../../database/client.ts';
+import { defineStatement } from '../../database/prepared.ts';
 import { checkRowLimit } from '../../lib/row-limit.ts';
 import { releaseMedia } from '../media/cleanup.ts';
 import { requireOwnMedia } from '../media/media.ts';
@@ -10,7 +11,7 @@ import { vehicles } from './tables.ts';
 
 const MAX_VEHICLE_COUNT = 50;
 
-function matchBrigade(brigadeId: string) {
+function matchBrigade(brigadeId: string | Placeholder) {
   return and(eq(vehicles.brigadeId, brigadeId), isNull(vehicles.deletedAt));
 }
 
@@ -26,12 +27,12 @@ function toVehicle(row: typeof vehicles.$inferSelect) {
   };
 }
 
+const vehiclesStatement = defineStatement('list_vehicles', (executor) =>
+  executor.select().from(vehicles).where(matchBrigade(sql.placeholder('brigadeId'))).orderBy(vehicles.createdAt, vehicles.name),
+);
+
 export async function listVehicles(executor: Executor, brigadeId: string) {
-  const rows = await executor
-    .select()
-    .from(vehicles)
-    .where(matchBrigade(brigadeId))
-    .orderBy(vehicles.createdAt, vehicles.name);
+  const rows = await vehiclesStatement(executor).execute({ brigadeId });
   return rows.map(toVehicle);
 }
 
