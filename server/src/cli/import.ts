@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { Command, Option } from 'commander';
 import { loadStorageConfig } from '../config.ts';
@@ -21,6 +22,8 @@ function resolveLocation(source: string) {
 }
 
 async function importSource(importer: Importer, source: string) {
+  // The server usually runs on the same machine, and its alarms must get the CPU first.
+  setPriority(constants.priority.PRIORITY_LOW);
   const location = resolveLocation(source);
   const progress = new TerminalProgress();
   try {

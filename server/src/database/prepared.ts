@@ -1,6 +1,16 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { createBatcher } from '../lib/batcher.ts';
 import type { Executor } from './client.ts';
+
+function cacheByExecutor<Value>(createValue: (executor: Executor) => Value) {
+  const values = new WeakMap<Executor, Value>();
+  return (executor: Executor) => {
+    const value = values.get(executor) ?? createValue(executor);
+    values.set(executor, value);
+    return value;
+  };
+}
 
 /**
  * Returns a function that gives an executor's prepared statement. Drizzle takes longer to build
@@ -11,12 +21,15 @@ export function defineStatement<Statement>(
   name: string,
   buildQuery: (executor: Executor) => { prepare(name: string): Statement },
 ) {
-  const statements = new WeakMap<Executor, Statement>();
-  return (executor: Executor) => {
-    const statement = statements.get(executor) ?? buildQuery(executor).prepare(name);
-    statements.set(executor, statement);
-    return statement;
-  };
+  return cacheByExecutor((executor) => buildQuery(executor).prepare(name));
+}
+
+/** Returns a lookup of one key. Concurrent lookups share one call of `findAll`; nothing is cached. */
+export function defineBatchedLookup<Key, Value>(
+  findAll: (executor: Executor, keys: readonly Key[]) => Promise<Value[]>,
+) {
+  const getBatcher = cacheByExecutor((executor) => createBatcher<Key, Value>(0, (keys) => findAll(executor, keys)));
+  return (executor: Executor, key: Key) => getBatcher(executor)(key);
 }
 
 /** Like `inArray`, for an array that a statement gets as one placeholder. */

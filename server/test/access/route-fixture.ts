@@ -9,10 +9,10 @@ const image = await sharp({ create: { width: 8, height: 8, channels: 3, backgrou
   .jpeg()
   .toBuffer();
 
-/** A brigade whose users and resources are created when a request first refers to them. */
-export async function createRouteFixture(server: TestServer) {
+/** A brigade whose users and resources, unless preset, are created when a request first needs them. */
+export async function createRouteFixture(server: Pick<TestServer, 'database' | 'request'>, presets: { brigadeId?: string } = {}) {
   const { database } = server;
-  const { id: brigadeId } = await createBrigade(database);
+  const brigadeId = presets.brigadeId ?? (await createBrigade(database)).id;
   const brigadePath = `/brigades/${brigadeId}`;
   const addMember = (values = {}) => createMember(database, brigadeId, values);
   const owner = await addMember({ roles: ALL_ROLES });
@@ -72,7 +72,7 @@ export async function createRouteFixture(server: TestServer) {
       }),
   };
 
-  const values = new Map();
+  const values = new Map(Object.entries(presets));
   /** A name without a factory gives the id of a resource that does not exist. */
   function getValue(name: string) {
     if (!values.has(name)) values.set(name, (factories[name] ?? randomUUID)());

@@ -1,8 +1,8 @@
-import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import type { Executor } from '../../database/client.ts';
+import { createBatcher } from '../../lib/batcher.ts';
 import { ApiError } from '../../lib/errors.ts';
 import type { Position } from '../../lib/schemas.ts';
 import type { Session } from '../auth/sessions.ts';
@@ -10,7 +10,7 @@ import { createEtaQueue } from './eta-queue.ts';
 import { getParticipantId, type ParticipantKey, publishParticipantChanges } from './events.ts';
 
 /** Positions that arrive within this time are written by one statement. */
-const BATCH_WINDOW_MS = 100;
+const MIN_BATCH_INTERVAL_MS = 100;
 const STATION_RADIUS_METERS = 60;
 
 interface PositionReport extends Position {
@@ -59,10 +59,7 @@ async function storePositions(executor: Executor, reports: readonly PositionRepo
 
 class PositionWriter {
   readonly etaQueue;
-  private readonly batcher = new DataLoader(
-    (reports: readonly PositionReport[]) => this.writeBatch(reports),
-    { cache: false, batchScheduleFn: (dispatch) => setTimeout(dispatch, BATCH_WINDOW_MS) },
-  );
+  private readonly writeReport = createBatcher(MIN_BATCH_INTERVAL_MS, (reports: readonly PositionReport[]) => this.writeBatch(reports));
 
   constructor(private readonly app: FastifyInstance) {
     this.etaQueue = createEtaQueue(app);
@@ -74,7 +71,7 @@ class PositionWriter {
       userId: session.userId,
       sessionId: session.id,
     };
-    if (await this.batcher.load({ ...report, lat, lng })) return;
+    if (await this.writeReport({ ...report, lat, lng })) return;
     const message = 'Positions are accepted only from a member who is coming to an active alarm.';
     throw new ApiError(409, 'SHARING_NOT_ALLOWED', message);
   }

@@ -1,6 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { defineStatement } from '../../database/prepared.ts';
+import { defineBatchedLookup, defineStatement, inPlaceholder } from '../../database/prepared.ts';
 import { generateToken, hashToken } from '../../lib/tokens.ts';
 import { defineEvent } from '../../plugins/events.ts';
 import { sessions } from './tables.ts';
@@ -19,17 +19,20 @@ export async function createSession(executor: Executor, userId: string) {
   return token;
 }
 
-const sessionStatement = defineStatement('find_session', (executor) =>
+const sessionsStatement = defineStatement('find_sessions', (executor) =>
   executor
-    .select({ id: sessions.id, userId: sessions.userId })
+    .select({ tokenHash: sessions.tokenHash, session: { id: sessions.id, userId: sessions.userId } })
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    .where(inPlaceholder(sessions.tokenHash, 'tokenHashes')),
 );
 
-export async function findSession(executor: Executor, token: string): Promise<Session | undefined> {
-  const [session] = await sessionStatement(executor).execute({ tokenHash: hashToken(token) });
-  return session;
-}
+/** Takes the bearer token. Runs on every signed-in request. */
+export const findSession = defineBatchedLookup<string, Session | undefined>(async (executor, tokens) => {
+  const tokenHashes = tokens.map(hashToken);
+  const rows = await sessionsStatement(executor).execute({ tokenHashes });
+  const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row.session]));
+  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+});
 
 /** Also unregisters the session's device, which references it. */
 export async function revokeSession(executor: Executor, sessionId: string) {

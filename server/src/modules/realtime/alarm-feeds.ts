@@ -20,16 +20,16 @@ export interface FeedSubscription {
 /** Keeps a feed for each brigade that has a listener on this instance. */
 class AlarmFeeds {
   private readonly feeds = new Map<string, BrigadeFeed>();
-  private readonly participantLoader;
+  private readonly loadParticipant;
   private tickTimer?: NodeJS.Timeout;
 
   constructor(private readonly app: FastifyInstance) {
-    this.participantLoader = createParticipantLoader(app.database);
+    this.loadParticipant = createParticipantLoader(app.database);
   }
 
   subscribe(brigadeId: string, listener: FeedListener): FeedSubscription {
     const feed =
-      this.feeds.get(brigadeId) ?? new BrigadeFeed(this.app, brigadeId, this.participantLoader);
+      this.feeds.get(brigadeId) ?? new BrigadeFeed(this.app, brigadeId, this.loadParticipant);
     this.feeds.set(brigadeId, feed);
     feed.listeners.add(listener);
     return {

@@ -37,7 +37,7 @@ export class BrigadeFeed {
   constructor(
     private readonly app: FastifyInstance,
     private readonly brigadeId: string,
-    private readonly participantLoader: ParticipantLoader,
+    private readonly loadParticipant: ParticipantLoader,
   ) {}
 
   listAlarms() {
@@ -89,7 +89,7 @@ export class BrigadeFeed {
   }
 
   private async loadParticipants(keys: ParticipantKey[]) {
-    const participants = await Promise.all(keys.map((key) => this.participantLoader.load(key)));
+    const participants = await Promise.all(keys.map((key) => this.loadParticipant(key)));
     for (const [alarmId, { state }] of this.cachedAlarms) {
       const changes = participants.filter((participant) => participant.alarmId === alarmId);
       if (changes.length > 0) this.emitChanges(applyParticipants(state, changes));

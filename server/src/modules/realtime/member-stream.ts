@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Session } from '../auth/sessions.ts';
 import { sessions } from '../auth/tables.ts';
-import { isActiveMembership, matchAlarmBrigade } from '../memberships/active-membership.ts';
+import { isActiveMembership, selectAlarmBrigadeId } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
 import type { FeedSubscription } from './alarm-feeds.ts';
 import type { ServerMessage } from './schemas.ts';
@@ -67,7 +67,7 @@ export class MemberStream {
   private listSessionBrigades() {
     const { database } = this.app;
     const { alarmId } = this;
-    const isInScope = alarmId ? matchAlarmBrigade(alarmId) : undefined;
+    const isInScope = alarmId ? eq(memberships.brigadeId, selectAlarmBrigadeId(alarmId)) : undefined;
     return database
       .select({ brigadeId: memberships.brigadeId })
       .from(sessions)

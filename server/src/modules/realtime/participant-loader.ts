@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/client.ts';
+import { createBatcher } from '../../lib/batcher.ts';
 import { type AlarmState, keepMemberResponses } from '../alarms/alarm-state.ts';
 import type { ParticipantKey } from '../alarms/events.ts';
 import { deliveries, type DeliveryStatus, type ResponseRow, responses } from '../alarms/tables.ts';
@@ -10,9 +10,9 @@ interface Participant extends ParticipantKey {
   delivery: DeliveryStatus | null;
 }
 
-export type ParticipantLoader = DataLoader<ParticipantKey, Participant>;
+export type ParticipantLoader = (key: ParticipantKey) => Promise<Participant>;
 
-/** Reads the changed rows of all brigades that one event names with one query. */
+/** Reads the changed rows of all brigades that concurrent events name with one query. */
 export function createParticipantLoader(database: Database): ParticipantLoader {
   const query = database
     .select({ response: responses, delivery: deliveries.status })
@@ -32,7 +32,7 @@ export function createParticipantLoader(database: Database): ParticipantLoader {
     });
     return keys.map((key, index) => ({ ...key, response: null, delivery: null, ...rows[index] }));
   }
-  return new DataLoader(loadParticipants, { cache: false });
+  return createBatcher(0, loadParticipants);
 }
 
 function matchRequestedKey(table: typeof responses | typeof deliveries) {
