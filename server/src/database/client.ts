@@ -4,6 +4,8 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { NotFoundError } from '../lib/errors.ts';
 
+type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /**
@@ -25,14 +27,22 @@ export function getPoolTimeouts(timeoutMs = 15_000): pg.PoolConfig {
 /**
  * Drizzle does not return a connection to the pool when `begin` fails, so each database restart
  * would shrink the pool for good. This function acquires and releases the connection itself.
+ * A transaction object holds only its connection, so each connection keeps its first one, and
+ * with it the statements that `defineStatement` has built.
  */
 function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
   return async (callback, config) => {
     const client = await pool.connect();
     const database = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
     databasesByClient.set(client, database);
-    return database.transaction(callback, config).finally(() => client.release());
+    const runCallback = (newTransaction: Transaction) => {
+      const transaction = transactionsByClient.get(client) ?? newTransaction;
+      transactionsByClient.set(client, transaction);
+      return callback(transaction);
+    };
+    return database.transaction(runCallback, config).finally(() => client.release());
   };
 }
 

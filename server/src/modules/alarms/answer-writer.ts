@@ -3,7 +3,6 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import fastifyPlugin from 'fastify-plugin';
 import type { Database, Executor } from '../../database/client.ts';
 import { defineStatement, selectJsonRows, toJsonRows } from '../../database/prepared.ts';
-import { runTransaction } from '../../database/transaction.ts';
 import { createBatcher } from '../../lib/batcher.ts';
 import { cancelTaggedPushes } from '../push/push-queue.ts';
 import { type Answer, applyAnswer } from './apply-answer.ts';
@@ -19,15 +18,20 @@ const lockStatement = defineStatement('lock_responses', (executor) =>
   executor
     .select()
     .from(responses)
-    .where(sql`(${responses.alarmId}, ${responses.userId}) in
-      (select * from unnest(${sql.placeholder('alarmIds')}::uuid[], ${sql.placeholder('userIds')}::uuid[]))`)
+    .where(
+      sql`(${responses.alarmId}, ${responses.userId}) in
+      (select * from unnest(${sql.placeholder('alarmIds')}::uuid[], ${sql.placeholder('userIds')}::uuid[]))`,
+    )
     .orderBy(responses.alarmId, responses.userId)
     .for('no key update'),
 );
 
 const upsertStatement = defineStatement('upsert_responses', (executor) => {
   const { alarmId, userId, ...columns } = getTableColumns(responses);
-  const newValues = Object.keys(columns).map((key) => [key, sql.raw(`excluded.${toSnakeCase(key)}`)]);
+  const newValues = Object.keys(columns).map((key) => [
+    key,
+    sql.raw(`excluded.${toSnakeCase(key)}`),
+  ]);
   return executor
     .insert(responses)
     .select(selectJsonRows(responses))
@@ -44,7 +48,10 @@ async function lockResponses(transaction: Executor, answers: readonly Answer[]) 
 
 /** Returns, for each answer, the row that stands after it. */
 async function writeAnswers(transaction: Executor, answers: readonly Answer[]) {
-  const alarms = await lockAlarms(transaction, answers.map((answer) => answer.alarmId));
+  const alarms = await lockAlarms(
+    transaction,
+    answers.map((answer) => answer.alarmId),
+  );
   const storedRows = await lockResponses(transaction, answers);
   const newRows = new Map<string, ResponseRow & { brigadeId: string }>();
   const results = [];
@@ -67,7 +74,10 @@ async function writeAnswers(transaction: Executor, answers: readonly Answer[]) {
 
   const rows = [...newRows.values()];
   await upsertStatement(transaction).execute({ rows: toJsonRows(rows) });
-  await cancelTaggedPushes(transaction, rows.map(({ alarmId, userId }) => ({ tag: alarmId, userId })));
+  await cancelTaggedPushes(
+    transaction,
+    rows.map(({ alarmId, userId }) => ({ tag: alarmId, userId })),
+  );
   await publishParticipantChanges(transaction, rows);
   return results;
 }
@@ -78,7 +88,7 @@ async function commitAnswers(
   answers: readonly Answer[],
 ): Promise<(ResponseRow | Error)[]> {
   try {
-    return await runTransaction(database, (transaction) => writeAnswers(transaction, answers));
+    return await database.transaction((transaction) => writeAnswers(transaction, answers));
   } catch (error) {
     if (answers.length === 1) return [error as Error];
     return (await Promise.all(answers.map((answer) => commitAnswers(database, [answer])))).flat();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
-import { runTransaction } from '../../database/transaction.ts';
 import { hashToken } from '../../lib/tokens.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { sendAlarmPush } from './alarm-pushes.ts';
@@ -39,7 +38,7 @@ export function createAlarm(
     createdAt: now,
     lastAlertedAt: now,
   };
-  return runTransaction(app.database, async (transaction) => {
+  return app.database.transaction(async (transaction) => {
     const [alarm] = await transaction
       .insert(alarms)
       .values(values)

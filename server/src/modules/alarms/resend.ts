@@ -1,7 +1,6 @@
 import { addMinutes, differenceInSeconds } from 'date-fns';
 import type { FastifyInstance } from 'fastify';
 import type { Executor } from '../../database/client.ts';
-import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { defineJob } from '../../plugins/jobs.ts';
 import { ALARM_PUSH_EXPIRY_MINUTES, resendAlarmPush } from './alarm-pushes.ts';
@@ -41,7 +40,7 @@ async function resend(transaction: Executor, alarm: AlarmRow, actorId: string | 
 
 /** Does nothing when the job runs late, as it does after an outage. */
 export function resendOnSchedule(app: FastifyInstance, alarmId: string) {
-  return runTransaction(app.database, async (transaction) => {
+  return app.database.transaction(async (transaction) => {
     const alarm = await lockAlarm(transaction, alarmId);
     const now = app.clock.now();
     const isExpired = now >= addMinutes(alarm.createdAt, ALARM_PUSH_EXPIRY_MINUTES);
@@ -51,7 +50,7 @@ export function resendOnSchedule(app: FastifyInstance, alarmId: string) {
 }
 
 export function resendOnDemand(app: FastifyInstance, alarmId: string, actorId: string) {
-  return runTransaction(app.database, async (transaction) => {
+  return app.database.transaction(async (transaction) => {
     const alarm = await lockActiveAlarm(transaction, alarmId);
     const now = app.clock.now();
     const remainingSeconds = getRemainingIntervalSeconds(alarm, now);
