@@ -20,6 +20,7 @@ export async function createRegion(database: Database) {
     { kind: 'village', name: 'Łąkie', lat: 51.03, lng: 19 },
     { kind: 'village', name: 'Łąkie', ...DISTANT_VILLAGE },
     { kind: 'village', name: 'Łąkiewice', lat: 51.06, lng: 19 },
+    { kind: 'hamlet', name: 'Paderewskiego', lat: 50.99, lng: 19.01 },
   ]);
   await database.insert(osmAddresses).values([
     { ...BRZEZNICA, street: 'Północna', houseNumber: '14', lat: 51.002, lng: 19.001 },
@@ -39,6 +40,8 @@ export async function createRegion(database: Database) {
       lat: 51.004,
       lng: 19.001,
     },
+    { ...BRZEZNICA, street: 'Ignacego Paderewskiego', houseNumber: '51', lat: 50.991, lng: 19.01 },
+    { ...BRZEZNICA, street: 'Jana Pawła II', houseNumber: '15', lat: 50.995, lng: 19.01 },
     { street: 'Północna', houseNumber: '16', lat: 51.002, lng: 19.002 },
     { place: 'Łąkie', houseNumber: '12', lat: 51.031, lng: 19 },
     { place: 'Łąkie', houseNumber: '77', ...DISTANT_VILLAGE },

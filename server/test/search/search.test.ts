@@ -28,6 +28,8 @@ describe('addresses', () => {
     ['ul. Sikorskiego 10, Brzeźnica', 'gen. Sikorskiego 10, Brzeźnica'],
     ['Generała Władysława Sikorskiego 10', 'gen. Sikorskiego 10, Brzeźnica'],
     ['1 maja 5 a', '1 Maja 5A, Brzeźnica'],
+    ['paderewskiego 51', 'Ignacego Paderewskiego 51, Brzeźnica'],
+    ['jana pawla 2 15', 'Jana Pawła II 15, Brzeźnica'],
     ['poln 14 brz', 'Północna 14, Brzeźnica'],
     ['Północna 14/3', 'Północna 14/3, Brzeźnica'],
     ['na Północnej 14 w Brzeźnicy', 'Północna 14, Brzeźnica'],

@@ -53,6 +53,16 @@ function buildTextScore({ spellings, numbers, streetTypes, areaWords }: SpelledQ
   return sql.join(terms, sql` + `);
 }
 
+/** Also true for the estate "Paderewskiego" and its street "Ignacego Paderewskiego". */
+function isNamesake(place: Place, other: Place) {
+  const hasSameName =
+    other.name === place.name ||
+    (other.kind === 'street' &&
+      place.kind === 'locality' &&
+      other.nameWords.slice(-place.nameWords.length).join() === place.nameWords.join());
+  return hasSameName && getDistanceMeters(place, other) < NAMESAKE_RADIUS_METERS;
+}
+
 async function findPlaces(executor: Executor, query: SpelledQuery, near?: Position) {
   // A row can occur once in each of the three subsets.
   const { rows } = await executor.execute<Place & { textScore: number; score: number }>(sql`
@@ -75,7 +85,8 @@ async function findPlaces(executor: Executor, query: SpelledQuery, near?: Positi
     rows[0]?.textScore ?? 0,
     query.isCorrected ? SCORES.nameWordTyped : 0,
   );
-  return rows.filter(({ textScore }) => textScore >= minTextScore);
+  const namedPlaces = rows.filter(({ textScore }) => textScore >= minTextScore);
+  return rows.filter((row) => namedPlaces.some((place) => place === row || isNamesake(place, row)));
 }
 
 /** Finds localities and streets, or addresses in them when the query has a house number. */
@@ -92,12 +103,7 @@ export async function searchPlaces(
   // A road continues past its last house into the next village, and a hamlet can also be a street
   // of its village. Such a copy without numbers adds nothing to the one that has them.
   const hasNumberedNamesake = (place: Place) =>
-    addresses.some(
-      (other) =>
-        other.hasHouses &&
-        other.place.name === place.name &&
-        getDistanceMeters(place, other.place) < NAMESAKE_RADIUS_METERS,
-    );
+    addresses.some((other) => other.hasHouses && isNamesake(place, other.place));
   return addresses
     .filter(({ place, hasHouses }) => hasHouses || !hasNumberedNamesake(place))
     .map(({ place, result }) => ({

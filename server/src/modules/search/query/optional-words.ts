@@ -15,7 +15,7 @@ export const STREET_TYPES = new Map([
 
 /** Titles of a street's patron, which sources abbreviate or omit. */
 export const TITLES = splitList(`
-  abp arcybiskupa biskupa bl blogoslawionego bp doktora dr gen generala hetmana im imienia inz
+  abp arcybiskupa biskupa bl blogoslawionego bp bpa doktora dr gen generala hetmana im imienia inz
   inzyniera kapitana kard kardynala kpt krola krolowej ks ksiecia ksiedza majora marsz marszalka
   mjr plk por porucznika pplk prezydenta prof profesora pulkownika sw swietego swietej
 `);

@@ -14,6 +14,8 @@ const POST_TOWN_PATTERN = /\b\d{2}-\d{3}\s+[^,\d]+(?=,|$)/;
 /** A letter after a space belongs to the number only up to "f": others start the next word. */
 const TOKEN_PATTERN = /\d{1,6}(?:(?: ?[a-f]|[a-z])(?![a-z]))?(?:\/\d{1,4}[a-z]?\b)?|[a-z]+/g;
 
+const ARABIC_NUMERALS = new Map(Object.entries({ i: '1', ii: '2', iii: '3', iv: '4' }));
+
 export interface AddressQuery {
   /** Each of these must start a word of the result. */
   words: string[];
@@ -57,11 +59,15 @@ export function parseAddressQuery(text: string): AddressQuery {
   };
 }
 
-/** Returns the first typed number that is not part of the place's name, as in "1 Maja 5a". */
+/**
+ * Returns the first typed number that is not part of the place's name, as in "1 Maja 5a" and
+ * "Jana Pawła 2 15". A lone number is never taken for the name's Roman numeral.
+ */
 export function getHouseNumber(numbers: string[], nameWords: string[]) {
   const remainingNumbers = [...numbers];
   for (const word of nameWords) {
-    const index = remainingNumbers.indexOf(word);
+    const arabicNumeral = numbers.length > 1 ? ARABIC_NUMERALS.get(word) : undefined;
+    const index = remainingNumbers.indexOf(arabicNumeral ?? word);
     if (index >= 0) remainingNumbers.splice(index, 1);
   }
   return remainingNumbers[0]?.toUpperCase();
