@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { BrigadeHeading } from '@/components/BrigadeHeading';
 import { Chip, Stack, SummaryStrip } from '@/components/ui';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
+import { getKindLabelKey } from '@/models/brigadeKind';
 import type { BrigadeCard } from '@/services/brigadeCardService';
 
 function RescueSystemChip({ inRescueSystem }: Pick<BrigadeCard, 'inRescueSystem'>) {
@@ -41,7 +42,7 @@ export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
         <Chip
           icon={kind === 'PSP' ? faStar : faHeart}
           tone="accent"
-          label={t(`brigade.kind.${kind}`)}
+          label={t(getKindLabelKey(brigade))}
         />
         <RescueSystemChip inRescueSystem={brigade.inRescueSystem} />
         {isMember && <Chip icon={faUserCheck} label={t('brigade.ownBrigade')} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStationIcon, MarkerGraphic } from '@/components/map';
 import { Row } from '@/components/ui';
+import { getKindLabelKey } from '@/models/brigadeKind';
 import type { BrigadePin } from '@/models/brigadePins';
 
 interface BrigadePinRowProps {
@@ -13,7 +14,7 @@ interface BrigadePinRowProps {
 
 export function BrigadePinRow({ pin, distance, onPress }: BrigadePinRowProps) {
   const { t } = useTranslation();
-  const kind = t(`brigade.kind.${pin.kind}`);
+  const kind = t(getKindLabelKey(pin));
 
   return (
     <Row
