@@ -8,6 +8,7 @@ import { saveOwnResponse } from '../../server/src/modules/alarms/save-response.t
 import type { AlarmDetail } from '../../server/src/modules/alarms/schemas.ts';
 import type { ResponseChoice } from '../../server/src/modules/alarms/tables.ts';
 import type { Session } from '../../server/src/modules/auth/sessions.ts';
+import { getDistanceMeters } from '../../server/src/modules/search/geometry.ts';
 
 interface Script {
   choice: ResponseChoice;
@@ -35,13 +36,12 @@ const STEP_KILOMETERS = 0.08;
 const KILOMETERS_PER_DEGREE = 111.2;
 const GOLDEN_ANGLE_RADIANS = 2.4;
 
-const getLngScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
-
 function getStartPosition(station: Position, kilometers: number, bearingRadians: number) {
   const degrees = kilometers / KILOMETERS_PER_DEGREE;
   return {
     lat: station.lat + degrees * Math.cos(bearingRadians),
-    lng: station.lng + (degrees * Math.sin(bearingRadians)) / getLngScale(station.lat),
+    lng:
+      station.lng + (degrees * Math.sin(bearingRadians)) / Math.cos((station.lat * Math.PI) / 180),
   };
 }
 
@@ -53,7 +53,7 @@ function sampleLine(line: Position[]) {
     const to = line[index + 1];
     if (!to) return [...samples, from];
     const [latDelta, lngDelta] = [to.lat - from.lat, to.lng - from.lng];
-    const length = Math.hypot(latDelta, lngDelta * getLngScale(from.lat)) * KILOMETERS_PER_DEGREE;
+    const length = getDistanceMeters(from, to) / 1000;
     for (; offsetKilometers < length; offsetKilometers += STEP_KILOMETERS) {
       const fraction = offsetKilometers / length;
       samples.push({ lat: from.lat + latDelta * fraction, lng: from.lng + lngDelta * fraction });

@@ -1,5 +1,5 @@
-export const PICTURE_WIDTH = 1600;
-export const PICTURE_HEIGHT = 1000;
+const PICTURE_WIDTH = 1600;
+const PICTURE_HEIGHT = 1000;
 /** Where the meadow meets the yard, and where buildings stand. */
 export const HORIZON_Y = 690;
 

@@ -4,7 +4,7 @@ import { textSchema } from '../../lib/schemas.ts';
 import { MEDIA_KINDS } from '../media/tables.ts';
 import { MEMBERSHIP_STATUSES, ROLES } from '../memberships/tables.ts';
 
-export const ownMembershipSchema = z
+const ownMembershipSchema = z
   .object({
     id: z.uuid(),
     status: z.enum(MEMBERSHIP_STATUSES),

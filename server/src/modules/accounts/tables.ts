@@ -1,4 +1,4 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
 import { LANGUAGES } from '../../lib/language.ts';
 
@@ -13,3 +13,8 @@ export const users = pgTable('users', {
   createdAt: createdAtColumn(),
   deletedAt: timestampColumn(),
 });
+
+export const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 import { memberships } from '../memberships/tables.ts';
 
 export const BOARD_ANSWERS = ['yes', 'no', 'maybe'] as const;
@@ -12,9 +12,7 @@ export const boardItems = pgTable(
   'board_items',
   {
     id: idColumn(),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    brigadeId: brigadeIdColumn(),
     title: text().notNull(),
     body: text().notNull().default(''),
     eventAt: timestampColumn(),
@@ -22,9 +20,7 @@ export const boardItems = pgTable(
     deadline: timestampColumn(),
     /** The number of edits. Calendars use it to update their copy of the event. */
     revision: integer().notNull().default(0),
-    createdBy: uuid()
-      .notNull()
-      .references(() => users.id),
+    createdBy: userIdColumn(),
     createdAt: createdAtColumn(),
     updatedAt: createdAtColumn(),
   },
@@ -45,9 +41,7 @@ export const boardAnswers = pgTable(
     itemId: uuid()
       .notNull()
       .references(() => boardItems.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userIdColumn(),
     answer: text({ enum: BOARD_ANSWERS }).notNull(),
     answeredAt: timestampColumn().notNull(),
     /** Engagement uses this time, so that changing an answer later keeps the credit. */

@@ -1,15 +1,13 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { brigades } from '../brigades/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 import { media } from '../media/tables.ts';
 
 export const photos = pgTable(
   'photos',
   {
     id: idColumn(),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    brigadeId: brigadeIdColumn(),
     mediaId: uuid()
       .notNull()
       .unique()

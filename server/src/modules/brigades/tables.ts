@@ -65,3 +65,8 @@ export const brigades = pgTable(
     index().using('gin', table.searchPrefixes),
   ],
 );
+
+export const brigadeIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => brigades.id);

@@ -1,7 +1,7 @@
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 import { media } from '../media/tables.ts';
 
 export const REMINDER_STAGES = ['60Days', '30Days', 'expired'] as const;
@@ -9,12 +9,8 @@ export type ReminderStage = (typeof REMINDER_STAGES)[number];
 
 const crewRecordColumns = () => ({
   id: idColumn(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id),
-  brigadeId: uuid()
-    .notNull()
-    .references(() => brigades.id),
+  userId: userIdColumn(),
+  brigadeId: brigadeIdColumn(),
   /** The last reminder that was sent for the current `validUntil`. */
   remindedStage: text({ enum: REMINDER_STAGES }),
   createdAt: createdAtColumn(),

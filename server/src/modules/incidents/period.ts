@@ -9,7 +9,7 @@ export function getDayStart(date: string) {
 }
 
 /** Returns the first instant after the Warsaw day `date`. */
-export function getDayEnd(date: string) {
+function getDayEnd(date: string) {
   return addDays(getDayStart(date), 1);
 }
 

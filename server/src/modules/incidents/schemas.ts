@@ -40,7 +40,7 @@ export const historyQuerySchema = z.object({
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
-export const incidentSummarySchema = z
+const incidentSummarySchema = z
   .object({
     id: z.uuid(),
     type: z.string(),

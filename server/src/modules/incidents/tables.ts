@@ -1,6 +1,6 @@
 import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
 import { alarms, INCIDENT_CLASSES } from '../alarms/tables.ts';
 import { brigades } from '../brigades/tables.ts';
 
@@ -22,9 +22,7 @@ export const reports = pgTable('reports', {
   /** User ids. */
   crewIds: uuid().array().notNull(),
   description: text().notNull().default(''),
-  authorId: uuid()
-    .notNull()
-    .references(() => users.id),
+  authorId: userIdColumn(),
   /** Increases with each save, for optimistic locking. */
   version: integer().notNull().default(1),
   updatedAt: timestampColumn().notNull(),

@@ -5,7 +5,7 @@ const MAX_BOX_DEGREES = 1;
 
 export const hydrantTypeSchema = z.enum(['pillar', 'underground', 'wall', 'pipe', 'suctionPoint']);
 
-export const mapFeatureSchema = z
+const mapFeatureSchema = z
   .object({
     id: z.string(),
     kind: z.enum(['hydrant', 'kmPost']),

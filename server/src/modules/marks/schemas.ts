@@ -9,8 +9,6 @@ export const markParamsSchema = brigadeParamsSchema.extend({ markId: z.uuid() })
 
 const badgeShape = { id: z.uuid(), label: z.string(), color: z.string() };
 
-export const markBadgeSchema = z.object(badgeShape).meta({ id: 'MarkBadge' });
-
 export const functionMarkSchema = z
   .object({
     ...badgeShape,

@@ -1,14 +1,12 @@
-import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn } from '../../database/columns.ts';
-import { brigades } from '../brigades/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 
 export const functionMarks = pgTable(
   'function_marks',
   {
     id: idColumn(),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    brigadeId: brigadeIdColumn(),
     label: text().notNull(),
     /** What the label stands for, such as "Kierowca". May be empty. */
     name: text().notNull().default(''),

@@ -1,6 +1,6 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
 
 /** A photo is public. A document is served only through the qualification that references it. */
 export const MEDIA_KINDS = ['photo', 'document'] as const;
@@ -13,9 +13,7 @@ export const media = pgTable(
   {
     id: idColumn(),
     /** The uploader, who alone may attach the file to a record. */
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerId: userIdColumn(),
     kind: text({ enum: MEDIA_KINDS }).notNull(),
     mimeType: text({ enum: MEDIA_MIME_TYPES }).notNull(),
     byteCount: integer().notNull(),

@@ -6,7 +6,7 @@ import { brigades } from '../brigades/tables.ts';
 import { isActiveMembership, listActiveUserIds } from './active-membership.ts';
 import { memberships } from './tables.ts';
 
-export const MAX_ACTIVE_MEMBERSHIP_COUNT = 3;
+const MAX_ACTIVE_MEMBERSHIP_COUNT = 3;
 
 // Row locks serialize the checks below across instances. A transaction that needs both takes the
 // user's lock first. `no key update` does not block inserts that reference the row, such as alarms.

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 
 export const MEMBERSHIP_STATUSES = ['pending', 'active', 'declined', 'left'] as const;
 export const ROLES = ['member', 'commander', 'admin'] as const;
@@ -13,12 +13,8 @@ export const memberships = pgTable(
   'memberships',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    userId: userIdColumn(),
+    brigadeId: brigadeIdColumn(),
     status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
     /** Always includes `member`. Roles apply only while the status is `active`. */
     roles: text({ enum: ROLES })

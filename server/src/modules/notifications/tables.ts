@@ -1,7 +1,7 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 
 /** The kind determines what `refId` identifies. */
 export const NOTIFICATION_KINDS = [
@@ -25,12 +25,8 @@ export const notifications = pgTable(
   'notifications',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    userId: userIdColumn(),
+    brigadeId: brigadeIdColumn(),
     kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
     title: text().notNull(),
     refId: uuid().notNull(),

@@ -1,15 +1,13 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createdAtColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
 
 export const oidcIdentities = pgTable(
   'oidc_identities',
   {
     issuer: text().notNull(),
     subject: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userIdColumn(),
     createdAt: createdAtColumn(),
   },
   (table) => [primaryKey({ columns: [table.issuer, table.subject] }), index().on(table.userId)],

@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { brigades } from '../brigades/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 import { media } from '../media/tables.ts';
 
 export const LICENCE_CATEGORIES = ['B', 'C'] as const;
@@ -9,9 +9,7 @@ export const vehicles = pgTable(
   'vehicles',
   {
     id: idColumn(),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    brigadeId: brigadeIdColumn(),
     name: text().notNull(),
     callsign: text().notNull(),
     seats: integer().notNull(),

@@ -43,7 +43,7 @@ export function normalizeValue(text: string) {
 }
 
 /** Ignores titles above the header, repeated headers and empty rows. */
-export function toRecords<Field extends string>(rows: Row[], layout: TableLayout<Field>) {
+function toRecords<Field extends string>(rows: Row[], layout: TableLayout<Field>) {
   const records: TableRecord<Field>[] = [];
   let header: { indexes: Map<Field, number>; columnCount: number } | undefined;
   for (const { location, cells } of rows) {

@@ -39,14 +39,14 @@ test('a reminder comes once at 60 days, at 30 days and after expiry', async () =
   }
 });
 
-test('the job notifies the member and the commanders only', async () => {
+test.each([
+  ['member', ['KPP: ważność minęła 31.05.2030']],
+  ['commander', ['Piotr Nowak – KPP: ważność minęła 31.05.2030']],
+  ['secondMember', []],
+] as const)('the job sends the %s the titles %j', async (role, expectedTitles) => {
   await crew.addQualification('KPP', '2030-05-31');
   await server.runJob(sendExpiryRemindersJob, {});
-  expect(await listTitles()).toEqual(['KPP: ważność minęła 31.05.2030']);
-  expect(await listTitles(crew.staff.commander)).toEqual([
-    'Piotr Nowak – KPP: ważność minęła 31.05.2030',
-  ]);
-  expect(await listTitles(crew.staff.secondMember)).toEqual([]);
+  expect(await listTitles(crew.staff[role])).toEqual(expectedTitles);
 });
 
 test('parallel runs send one reminder', async () => {

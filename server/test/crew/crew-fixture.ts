@@ -7,7 +7,7 @@ import type { TestServer } from '../support/test-server.ts';
 const NOW = '2030-06-01T10:00:00Z';
 
 /** A brigade whose commander edits the records of `staff.member`. */
-export class CrewFixture {
+class CrewFixture {
   staff!: Awaited<ReturnType<typeof createStaffedBrigade>>;
 
   constructor(private readonly server: TestServer) {}
