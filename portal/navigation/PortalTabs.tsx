@@ -1,17 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { MembershipGate } from '@/components/MembershipGate';
 import { boardScreens } from '@/navigation/BoardStack';
 import { incidentsScreens } from '@/navigation/IncidentsStack';
 import { MapStack } from '@/navigation/MapStack';
 import { useMenuScreens } from '@/navigation/MenuStack';
-import { stackDefaults } from '@/navigation/stack';
 import { TabBar } from '@/navigation/TabBar';
 import type { TabParamList } from '@/navigation/types';
 import { unitScreens } from '@/navigation/UnitStack';
 import { ActiveAlarmBar } from '@/screens/alarm/ActiveAlarmBar';
 import { UnitScreen } from '@/screens/unit/UnitScreen';
 
+import { Pane } from '../shell/Pane';
 import { useHasSidebar } from '../shell/useHasSidebar';
 import { BoardOverview } from '../views/BoardOverview';
 import { CrewView } from '../views/CrewView';
@@ -29,6 +32,16 @@ export const TAB_ROOT_NAMES: Record<keyof TabParamList, string> = {
 };
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+/** The navigator only covers an inactive tab, which would leave it in the keyboard's tab order. */
+function TabPane({ routeKey, children }: PropsWithChildren<{ routeKey: string }>) {
+  const isActive = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return (
+    <Pane isHidden={!isActive}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </Pane>
+  );
+}
 
 function UnitView() {
   return <UnitScreen showsNewAlarmButton={!useHasSidebar()} />;
@@ -72,7 +85,7 @@ export function PortalTabs() {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={stackDefaults.screenLayout}
+      screenLayout={({ route, children }) => <TabPane routeKey={route.key}>{children}</TabPane>}
       tabBar={(props) =>
         !hasSidebar && (
           <>

@@ -21,6 +21,7 @@
 
 .pane {
   flex: 1;
+  min-height: 0;
 }
 
 .listPane {
@@ -77,6 +78,6 @@
 
   .dialog[data-compact='true'] {
     width: 480px;
-    height: min(100% - 48px, 660px);
+    height: min(100% - 48px, 580px);
   }
 }

@@ -10,6 +10,8 @@ import { ProviderButton } from './ProviderButton';
 import { SignInError } from './SignInError';
 import { StepHeading } from './StepHeading';
 
+import logoImage from '../../../../assets/splash-icon.png';
+
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]{2,}\s*$/;
 
 interface EmailStepProps {
@@ -29,7 +31,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
 
   return (
     <Screen header={<StackHeader title={t('auth.signIn.header')} />} offlineBanner={false} narrow>
-      <Image source={require('../../../../assets/splash-icon.png')} accessibilityLabel="" style={styles.logo} />
+      <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
       <StepHeading title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
       <TextField
         control={control}
