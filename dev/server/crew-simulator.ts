@@ -8,7 +8,7 @@ import { saveOwnResponse } from '../../server/src/modules/alarms/save-response.t
 import type { AlarmDetail } from '../../server/src/modules/alarms/schemas.ts';
 import type { ResponseChoice } from '../../server/src/modules/alarms/tables.ts';
 import type { Session } from '../../server/src/modules/auth/sessions.ts';
-import { getDistanceMeters } from '../../server/src/modules/search/geometry.ts';
+import { getDistanceMeters } from '../../server/src/lib/geometry.ts';
 
 interface Script {
   choice: ResponseChoice;

@@ -2,7 +2,9 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
+import type { z } from 'zod';
 import { ApiError, getErrorCode, getRootCause, NotFoundError } from '../lib/errors.ts';
+import type { errorSchema } from '../lib/schemas.ts';
 
 const DATA_EXCEPTION_PATTERN = /^22...$/;
 const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
@@ -51,7 +53,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const { statusCode, code, message, retryAfterSeconds } = toApiError(error);
   if (statusCode >= 500) request.log.error({ req: request, err: error }, 'Request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  return reply.status(statusCode).send({ code, message });
+  return reply.status(statusCode).send({ code, message } satisfies z.infer<typeof errorSchema>);
 }
 
 /** For what Node's HTTP parser refuses. No request or reply object exists at that point. */

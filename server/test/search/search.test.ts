@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createUser } from '../../../dev/server/factories.ts';
 import { geocodeText } from '../../src/modules/search/geocode-text.ts';
-import { getDistanceMeters } from '../../src/modules/search/geometry.ts';
+import { getDistanceMeters } from '../../src/lib/geometry.ts';
 import type { SearchResult } from '../../src/modules/search/schemas.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { createRegion, DISTANT_VILLAGE, ROAD_CORNER, STATION } from './region.ts';

@@ -1,6 +1,6 @@
 import { Actor } from '@valhallajs/valhallajs';
 import { getErrorCode } from '../../lib/errors.ts';
-import { getDistanceMeters } from '../search/geometry.ts';
+import { getDistanceMeters } from '../../lib/geometry.ts';
 import { RoutingError } from './errors.ts';
 import { convertOsrmResponse, type OsrmResponse } from './osrm-response.ts';
 import type { Route } from './schemas.ts';

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/client.ts';
 import type { Position } from '../../lib/schemas.ts';
 import { toCoordinatesResult } from './coordinates.ts';
-import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from './geometry.ts';
+import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from '../../lib/geometry.ts';
 import { resolveAddresses } from './house-numbers.ts';
 import { withIndexScans } from './index-scans.ts';
 import { selectMentionedAddress, splitMessageTokens } from './mentions.ts';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Position } from '../../lib/schemas.ts';
-import { buildDistanceMeters } from './geometry.ts';
+import { buildDistanceMeters } from '../../lib/geometry.ts';
 import type { SearchResult } from './schemas.ts';
 
 /** Matches within this distance of the bias point are always ranked. */

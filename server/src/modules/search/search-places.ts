@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import type { Position } from '../../lib/schemas.ts';
-import { buildBoxAround, getDistanceMeters } from './geometry.ts';
+import { buildBoxAround, getDistanceMeters } from '../../lib/geometry.ts';
 import { resolveAddresses } from './house-numbers.ts';
 import { type Place, PLACE_COLUMNS } from './places.ts';
 import { getHouseNumber } from './query/parse-address.ts';

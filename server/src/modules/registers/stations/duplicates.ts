@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../../search/geometry.ts';
+import { getDistanceMeters } from '../../../lib/geometry.ts';
 import { isSameGmina } from '../area-names.ts';
 import { isSamePlace, parseStationName } from './station-name.ts';
 import type { Station } from './station.ts';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Position } from '../../lib/schemas.ts';
+import type { Position } from './schemas.ts';
 
 const METERS_PER_DEGREE = 111_200;
 
