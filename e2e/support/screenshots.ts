@@ -10,6 +10,8 @@ import { test } from './fixtures';
 
 const ANIMATION_DURATION_MS = 700;
 const IMAGE_FADE_DURATION_MS = 250;
+/** A fresh server draws each sample orthophoto tile on its first request. */
+const IMAGE_TIMEOUT_MS = 60_000;
 const SCROLL_DISTANCE = 2000;
 
 const i18n = createInstance();
@@ -33,10 +35,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   // A lazy image beyond the right edge, such as a pager's last photo, never starts loading.
-  await page.waitForFunction(() =>
-    [...document.images].every(
-      (image) => image.complete || image.getBoundingClientRect().left >= innerWidth,
-    ),
+  await page.waitForFunction(
+    () =>
+      [...document.images].every(
+        (image) => image.complete || image.getBoundingClientRect().left >= innerWidth,
+      ),
+    null,
+    { timeout: IMAGE_TIMEOUT_MS },
   );
   await page.waitForTimeout(IMAGE_FADE_DURATION_MS);
   const feature = path.basename(file, '.shots.ts');
