@@ -59,7 +59,9 @@ export class BrigadeFeed {
     for (const { state, nextChangeTime } of this.cachedAlarms.values()) {
       if (nextChangeTime <= now.getTime()) this.emitChanges(state);
     }
-    const isReloadDue = now.getTime() >= this.loadTime + RELOAD_INTERVAL_MS;
+    // Without the event listener, a removed member's socket would stay open and get the reload.
+    const isReloadDue =
+      this.app.events.isConnected && now.getTime() >= this.loadTime + RELOAD_INTERVAL_MS;
     if (this.isReloadRequired || (isReloadDue && this.cachedAlarms.size > 0)) this.reload();
   }
 
