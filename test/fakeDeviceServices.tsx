@@ -27,7 +27,7 @@ function FakeDateTimeInput({ label, value, onChange }: DateTimeInputProps) {
   );
 }
 
-export function createFakeSecureStorage(): SecureStorage {
+function createFakeSecureStorage(): SecureStorage {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,

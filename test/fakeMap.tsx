@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { MapViewProps } from '@/services/device/mapView';
 import type { TileStore } from '@/services/device/tileStore';
 
-export const FAKE_TILE_SIZE_BYTES = 30_000;
+const FAKE_TILE_SIZE_BYTES = 30_000;
 
 /**
  * Markers are found by their label. The view with the test ID `map` carries every prop, so a test

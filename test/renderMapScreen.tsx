@@ -9,7 +9,7 @@ import { createPin, createPinsResponse } from './mapFixtures';
 import { renderScreen } from './renderScreen';
 
 /** About 110 m north of the fixture brigade's station. */
-export const HYDRANT = {
+const HYDRANT = {
   id: 'hydrant-1',
   kind: 'hydrant',
   lat: 51.101,

@@ -19,7 +19,7 @@ import { updateSettings } from '@/services/local/settingsStore';
 import { installFakeApi, type FakeRoutes } from './fakeApi';
 import { createFakeDeviceServices } from './fakeDeviceServices';
 
-export const SESSION_TOKEN = 'session-token';
+const SESSION_TOKEN = 'session-token';
 
 interface RenderOptions {
   params?: object;

@@ -15,7 +15,7 @@ export type Point = [east: number, north: number];
 const ORIGIN = { lat: 51.1, lng: 18.9 };
 const SPEED_METERS_PER_SECOND = 10;
 
-export function toPosition([east, north]: Point): Coordinates {
+function toPosition([east, north]: Point): Coordinates {
   return movePoint(movePoint(ORIGIN, 90, east), 0, north);
 }
 

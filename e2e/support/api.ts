@@ -4,7 +4,7 @@ export interface TestUser {
   token: string;
 }
 
-export interface TestAccount extends TestUser {
+interface TestAccount extends TestUser {
   id: string;
   email: string;
   displayName: string;

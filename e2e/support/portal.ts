@@ -4,7 +4,7 @@ import { callApi, type TestUser } from './api';
 import { API_URL } from './environment';
 import { test as appTest, expect, type OpenAppOptions } from './fixtures';
 
-export const DESK_VIEWPORT = { width: 1280, height: 800 };
+const DESK_VIEWPORT = { width: 1280, height: 800 };
 export const TV_VIEWPORT = { width: 1920, height: 1080 };
 
 export function createDisplayLink(commander: TestUser, brigadeId: string) {

@@ -3,8 +3,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 
-import { en } from '../../src/locales/en';
-import { pl } from '../../src/locales/pl';
+import en from '../../src/locales/en.json';
+import pl from '../../src/locales/pl.json';
 import { API_URL } from './environment';
 import { test } from './fixtures';
 

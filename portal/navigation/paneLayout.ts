@@ -5,7 +5,7 @@ const DETAIL_WIDTH = 560;
 const MIN_DETAIL_WIDTH = 480;
 
 /** The width from which a screen shows its table instead of its list. */
-export const TABLE_WIDTHS: Record<string, number> = { Crew: 880, Incidents: 700 };
+const TABLE_WIDTHS: Record<string, number> = { Crew: 880, Incidents: 700 };
 
 /**
  * Returns the width of the pane beside the top one, or 0 when only the top one fits. A table

@@ -9,7 +9,7 @@ import {
   type MemberKey,
 } from '@/services/crewService';
 
-export const crewKeys = {
+const crewKeys = {
   summary: (brigadeId: string) => ['brigades', brigadeId, 'summary'],
   list: (brigadeId: string) => ['brigades', brigadeId, 'crew'],
   member: ({ brigadeId, membershipId }: MemberKey) => [...crewKeys.list(brigadeId), membershipId],

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { en } from '@/locales/en';
+import en from '@/locales/en.json';
 import { toApiError } from '@/services/apiError';
 
 /** Returns a function that translates any thrown value by its API error code. */

@@ -1,9 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSaveMutation } from '@/hooks/useSaveMutation';
-import { decideJoinRequest, fetchJoinRequests, type JoinDecision } from '@/services/membershipService';
+import {
+  decideJoinRequest,
+  fetchJoinRequests,
+  type JoinDecision,
+} from '@/services/membershipService';
 
-export const joinRequestKeys = {
+const joinRequestKeys = {
   list: (brigadeId: string) => ['brigades', brigadeId, 'joinRequests'] as const,
 };
 
@@ -18,7 +22,8 @@ export function useJoinRequests(brigadeId: string, { enabled = true } = {}) {
 
 export function useDecideJoinRequest(brigadeId: string, membershipId: string) {
   const queryClient = useQueryClient();
-  const refreshRequests = () => queryClient.invalidateQueries({ queryKey: joinRequestKeys.list(brigadeId) });
+  const refreshRequests = () =>
+    queryClient.invalidateQueries({ queryKey: joinRequestKeys.list(brigadeId) });
   return useSaveMutation({
     mutationFn: (decision: JoinDecision) => decideJoinRequest(brigadeId, membershipId, decision),
     invalidates: [['brigades', brigadeId]],

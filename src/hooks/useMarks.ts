@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchMarks } from '@/services/markService';
 
-export const markKeys = {
+const markKeys = {
   list: (brigadeId: string) => ['brigades', brigadeId, 'marks'],
 };
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchVehicles } from '@/services/vehicleService';
 
-export const vehicleKeys = {
+const vehicleKeys = {
   list: (brigadeId: string) => ['brigades', brigadeId, 'vehicles'],
 };
 

@@ -5,8 +5,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from '@/locales/en';
-import { pl } from '@/locales/pl';
+import en from '@/locales/en.json';
+import pl from '@/locales/pl.json';
 import { useSettingsStore, type Settings } from '@/services/local/settingsStore';
 
 declare module 'i18next' {

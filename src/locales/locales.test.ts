@@ -1,5 +1,5 @@
-import { en } from './en';
-import { pl } from './pl';
+import en from './en.json';
+import pl from './pl.json';
 
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 

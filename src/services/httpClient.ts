@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const VERSION_HEADER = 'X-App-Version';
 
-export function getAuthorizationHeaders(): Record<string, string> {
+function getAuthorizationHeaders(): Record<string, string> {
   const token = getSessionToken();
   return token ? { Authorization: `Bearer ${token}` } : {};
 }

@@ -8,7 +8,7 @@ import { checkDatabase } from './preflight.ts';
 
 const UNDEFINED_TABLE = '42P01';
 
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies our migrations and those of the job queue. */
 export async function migrateDatabase(databaseUrl: string) {

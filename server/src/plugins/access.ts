@@ -36,7 +36,7 @@ export function requiresSession(access?: Access) {
   return access === 'signedIn' || Array.isArray(access);
 }
 
-export async function requireSession(app: FastifyInstance, request: FastifyRequest) {
+async function requireSession(app: FastifyInstance, request: FastifyRequest) {
   const token = parseBearerToken(request.headers.authorization);
   const session = token && (await findSession(app.database, token));
   if (!session) throw new ApiError(401, 'UNAUTHENTICATED', 'A valid bearer token is required.');

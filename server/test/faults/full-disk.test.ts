@@ -10,7 +10,7 @@ import { expectAlarmsToWork, listDegraded } from './fault-fixture.ts';
 
 // Mounting a small file system would need root.
 vi.mock('node:fs/promises', async (importOriginal) => {
-  const original = await importOriginal<typeof import('node:fs/promises')>();
+  const original = await importOriginal();
   return { ...original, statfs: vi.fn(original.statfs), writeFile: vi.fn(original.writeFile) };
 });
 

@@ -8,7 +8,7 @@ import {
   QueryView,
   RowGroup,
   Screen,
-  StackHeader,
+  BackHeader,
   SubmitButton,
 } from '@/components/ui';
 import { useAccessKeys } from '@/hooks/useAccessKeys';
@@ -24,7 +24,7 @@ export function AccessKeysScreen({ kind }: { kind: AccessKeyKind }) {
 
   return (
     <Screen
-      header={<StackHeader title={t(`${kind.textKey}.title`)} />}
+      header={<BackHeader title={t(`${kind.textKey}.title`)} />}
       footer={
         <SubmitButton
           label={t(`${kind.textKey}.create`)}

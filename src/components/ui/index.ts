@@ -1,12 +1,11 @@
 export { AppText } from './AppText';
-export { Avatar, getInitials } from './Avatar';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
-export { ErrorState } from './ErrorState';
 export { FloatingButton } from './FloatingButton';
 export { ChoiceField } from './form/ChoiceField';
 export { DateField, DateTimeField } from './form/DateField';
@@ -20,11 +19,8 @@ export { GlassSurface } from './GlassSurface';
 export { Icon, type IconDefinition } from './Icon';
 export { IconButton } from './IconButton';
 export { ListFooter } from './ListFooter';
-export { LoadingState } from './LoadingState';
-export { Notice, type NoticeTone } from './Notice';
-export { OfflineBanner } from './OfflineBanner';
+export { Notice } from './Notice';
 export { OfflineEditNotice } from './OfflineEditNotice';
-export { OfflineState } from './OfflineState';
 export { OverlayHost } from './overlay/OverlayHost';
 export {
   confirmAction,
@@ -44,7 +40,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl, type Option } from './SegmentedControl';
 export { Stack } from './Stack';
-export { StackHeader } from './StackHeader';
+export { BackHeader } from './BackHeader';
 export { SummaryStrip } from './SummaryStrip';
 export { SwitchRow } from './SwitchRow';
 export { ToggleChip } from './ToggleChip';

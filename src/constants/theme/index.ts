@@ -5,6 +5,5 @@ export { createStyles } from './createStyles';
 export { radii, shadows, sizes, spacing } from './metrics';
 export { createNavigationTheme } from './navigationTheme';
 export { ThemeProvider, themes, useTheme } from './ThemeProvider';
-export type { Theme } from './ThemeProvider';
 export { fontFamilies, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, typography } from './typography';
 export type { FontWeightName, TextVariant } from './typography';

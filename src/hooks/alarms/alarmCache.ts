@@ -16,7 +16,7 @@ function replaceQueryData(queryClient: QueryClient, queryKey: QueryKey, data: un
   queryClient.setQueryData(queryKey, data);
 }
 
-export function getCachedActiveAlarms(queryClient: QueryClient) {
+function getCachedActiveAlarms(queryClient: QueryClient) {
   return queryClient.getQueryData<AlarmDetail[]>(alarmKeys.active);
 }
 

@@ -11,8 +11,6 @@ import { fetchRoute } from '@/services/routeService';
 
 import { useStationRoute } from './useStationRoute';
 
-export type GuidanceRoute = ReturnType<typeof useGuidanceRoute>;
-
 /** The route from the station, until one from the vehicle's position replaces it. */
 export function useGuidanceRoute(alarm: Alarm) {
   const destination = getIncidentPoint(alarm);

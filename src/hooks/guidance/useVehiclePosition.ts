@@ -4,7 +4,7 @@ import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import type { DevicePosition } from '@/services/device/location';
 
-export type GpsStatus = 'available' | 'searching' | 'denied';
+type GpsStatus = 'available' | 'searching' | 'denied';
 
 /** A position from a cell tower cannot tell one street from the next. */
 const MAX_ACCURACY_METERS = 100;

@@ -11,7 +11,7 @@ export interface Maneuver extends RouteStep {
   offsetMeters: number;
 }
 
-export interface RouteSegment {
+interface RouteSegment {
   start: Coordinates;
   end: Coordinates;
   offsetMeters: number;

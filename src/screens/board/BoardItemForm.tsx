@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   DateTimeField,
   Screen,
-  StackHeader,
+  BackHeader,
   SubmitButton,
   SwitchField,
   TextField,
@@ -45,7 +45,7 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
 
   return (
     <Screen
-      header={<StackHeader title={t(item ? 'board.form.editTitle' : 'board.form.newTitle')} />}
+      header={<BackHeader title={t(item ? 'board.form.editTitle' : 'board.form.newTitle')} />}
       footer={
         <SubmitButton
           label={t(item ? 'ui.save' : 'board.form.post')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useBoardItem } from '@/hooks/useBoard';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -12,7 +12,7 @@ function ExistingItemForm({ itemId }: { itemId: string }) {
 
   if (query.data) return <BoardItemForm item={query.data} />;
   return (
-    <Screen header={<StackHeader title={t('board.form.editTitle')} />}>
+    <Screen header={<BackHeader title={t('board.form.editTitle')} />}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );

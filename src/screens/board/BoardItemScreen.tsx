@@ -2,7 +2,7 @@ import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, QueryView, Row, RowGroup, Screen, Stack, StackHeader } from '@/components/ui';
+import { AppText, QueryView, Row, RowGroup, Screen, Stack, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItem } from '@/hooks/useBoard';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -25,7 +25,7 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
 
   return (
     <Screen
-      header={<StackHeader title={t('board.itemTitle')} actions={actions} />}
+      header={<BackHeader title={t('board.itemTitle')} actions={actions} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

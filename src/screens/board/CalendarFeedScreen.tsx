@@ -16,7 +16,7 @@ import {
   RowGroup,
   Screen,
   showToast,
-  StackHeader,
+  BackHeader,
   SubmitButton,
 } from '@/components/ui';
 import { useCalendarFeed } from '@/hooks/useBoard';
@@ -47,7 +47,7 @@ export function CalendarFeedScreen() {
   }
 
   return (
-    <Screen header={<StackHeader title={t('board.feed.title')} />}>
+    <Screen header={<BackHeader title={t('board.feed.title')} />}>
       <QueryView query={feedQuery}>
         {({ url }) =>
           url ? (

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { ThemeProvider } from '@/constants/theme';
 import { useAlarm } from '@/hooks/alarms/useAlarm';
 import { useGuidance } from '@/hooks/guidance/useGuidance';
@@ -44,7 +44,7 @@ export function GuidanceScreen({ route }: ScreenProps<'Guidance'>) {
   const alarm = alarmQuery.data;
   if (alarm) return <AlarmGuidance key={alarm.id} alarm={alarm} />;
   return (
-    <Screen header={<StackHeader title={t('guidance.title')} />}>
+    <Screen header={<BackHeader title={t('guidance.title')} />}>
       <QueryView query={alarmQuery}>{() => null}</QueryView>
     </Screen>
   );

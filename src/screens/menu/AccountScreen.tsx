@@ -2,7 +2,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 
 import { OwnMembershipRow } from '@/components/OwnMembershipRow';
-import { Avatar, QueryView, Row, RowGroup, Screen, StackHeader } from '@/components/ui';
+import { Avatar, QueryView, Row, RowGroup, Screen, BackHeader } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { useMe } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/types';
@@ -14,7 +14,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const meQuery = useMe();
 
   return (
-    <Screen header={<StackHeader title={t('menu.account.title')} />} onRefresh={meQuery.refetch}>
+    <Screen header={<BackHeader title={t('menu.account.title')} />} onRefresh={meQuery.refetch}>
       <QueryView query={meQuery}>
         {({ displayName, email, avatarUrl, memberships }) => (
           <>
@@ -23,7 +23,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
                 emphasized
                 title={displayName || t('auth.join.addName.action')}
                 subtitle={email}
-                leading={<Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={52} />}
+                leading={
+                  <Avatar
+                    name={displayName}
+                    imageUrl={avatarUrl && resolveApiUrl(avatarUrl)}
+                    size={52}
+                  />
+                }
                 onPress={() => navigation.navigate('EditProfile')}
               />
             </RowGroup>
@@ -31,7 +37,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
               {memberships.map((membership) => (
                 <OwnMembershipRow key={membership.id} membership={membership} />
               ))}
-              <Row icon={faPlus} title={t('auth.join.title')} onPress={() => navigation.navigate('Join')} />
+              <Row
+                icon={faPlus}
+                title={t('auth.join.title')}
+                onPress={() => navigation.navigate('Join')}
+              />
             </RowGroup>
             <AccountDataGroup />
           </>

@@ -2,7 +2,7 @@ import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faAr
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Row, RowGroup, Screen, StackHeader } from '@/components/ui';
+import { Icon, Row, RowGroup, Screen, BackHeader } from '@/components/ui';
 
 const CREDIT_GROUPS = [
   {
@@ -29,7 +29,7 @@ export function CreditsScreen() {
   const { t } = useTranslation();
 
   return (
-    <Screen header={<StackHeader title={t('menu.credits.title')} />} offlineBanner={false}>
+    <Screen header={<BackHeader title={t('menu.credits.title')} />} offlineBanner={false}>
       {CREDIT_GROUPS.map(({ group, credits }) => (
         <RowGroup key={group} title={t(`menu.credits.${group}`)}>
           {credits.map(({ name, url }) => (

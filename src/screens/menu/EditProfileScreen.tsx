@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '@/components/ProfileForm';
-import { QueryView, Screen, showToast, StackHeader } from '@/components/ui';
+import { QueryView, Screen, showToast, BackHeader } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -14,7 +14,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   }
 
   return (
-    <Screen header={<StackHeader title={t('menu.account.editProfile')} />} narrow>
+    <Screen header={<BackHeader title={t('menu.account.editProfile')} />} narrow>
       <QueryView query={useMe()}>
         {(me) => <ProfileForm me={me} submitLabel={t('ui.save')} onSaved={handleSaved} />}
       </QueryView>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, Screen, StackHeader, SwitchRow } from '@/components/ui';
+import { RowGroup, Screen, BackHeader, SwitchRow } from '@/components/ui';
 import { LAYER_ICONS, LAYER_ORDER } from '@/screens/map/layers/layerIcons';
 import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
 
@@ -9,7 +9,7 @@ export function LayerDefaultsScreen() {
   const layerDefaults = useSettingsStore((settings) => settings.layerDefaults);
 
   return (
-    <Screen header={<StackHeader title={t('menu.layers.title')} />} offlineBanner={false}>
+    <Screen header={<BackHeader title={t('menu.layers.title')} />} offlineBanner={false}>
       <RowGroup footer={t('menu.layers.footer')}>
         {LAYER_ORDER.map((layer) => (
           <SwitchRow

@@ -3,8 +3,21 @@ import { faCheckDouble } from '@fortawesome/free-solid-svg-icons/faCheckDouble';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, IconButton, ListFooter, QueryView, Screen, StackHeader, useRefreshControl } from '@/components/ui';
-import { useMarkAllNotificationsRead, useNotifications, useUnreadNotificationCount } from '@/hooks/useNotifications';
+import {
+  Divider,
+  EmptyState,
+  IconButton,
+  ListFooter,
+  QueryView,
+  Screen,
+  BackHeader,
+  useRefreshControl,
+} from '@/components/ui';
+import {
+  useMarkAllNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '@/hooks/useNotifications';
 
 import { NotificationRow } from './NotificationRow';
 
@@ -20,14 +33,27 @@ export function NotificationsScreen() {
   }
 
   const markAllButton = unreadCount > 0 && (
-    <IconButton icon={faCheckDouble} label={t('menu.notifications.markAllRead')} onPress={() => markAllRead.mutate()} />
+    <IconButton
+      icon={faCheckDouble}
+      label={t('menu.notifications.markAllRead')}
+      onPress={() => markAllRead.mutate()}
+    />
   );
   return (
-    <Screen header={<StackHeader title={t('menu.notifications.title')} actions={markAllButton} />} scroll={false}>
+    <Screen
+      header={<BackHeader title={t('menu.notifications.title')} actions={markAllButton} />}
+      scroll={false}
+    >
       <QueryView
         query={query}
         isEmpty={(notifications) => notifications.length === 0}
-        empty={<EmptyState icon={faBell} title={t('menu.notifications.emptyTitle')} message={t('menu.notifications.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon={faBell}
+            title={t('menu.notifications.emptyTitle')}
+            message={t('menu.notifications.emptyMessage')}
+          />
+        }
       >
         {(notifications) => (
           <FlashList

@@ -5,7 +5,7 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faUserShield } from '@fortawesome/free-solid-svg-icons/faUserShield';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Icon, Screen, Stack, StackHeader } from '@/components/ui';
+import { AppText, Card, Icon, Screen, Stack, BackHeader } from '@/components/ui';
 
 const TOPICS = [
   { name: 'location', icon: faLocationDot },
@@ -19,7 +19,7 @@ export function PrivacyScreen() {
   const { t } = useTranslation();
 
   return (
-    <Screen header={<StackHeader title={t('menu.privacy.title')} />} offlineBanner={false}>
+    <Screen header={<BackHeader title={t('menu.privacy.title')} />} offlineBanner={false}>
       {TOPICS.map(({ name, icon }) => (
         <Card key={name}>
           <Stack direction="row">

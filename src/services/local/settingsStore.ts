@@ -3,15 +3,7 @@ import { persist } from 'zustand/middleware';
 
 import { createStoreOptions } from './storeOptions';
 
-export const MAP_LAYERS = [
-  'hydrants',
-  'houseNumbers',
-  'roadNumbers',
-  'kmPosts',
-  'orthophoto',
-] as const;
-
-export type MapLayer = (typeof MAP_LAYERS)[number];
+export type MapLayer = 'hydrants' | 'houseNumbers' | 'roadNumbers' | 'kmPosts' | 'orthophoto';
 
 export interface Settings {
   language: 'system' | 'pl' | 'en';

@@ -7,7 +7,7 @@ import { createStoreOptions } from './storeOptions';
 const SHARING_LIMIT_MS = 2 * 60 * 60 * 1000;
 
 /** Consent to send the position for one alarm, given by responding on this device. */
-export interface SharingGrant {
+interface SharingGrant {
   alarmId: string;
   /** Epoch milliseconds. */
   expiresAt: number;

@@ -15,6 +15,7 @@ export const deviceSchema = z
   })
   .meta({ id: 'Device' });
 
+/** @public No route returns it, but the OpenAPI file gives the app its type. */
 export const pushDataSchema = z
   .discriminatedUnion('kind', [
     z.object({

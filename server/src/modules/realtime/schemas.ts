@@ -36,6 +36,7 @@ const alarmEventSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+/** @public No route returns it, but the OpenAPI file gives the app its type. */
 export const serverMessageSchema = z
   .discriminatedUnion('type', [
     ...alarmEventSchema.options,

@@ -10,7 +10,7 @@ import type { Route } from './schemas.ts';
 import type { RouteRequest } from './valhalla-query.ts';
 
 /** Routes on the graph of the latest import. Requests reject with a RoutingError. */
-export class Router {
+class Router {
   private process?: RoutingProcess;
   private isClosed = false;
 

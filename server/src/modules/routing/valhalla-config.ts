@@ -2,7 +2,7 @@ const TILE_CACHE_BYTES = 128 * 1024 * 1024;
 const MAX_ROUTE_METERS = 1_000_000;
 
 /** A position farther than this from every road is outside the imported area. */
-export const MAX_SNAP_METERS = 3000;
+const MAX_SNAP_METERS = 3000;
 
 const costingLimits = {
   max_distance: MAX_ROUTE_METERS,

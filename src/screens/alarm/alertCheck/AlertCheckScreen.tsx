@@ -8,7 +8,7 @@ import {
   RowGroup,
   Screen,
   showActionMenu,
-  StackHeader,
+  BackHeader,
   SubmitButton,
 } from '@/components/ui';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
@@ -31,7 +31,7 @@ export function AlertCheckScreen({ navigation }: ScreenProps<'AlertCheck'>) {
   const isSignedIn = useIsSignedIn();
   const statusQuery = useAlertStatus();
   const testPush = useSendTestPush();
-  const header = <StackHeader title={t('alarm.alertCheck.title')} />;
+  const header = <BackHeader title={t('alarm.alertCheck.title')} />;
 
   if (!push || !isSignedIn) {
     const signIn = { label: t('common.gate.signIn'), onPress: () => navigation.navigate('SignIn') };

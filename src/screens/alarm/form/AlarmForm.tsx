@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Screen,
-  StackHeader,
+  BackHeader,
   SubmitButton,
   SwitchField,
   TextField,
@@ -37,7 +37,7 @@ export function AlarmForm({ brigade, alarm, isSaving, onSubmit }: AlarmFormProps
 
   return (
     <Screen
-      header={<StackHeader title={t(alarm ? 'alarm.form.editTitle' : 'alarm.form.newTitle')} />}
+      header={<BackHeader title={t(alarm ? 'alarm.form.editTitle' : 'alarm.form.newTitle')} />}
       footer={
         <SubmitButton
           label={t(alarm ? 'ui.save' : 'alarm.form.raise')}

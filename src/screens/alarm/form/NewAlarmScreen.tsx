@@ -1,7 +1,7 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, EmptyState, QueryView, Screen, StackHeader } from '@/components/ui';
+import { confirmAction, EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useAlarm } from '@/hooks/alarms/useAlarm';
 import { useCreateAlarm, useUpdateAlarm } from '@/hooks/alarms/useAlarmMutations';
 import { useMembershipSelection } from '@/hooks/useActiveMembership';
@@ -72,7 +72,7 @@ function EditAlarmForm({ alarmId }: { alarmId: string }) {
       onSubmit={saveChanges}
     />
   ) : (
-    <Screen header={<StackHeader title={t('alarm.form.editTitle')} />}>
+    <Screen header={<BackHeader title={t('alarm.form.editTitle')} />}>
       <QueryView query={alarmQuery}>{() => null}</QueryView>
     </Screen>
   );
@@ -95,7 +95,7 @@ export function NewAlarmScreen({ route }: ScreenProps<'NewAlarm'>) {
   }
   const refusal = <EmptyState icon={faLock} title={t('alarm.form.commandersOnly')} />;
   return (
-    <Screen header={<StackHeader title={t('alarm.form.newTitle')} />}>
+    <Screen header={<BackHeader title={t('alarm.form.newTitle')} />}>
       {meQuery.isEnabled ? <QueryView query={meQuery}>{() => refusal}</QueryView> : refusal}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagChecker
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, IconButton, showActionMenu, StackHeader } from '@/components/ui';
+import { confirmAction, IconButton, showActionMenu, BackHeader } from '@/components/ui';
 import { useCloseAlarm, useResendAlarmPush } from '@/hooks/alarms/useAlarmMutations';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import { useNow } from '@/hooks/useNow';
@@ -60,7 +60,7 @@ function ActiveAlarmHeader({ alarm }: { alarm: Alarm }) {
   const { isCommander } = useBrigadeRoles(alarm.brigadeId);
   const elapsedTime = formatElapsedTime(useNow(1000) - Date.parse(alarm.createdAt));
   return (
-    <StackHeader
+    <BackHeader
       title={`${t('alarm.title')} · ${elapsedTime}`}
       actions={isCommander && <CommandMenuButton alarm={alarm} />}
     />
@@ -70,5 +70,5 @@ function ActiveAlarmHeader({ alarm }: { alarm: Alarm }) {
 export function LiveAlarmHeader({ alarm }: { alarm?: Alarm }) {
   const { t } = useTranslation();
   if (alarm?.status === 'active') return <ActiveAlarmHeader alarm={alarm} />;
-  return <StackHeader title={t('alarm.title')} />;
+  return <BackHeader title={t('alarm.title')} />;
 }

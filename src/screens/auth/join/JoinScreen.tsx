@@ -1,7 +1,7 @@
 import { faIdBadge } from '@fortawesome/free-solid-svg-icons/faIdBadge';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useIsSignedIn } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,7 +28,7 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
   );
 
   return (
-    <Screen header={<StackHeader title={t('auth.join.title')} />} narrow>
+    <Screen header={<BackHeader title={t('auth.join.title')} />} narrow>
       {isSignedIn ? (
         <QueryView
           query={meQuery}

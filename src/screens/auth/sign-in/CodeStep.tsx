@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormField, Screen, showToast, StackHeader } from '@/components/ui';
+import { Button, FormField, Screen, showToast, BackHeader } from '@/components/ui';
 import { useRequestSignInCode, useVerifySignInCode } from '@/hooks/useSignIn';
 import { toApiError } from '@/services/apiError';
 
@@ -50,7 +50,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const isLocked = isAddressLocked(verification.error) || isAddressLocked(codeRequest.error);
   return (
     <Screen
-      header={<StackHeader title={t('auth.signIn.header')} onBack={onChangeEmail} />}
+      header={<BackHeader title={t('auth.signIn.header')} onBack={onChangeEmail} />}
       offlineBanner={false}
       narrow
     >

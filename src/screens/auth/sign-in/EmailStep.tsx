@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Screen, StackHeader, TextField } from '@/components/ui';
+import { Button, Screen, BackHeader, TextField } from '@/components/ui';
 import { useRequestSignInCode } from '@/hooks/useSignIn';
 
 import { ProviderButton } from './ProviderButton';
@@ -30,7 +30,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   });
 
   return (
-    <Screen header={<StackHeader title={t('auth.signIn.header')} />} offlineBanner={false} narrow>
+    <Screen header={<BackHeader title={t('auth.signIn.header')} />} offlineBanner={false} narrow>
       <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
       <StepHeading title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
       <TextField

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '@/components/ProfileForm';
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -20,7 +20,7 @@ export function ProfileStep() {
   }, [hasName, navigation]);
 
   return (
-    <Screen header={<StackHeader title={t('auth.signIn.header')} />} offlineBanner={false} narrow>
+    <Screen header={<BackHeader title={t('auth.signIn.header')} />} offlineBanner={false} narrow>
       {!hasName && (
         <QueryView query={meQuery}>
           {(me) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useIncident } from '@/hooks/useIncidents';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +20,7 @@ export function IncidentScreen({ route }: ScreenProps<'Incident'>) {
 
   return (
     <Screen
-      header={<StackHeader title={t('incidents.details.title')} actions={actions} />}
+      header={<BackHeader title={t('incidents.details.title')} actions={actions} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { usePayRates } from '@/hooks/usePaperwork';
 
 import { PayStatementForm } from './PayStatementForm';
@@ -8,7 +8,7 @@ import { PayStatementForm } from './PayStatementForm';
 export function PayStatementScreen() {
   const { t } = useTranslation();
   const query = usePayRates();
-  const header = <StackHeader title={t('incidents.pay.title')} />;
+  const header = <BackHeader title={t('incidents.pay.title')} />;
 
   if (query.data) return <PayStatementForm rates={query.data} header={header} />;
   return (

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateTimeField, TextField } from '@/components/ui';
+import { ChoiceField, DateTimeField, SelectField, TextField } from '@/components/ui';
 import type { ApiSchema } from '@/models/api';
 import { INCIDENT_CLASSES } from '@/models/incidents';
 
@@ -35,7 +35,7 @@ export function ReportFields({ control, serverForm, isDepartureRequired }: Repor
         label={t('incidents.report.type')}
         rules={{ required: true, maxLength: 200 }}
       />
-      <ChoiceField
+      <SelectField
         control={control}
         name="incidentClass"
         label={t('incidents.incidentClass')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useReportForm } from '@/hooks/useReport';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -11,7 +11,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const alarmId = route.params?.alarmId;
   const query = useReportForm(alarmId);
   const header = (
-    <StackHeader title={t(alarmId ? 'incidents.report.title' : 'incidents.report.manualTitle')} />
+    <BackHeader title={t(alarmId ? 'incidents.report.title' : 'incidents.report.manualTitle')} />
   );
 
   if (query.data) return <ReportEditor alarmId={alarmId} serverForm={query.data} header={header} />;

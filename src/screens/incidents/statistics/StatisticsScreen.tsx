@@ -9,7 +9,7 @@ import {
   Screen,
   Section,
   SegmentedControl,
-  StackHeader,
+  BackHeader,
   SummaryStrip,
 } from '@/components/ui';
 import { useStatistics } from '@/hooks/useIncidents';
@@ -48,7 +48,7 @@ export function StatisticsScreen() {
 
   return (
     <Screen
-      header={<StackHeader title={t('incidents.statistics.title')} />}
+      header={<BackHeader title={t('incidents.statistics.title')} />}
       onRefresh={query.refetch}
     >
       <SegmentedControl

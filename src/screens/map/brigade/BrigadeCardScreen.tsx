@@ -2,7 +2,7 @@ import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, EmptyState, IconButton, QueryView, Screen, StackHeader } from '@/components/ui';
+import { AppText, EmptyState, IconButton, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useBrigadeCard } from '@/hooks/useBrigadeCard';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ScreenProps } from '@/navigation/types';
@@ -40,7 +40,7 @@ export function BrigadeCardScreen({ navigation, route }: ScreenProps<'BrigadeCar
   );
   return (
     <Screen
-      header={<StackHeader title={t('brigade.title')} actions={shareButton} />}
+      header={<BackHeader title={t('brigade.title')} actions={shareButton} />}
       banner={brigade && <BrigadeBanner brigade={brigade} />}
       footer={brigade && joinState && <JoinButton brigadeId={brigadeId} state={joinState} />}
       onRefresh={query.refetch}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useCrew } from '@/hooks/useCrew';
 
@@ -11,7 +11,7 @@ export function CrewScreen({ Table }: Pick<CrewListProps, 'Table'>) {
   const crewQuery = useCrew(useActiveMembership().brigadeId);
 
   return (
-    <Screen scroll={false} header={<StackHeader title={t('unit.crew.title')} />}>
+    <Screen scroll={false} header={<BackHeader title={t('unit.crew.title')} />}>
       <QueryView query={crewQuery}>
         {(crew) => <CrewList crew={crew} onRefresh={crewQuery.refetch} Table={Table} />}
       </QueryView>

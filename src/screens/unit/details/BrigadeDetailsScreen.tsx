@@ -1,7 +1,7 @@
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, StackHeader } from '@/components/ui';
+import { Button, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBrigadeCard } from '@/hooks/useBrigadeCard';
 import type { ScreenProps } from '@/navigation/types';
@@ -17,7 +17,7 @@ export function BrigadeDetailsScreen({ navigation }: ScreenProps<'BrigadeDetails
 
   return (
     <Screen
-      header={<StackHeader title={t('unit.details.title')} />}
+      header={<BackHeader title={t('unit.details.title')} />}
       onRefresh={brigadeQuery.refetch}
     >
       <QueryView query={brigadeQuery}>

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
 
 interface FormLoaderProps<Data> {
   title: string;
@@ -19,7 +19,7 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
   if (form) return form;
 
   return (
-    <Screen header={<StackHeader title={title} />}>
+    <Screen header={<BackHeader title={title} />}>
       <QueryView query={query}>
         {() => (
           <EmptyState

@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, StackHeader, SubmitButton, useUnsavedChangesGuard } from '@/components/ui';
+import { Screen, BackHeader, SubmitButton, useUnsavedChangesGuard } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import { useAppNavigation } from '@/navigation/types';
@@ -63,7 +63,7 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       header={
-        <StackHeader
+        <BackHeader
           title={title}
           actions={deletion && <DeleteButton {...deletion} onDeleted={leaveScreen} />}
         />

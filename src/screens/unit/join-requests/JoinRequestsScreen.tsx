@@ -1,7 +1,7 @@
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, OfflineEditNotice, QueryView, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, OfflineEditNotice, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useJoinRequests } from '@/hooks/useJoinRequests';
 
@@ -13,13 +13,21 @@ export function JoinRequestsScreen() {
   const query = useJoinRequests(brigadeId);
 
   return (
-    <Screen header={<StackHeader title={t('auth.requests.title')} />} offlineBanner={false} onRefresh={query.refetch}>
+    <Screen
+      header={<BackHeader title={t('auth.requests.title')} />}
+      offlineBanner={false}
+      onRefresh={query.refetch}
+    >
       <OfflineEditNotice />
       <QueryView
         query={query}
         isEmpty={(requests) => requests.length === 0}
         empty={
-          <EmptyState icon={faUserPlus} title={t('auth.requests.emptyTitle')} message={t('auth.requests.emptyMessage')} />
+          <EmptyState
+            icon={faUserPlus}
+            title={t('auth.requests.emptyTitle')}
+            message={t('auth.requests.emptyMessage')}
+          />
         }
       >
         {(requests) =>

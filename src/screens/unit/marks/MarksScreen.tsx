@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, RowGroup, Screen, StackHeader } from '@/components/ui';
+import { QueryView, RowGroup, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMarks } from '@/hooks/useMarks';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +20,7 @@ export function MarksScreen({ navigation }: ScreenProps<'Marks'>) {
   return (
     <Screen
       header={
-        <StackHeader
+        <BackHeader
           title={t('unit.marks.title')}
           actions={<AddButton label={t('unit.marks.add')} onPress={() => openForm()} />}
         />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EngagementCard } from '@/components/EngagementCard';
 import { MembershipActions } from '@/components/MembershipActions';
-import { QueryView, Screen, StackHeader } from '@/components/ui';
+import { QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember } from '@/hooks/useCrew';
 import type { ScreenProps } from '@/navigation/types';
@@ -19,7 +19,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
   const memberQuery = useMember({ brigadeId, membershipId });
 
   return (
-    <Screen header={<StackHeader title={t('unit.member.title')} />} onRefresh={memberQuery.refetch}>
+    <Screen header={<BackHeader title={t('unit.member.title')} />} onRefresh={memberQuery.refetch}>
       <QueryView query={memberQuery}>
         {(member) => (
           <>

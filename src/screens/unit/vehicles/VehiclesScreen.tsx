@@ -1,7 +1,7 @@
 import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useVehicles } from '@/hooks/useVehicles';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +20,7 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>) {
   return (
     <Screen
       header={
-        <StackHeader title={t('unit.vehicles.title')} actions={<AddButton {...addAction} />} />
+        <BackHeader title={t('unit.vehicles.title')} actions={<AddButton {...addAction} />} />
       }
       onRefresh={vehiclesQuery.refetch}
     >

@@ -22,7 +22,7 @@ export function formatList(values: readonly string[]) {
   return values.map((value) => `'${value}'`).join(', ');
 }
 
-export function getGeneralizedZoom(zoom: number) {
+function getGeneralizedZoom(zoom: number) {
   return GENERALIZED_ZOOMS.find((generalizedZoom) => zoom <= generalizedZoom);
 }
 

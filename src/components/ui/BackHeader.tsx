@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import type { IconDefinition } from './Icon';
 import { IconButton } from './IconButton';
 
-interface StackHeaderProps {
+interface BackHeaderProps {
   title: string;
   actions?: ReactNode;
   /** Defaults to the navigator's `goBack`. */
@@ -18,7 +18,7 @@ interface StackHeaderProps {
   backIcon?: IconDefinition;
 }
 
-export function StackHeader({ title, actions, onBack, backIcon = faArrowLeft }: StackHeaderProps) {
+export function BackHeader({ title, actions, onBack, backIcon = faArrowLeft }: BackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -30,7 +30,13 @@ export function StackHeader({ title, actions, onBack, backIcon = faArrowLeft }: 
         label={t('ui.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText variant="rowTitle" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.title}>
+      <AppText
+        variant="rowTitle"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}
