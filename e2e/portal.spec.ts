@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page, Response } from '@playwright/test';
 
@@ -25,6 +27,12 @@ async function pressTabUntilFocused(page: Page, target: Locator) {
     if (await target.evaluate((element) => element === document.activeElement)) break;
   }
   await expect(target).toBeFocused();
+}
+
+async function downloadFile(page: Page, buttonName: string): Promise<string> {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  return readFile(await (await download).path(), 'latin1');
 }
 
 test('a visitor finds a brigade, and its URL survives reload and Back', async ({ openPortal }) => {
@@ -118,6 +126,25 @@ test('an open tab shows a new alarm, and answering shares no position', async ({
   expect(await callApi(commander, 'GET', `/alarms/${id}`)).toMatchObject({
     responses: [{ choice: '5', lat: null, lng: null }],
   });
+});
+
+test("a report's confirmation form downloads as a PDF", async ({ openPortal }) => {
+  const { brigade, commander, member } = await createBrigade();
+  const alarmsPath = `/brigades/${brigade.id}/alarms`;
+  const { id } = await callApi<{ id: string }>(commander, 'POST', alarmsPath, { type: 'Pożar' });
+  await callApi(member, 'PUT', `/alarms/${id}/response`, { choice: '5' });
+  await callApi(commander, 'POST', `/alarms/${id}/close`);
+  const form = await callApi<{ values: object }>(commander, 'GET', `/alarms/${id}/report-form`);
+  await callApi(commander, 'PUT', `/alarms/${id}/report`, form.values);
+  const page = await openPortal({ user: commander, path: `/app/incidents/${id}` });
+
+  expect(await downloadFile(page, 'Confirmation form (PDF)')).toMatch(/^%PDF-/);
+});
+
+test('the pay statement downloads as a spreadsheet', async ({ openPortal }) => {
+  const page = await openPortal({ user: await signInAs('commander'), path: '/app/incidents/pay' });
+
+  expect(await downloadFile(page, 'Get the spreadsheet (XLSX)')).toContain('xl/workbook.xml');
 });
 
 test("axe finds nothing serious on an admin's views", async ({ openPortal }) => {

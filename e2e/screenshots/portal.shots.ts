@@ -1,6 +1,10 @@
-import { callApi, getDemoBrigade, signInAs } from '../support/api';
+import type { WebSocketRoute } from '@playwright/test';
+
+import { callApi, createBrigade, getDemoBrigade, signInAs, type TestUser } from '../support/api';
 import { createDisplayLink, test, TV_VIEWPORT } from '../support/portal';
 import { captureScreen, translate } from '../support/screenshots';
+import { LONG_INCIDENT } from './longNames';
+import { getSampleBrigade } from './sampleAlarms';
 
 const PATHS = [
   'map',
@@ -18,6 +22,10 @@ const VIEWPORTS = [
   { width: 2560, height: 1440 },
 ];
 
+function createAlarm(commander: TestUser, brigadeId: string, values: object) {
+  return callApi<{ id: string }>(commander, 'POST', `/brigades/${brigadeId}/alarms`, values);
+}
+
 test.skip(({ viewport }) => viewport?.width === 320, 'These tests set their own widths.');
 
 for (const viewport of VIEWPORTS) {
@@ -30,23 +38,77 @@ for (const viewport of VIEWPORTS) {
   });
 }
 
-test('station display', async ({ openPortal }) => {
-  const commander = await signInAs('commander');
-  const { id: brigadeId } = await getDemoBrigade();
-  const { url } = await createDisplayLink(commander, brigadeId);
-  const page = await openPortal({ path: url, viewport: TV_VIEWPORT });
-  await page.getByText(translate('portal.display.noAlarm')).waitFor();
-  await captureScreen(page, 'display-idle');
+test('sign-in', async ({ openPortal }) => {
+  const page = await openPortal({ path: '/app/unit' });
+  await captureScreen(page, 'signed-out');
+  await page.goto('/app/sign-in');
+  await captureScreen(page, 'sign-in');
+});
 
-  const alarm = { type: 'Pożar budynku', address: 'Kalinówek 12', lat: 51.12311, lng: 19.63268 };
-  const { id } = await callApi<{ id: string }>(
-    commander,
-    'POST',
-    `/brigades/${brigadeId}/alarms`,
-    alarm,
-  );
+test('an alarm at the desk and on the display', async ({ openPortal }) => {
+  const commander = await signInAs('commander');
+  const { id: brigadeId, incidentPlace } = await getSampleBrigade();
+  const { url } = await createDisplayLink(commander, brigadeId);
+  const display = await openPortal({ path: url, viewport: TV_VIEWPORT });
+  await display.getByText(translate('portal.display.noAlarm')).waitFor();
+  await captureScreen(display, 'display-idle');
+
+  const { label: address, lat, lng } = incidentPlace;
+  const { id } = await createAlarm(commander, brigadeId, {
+    type: 'Pożar budynku',
+    address,
+    lat,
+    lng,
+  });
+  await callApi(commander, 'PUT', `/alarms/${id}/response`, { choice: '5' });
   await callApi(null, 'POST', `/dev/alarms/${id}/simulate-crew`);
-  await page.getByRole('listitem').nth(4).waitFor();
-  await captureScreen(page, 'display-alarm');
+  await display.getByRole('listitem').nth(4).waitFor();
+  await captureScreen(display, 'display-alarm');
+  const desk = await openPortal({ user: commander, path: `/app/alarms/${id}/live` });
+  await desk.getByText(address).first().waitFor();
+  await captureScreen(desk, 'live-alarm');
   await callApi(commander, 'POST', `/alarms/${id}/close`);
+  // The history's screenshots expect one missing report in the demo brigade.
+  const form = await callApi<{ values: object }>(commander, 'GET', `/alarms/${id}/report-form`);
+  await callApi(commander, 'PUT', `/alarms/${id}/report`, form.values);
+});
+
+test('a display with several alarms, disconnected and revoked', async ({ openPortal }) => {
+  const { lat, lng } = await getDemoBrigade();
+  const { brigade, commander } = await createBrigade({ lat: lat + 0.01, lng });
+  const link = await createDisplayLink(commander, brigade.id);
+  let isReachable = true;
+  let socket: WebSocketRoute | undefined;
+  const display = await openPortal({
+    path: link.url,
+    viewport: TV_VIEWPORT,
+    prepare: (page) =>
+      page.routeWebSocket('**/ws/display', (route) => {
+        socket = route;
+        return isReachable ? route.connectToServer() : route.close();
+      }),
+  });
+  const captureDisconnected = async (screenshotName: string) => {
+    const banner = display.getByText(translate('portal.display.disconnectedHint'));
+    isReachable = false;
+    await socket?.close();
+    await banner.waitFor();
+    await captureScreen(display, screenshotName);
+    isReachable = true;
+    await banner.waitFor({ state: 'hidden' });
+  };
+  await display.getByText(translate('portal.display.noAlarm')).waitFor();
+  await captureDisconnected('display-idle-disconnected');
+
+  await createAlarm(commander, brigade.id, { type: 'Pożar traw' });
+  await display.getByRole('heading', { name: 'Pożar traw' }).waitFor();
+  await captureScreen(display, 'display-alarm-without-address');
+  await createAlarm(commander, brigade.id, { ...LONG_INCIDENT, lat, lng });
+  await display.getByRole('heading', { name: LONG_INCIDENT.type }).waitFor();
+  await captureScreen(display, 'display-several-alarms');
+  await captureDisconnected('display-alarm-disconnected');
+
+  await callApi(commander, 'DELETE', `/brigades/${brigade.id}/display-links/${link.id}`);
+  await display.getByText(translate('portal.display.refusedTitle')).waitFor();
+  await captureScreen(display, 'display-revoked');
 });

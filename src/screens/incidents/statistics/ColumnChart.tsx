@@ -34,6 +34,7 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
   const maxTotal = Math.max(1, ...columns.map(getTotal));
   const stackData = columns.map((column) => ({
     stacks: column.segments,
+    topLabelContainerStyle: styles.total,
     topLabelComponent: () =>
       showsTotals && getTotal(column) > 0 ? (
         <AppText
@@ -102,6 +103,8 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
 const useStyles = createStyles(({ colors }) => ({
   chart: { gap: spacing.xs, pointerEvents: 'none' },
   plot: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.divider },
+  // The default box is as tall as the bar is wide, so a wide bar's total would leave the plot.
+  total: { top: -TOTAL_LABEL_HEIGHT, height: TOTAL_LABEL_HEIGHT },
   labels: { flexDirection: 'row' },
   labelCell: { flex: 1, minWidth: 0, alignItems: 'center' },
   label: { width: spacing.xxl },
