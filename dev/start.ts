@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { checkDatabase } from '../server/src/database/preflight.ts';
 import { OperatorError } from '../server/src/lib/errors.ts';
@@ -42,6 +42,7 @@ await runCommand(async () => {
     await rm(settings.dataDirectory, { recursive: true, force: true });
   }
 
+  await mkdir(settings.portalDirectory, { recursive: true });
   const app = await startDevServer(settings);
   printAddresses(settings);
   const metro = settings.isServerOnly ? undefined : startMetro(settings);

@@ -35,6 +35,15 @@ async function downloadFile(page: Page, buttonName: string): Promise<string> {
   return readFile(await (await download).path(), 'latin1');
 }
 
+test("a visitor's members-only section survives reload", async ({ openPortal }) => {
+  const page = await openPortal();
+  await page.getByText('Board', { exact: true }).click();
+  await page.reload();
+
+  await expect(page.getByText('Join a brigade to use dispatch')).toBeVisible();
+  await expect(page).toHaveURL('/app/board');
+});
+
 test('a visitor finds a brigade, and its URL survives reload and Back', async ({ openPortal }) => {
   const { id, name } = await getDemoBrigade();
   const page = await openPortal();

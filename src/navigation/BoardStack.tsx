@@ -17,10 +17,10 @@ export type BoardParamList = {
 };
 
 export const boardPaths: PathConfigMap<BoardParamList> = {
-  Board: 'board',
-  BoardItem: 'board/:itemId',
-  BoardItemForm: 'board/edit',
-  CalendarFeed: 'board/subscribe',
+  Board: '',
+  BoardItem: ':itemId',
+  BoardItemForm: 'edit',
+  CalendarFeed: 'subscribe',
 };
 
 export const boardScreens = (

@@ -20,11 +20,11 @@ export type IncidentsParamList = {
 };
 
 export const incidentsPaths: PathConfigMap<IncidentsParamList> = {
-  Incidents: 'incidents',
-  Incident: 'incidents/:alarmId',
-  Report: 'incidents/report',
-  Statistics: 'incidents/statistics',
-  PayStatement: 'incidents/pay',
+  Incidents: '',
+  Incident: ':alarmId',
+  Report: 'report',
+  Statistics: 'statistics',
+  PayStatement: 'pay',
 };
 
 export const incidentsScreens = (

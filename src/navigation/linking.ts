@@ -24,9 +24,14 @@ export function createLinking(): LinkingOptions<RootParamList> {
         Tabs: {
           screens: {
             MapTab: { initialRouteName: 'Map', screens: mapPaths },
-            UnitTab: { initialRouteName: 'Unit', screens: unitPaths },
-            IncidentsTab: { initialRouteName: 'Incidents', screens: incidentsPaths },
-            BoardTab: { initialRouteName: 'Board', screens: boardPaths },
+            // These tabs have paths of their own, for when the membership gate replaces the stack.
+            UnitTab: { path: 'unit', initialRouteName: 'Unit', screens: unitPaths },
+            IncidentsTab: {
+              path: 'incidents',
+              initialRouteName: 'Incidents',
+              screens: incidentsPaths,
+            },
+            BoardTab: { path: 'board', initialRouteName: 'Board', screens: boardPaths },
             MenuTab: { initialRouteName: 'Menu', screens: menuPaths },
           },
         },
