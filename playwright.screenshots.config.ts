@@ -1,6 +1,17 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig, type BrowserContextOptions } from '@playwright/test';
 
+import { reusesDevServers } from './e2e/support/environment';
+import { createWebServers } from './e2e/support/webServers';
 import baseConfig from './playwright.config';
+
+const MAX_DEFAULT_WORKER_COUNT = 4;
+const workerCount = reusesDevServers
+  ? 1
+  : Number(
+      process.env.SCREENSHOT_WORKERS ?? Math.min(MAX_DEFAULT_WORKER_COUNT, availableParallelism()),
+    );
 
 /**
  * Chromium formats date inputs in its own language, not the page's. On Linux it takes that from
@@ -19,6 +30,8 @@ export default defineConfig({
   ...baseConfig,
   testDir: 'e2e/screenshots',
   testMatch: '*.shots.ts',
+  workers: workerCount,
+  webServer: createWebServers(workerCount),
   projects: [
     createVariant('pl-light', 'pl-PL', { colorScheme: 'light' }),
     createVariant('pl-dark', 'pl-PL', { colorScheme: 'dark' }),
