@@ -28,7 +28,9 @@ export function defineStatement<Statement>(
 export function defineBatchedLookup<Key, Value>(
   findAll: (executor: Executor, keys: readonly Key[]) => Promise<Value[]>,
 ) {
-  const getBatcher = cacheByExecutor((executor) => createBatcher<Key, Value>(0, (keys) => findAll(executor, keys)));
+  const getBatcher = cacheByExecutor((executor) =>
+    createBatcher<Key, Value>(0, (keys) => findAll(executor, keys)),
+  );
   return (executor: Executor, key: Key) => getBatcher(executor)(key);
 }
 

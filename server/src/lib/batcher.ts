@@ -28,7 +28,10 @@ export function createBatcher<Item, Result>(
   let previousBatch: Promise<unknown> = Promise.resolve();
   function startBatch(items: readonly Item[]) {
     const results = processBatch(items);
-    previousBatch = Promise.all([waitUntilSettled(results), minIntervalMs > 0 && sleep(minIntervalMs)]);
+    previousBatch = Promise.all([
+      waitUntilSettled(results),
+      minIntervalMs > 0 && sleep(minIntervalMs),
+    ]);
     return results;
   }
   const loader = new DataLoader(startBatch, {

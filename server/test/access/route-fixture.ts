@@ -10,7 +10,10 @@ const image = await sharp({ create: { width: 8, height: 8, channels: 3, backgrou
   .toBuffer();
 
 /** A brigade whose users and resources, unless preset, are created when a request first needs them. */
-export async function createRouteFixture(server: Pick<TestServer, 'database' | 'request'>, presets: { brigadeId?: string } = {}) {
+export async function createRouteFixture(
+  server: Pick<TestServer, 'database' | 'request'>,
+  presets: { brigadeId?: string } = {},
+) {
   const { database } = server;
   const brigadeId = presets.brigadeId ?? (await createBrigade(database)).id;
   const brigadePath = `/brigades/${brigadeId}`;

@@ -164,7 +164,11 @@ describe('positions', () => {
 
     await alarm.respond(member, 'no', { respondedAt, sentAt: server.clock.now() });
 
-    expect(await alarm.getStoredResponse(member)).toMatchObject({ choice: '10', lat: null, sharingEndsAt: null });
+    expect(await alarm.getStoredResponse(member)).toMatchObject({
+      choice: '10',
+      lat: null,
+      sharingEndsAt: null,
+    });
   });
 
   it('are erased by a close that races with a position', async () => {

@@ -41,7 +41,11 @@ export function toAlarmDetail(state: AlarmState, now: Date): AlarmDetail {
 }
 
 export async function getAlarmDetail({ database, clock }: FastifyInstance, alarmId: string) {
-  const states = await loadAlarmStates(database, { alarmIds: [alarmId], brigadeIds: [] }, clock.now());
+  const states = await loadAlarmStates(
+    database,
+    { alarmIds: [alarmId], brigadeIds: [] },
+    clock.now(),
+  );
   return toAlarmDetail(requireRow(states, 'Alarm'), clock.now());
 }
 

@@ -19,7 +19,7 @@ const STAND_DOWN_EXPIRY_MINUTES = 60;
 type Recipient = Awaited<ReturnType<typeof listRecipients>>[number];
 
 const recipientsStatement = defineStatement('list_alarm_recipients', (executor) =>
- executor
+  executor
     .select({
       userId: memberships.userId,
       unavailableUntil: memberships.unavailableUntil,
@@ -30,8 +30,12 @@ const recipientsStatement = defineStatement('list_alarm_recipients', (executor) 
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(brigades, eq(brigades.id, memberships.brigadeId))
-    .leftJoin(responses, and(eq(responses.alarmId, sql.placeholder('alarmId')), eq(responses.userId, users.id)))
-    .where(and(eq(memberships.brigadeId, sql.placeholder('brigadeId')), isActiveMembership)));
+    .leftJoin(
+      responses,
+      and(eq(responses.alarmId, sql.placeholder('alarmId')), eq(responses.userId, users.id)),
+    )
+    .where(and(eq(memberships.brigadeId, sql.placeholder('brigadeId')), isActiveMembership)),
+);
 
 function listRecipients(executor: Executor, { id: alarmId, brigadeId }: AlarmRow) {
   return recipientsStatement(executor).execute({ alarmId, brigadeId });

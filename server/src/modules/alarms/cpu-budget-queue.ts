@@ -34,7 +34,8 @@ export class CpuBudgetQueue<Task> {
       this.pendingTasks.delete(key);
       const startTime = performance.now();
       await this.runTask(task);
-      if (!this.isStopped) await this.pause((performance.now() - startTime) * (1 / this.budget - 1));
+      if (!this.isStopped)
+        await this.pause((performance.now() - startTime) * (1 / this.budget - 1));
     }
   }
 

@@ -23,7 +23,10 @@ const updateStatement = defineStatement('update_road_eta', (executor) => {
   const positionAt = sql`${sql.placeholder('positionAt')}`;
   return executor
     .update(responses)
-    .set({ roadDurationSeconds: sql`${sql.placeholder('roadDurationSeconds')}`, routedPositionAt: positionAt })
+    .set({
+      roadDurationSeconds: sql`${sql.placeholder('roadDurationSeconds')}`,
+      routedPositionAt: positionAt,
+    })
     .where(
       and(
         eq(responses.alarmId, sql.placeholder('alarmId')),
@@ -46,16 +49,24 @@ async function findRoadDurationSeconds(app: FastifyInstance, { from, to }: EtaRe
 
 export function createEtaQueue(app: FastifyInstance) {
   const logError = (error: unknown) => app.log.error({ err: error }, 'Updating an ETA failed');
-  const publishChange = createBatcher(MIN_PUBLISH_INTERVAL_MS, async (keys: readonly ParticipantKey[]) => {
-    await publishParticipantChanges(app.database, keys);
-    return keys;
-  });
+  const publishChange = createBatcher(
+    MIN_PUBLISH_INTERVAL_MS,
+    async (keys: readonly ParticipantKey[]) => {
+      await publishParticipantChanges(app.database, keys);
+      return keys;
+    },
+  );
 
   async function updateEta(request: EtaRequest) {
     const roadDurationSeconds = await findRoadDurationSeconds(app, request);
-    const { rowCount } = await updateStatement(app.database).execute({ ...request, roadDurationSeconds });
+    const { rowCount } = await updateStatement(app.database).execute({
+      ...request,
+      roadDurationSeconds,
+    });
     // Not awaited: the wait for the event's batch must not count against the budget.
     if (rowCount) publishChange(request).catch(logError);
   }
-  return new CpuBudgetQueue(CPU_BUDGET, (request: EtaRequest) => updateEta(request).catch(logError));
+  return new CpuBudgetQueue(CPU_BUDGET, (request: EtaRequest) =>
+    updateEta(request).catch(logError),
+  );
 }

@@ -20,7 +20,10 @@ export const alarmChangedEvent = defineEvent<{ brigadeId: string }>('alarm.chang
 /** These members' responses or deliveries changed. Events carry no data, so none can be stale. */
 export const participantsChangedEvent = defineEvent<ParticipantKey[]>('alarm.participantsChanged');
 
-export async function publishParticipantChanges(executor: Executor, changes: readonly ParticipantKey[]) {
+export async function publishParticipantChanges(
+  executor: Executor,
+  changes: readonly ParticipantKey[],
+) {
   const keys = changes.map(({ brigadeId, alarmId, userId }) => ({ brigadeId, alarmId, userId }));
   for (let offset = 0; offset < keys.length; offset += KEYS_PER_EVENT) {
     await participantsChangedEvent.publish(executor, keys.slice(offset, offset + KEYS_PER_EVENT));

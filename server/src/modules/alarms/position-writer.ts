@@ -26,7 +26,9 @@ type StoredPosition = ParticipantKey & { from: Position; to: Position; isAtStati
  * concurrent close or "Not coming" cannot be overwritten with a position.
  */
 async function storePositions(executor: Executor, reports: readonly PositionReport[], now: Date) {
-  const latestReports = [...new Map(reports.map((report) => [getParticipantId(report), report])).values()];
+  const latestReports = [
+    ...new Map(reports.map((report) => [getParticipantId(report), report])).values(),
+  ];
   const { rows } = await executor.execute<StoredPosition & Record<string, unknown>>(sql`
     with accepted as materialized (
       select report.*, brigades.id as brigade_id,
@@ -59,7 +61,10 @@ async function storePositions(executor: Executor, reports: readonly PositionRepo
 
 class PositionWriter {
   readonly etaQueue;
-  private readonly writeReport = createBatcher(MIN_BATCH_INTERVAL_MS, (reports: readonly PositionReport[]) => this.writeBatch(reports));
+  private readonly writeReport = createBatcher(
+    MIN_BATCH_INTERVAL_MS,
+    (reports: readonly PositionReport[]) => this.writeBatch(reports),
+  );
 
   constructor(private readonly app: FastifyInstance) {
     this.etaQueue = createEtaQueue(app);
@@ -83,7 +88,8 @@ class PositionWriter {
     const storedPositions = await storePositions(database, reports, positionAt);
     await publishParticipantChanges(database, storedPositions);
     for (const stored of storedPositions) {
-      if (!stored.isAtStation) this.etaQueue.add(getParticipantId(stored), { ...stored, positionAt });
+      if (!stored.isAtStation)
+        this.etaQueue.add(getParticipantId(stored), { ...stored, positionAt });
     }
     const acceptedKeys = new Set(storedPositions.map(getParticipantId));
     return reports.map((report) => acceptedKeys.has(getParticipantId(report)));

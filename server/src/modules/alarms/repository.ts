@@ -15,7 +15,12 @@ export class AlarmClosedError extends ApiError {
 }
 
 const lockStatement = defineStatement('lock_alarms', (executor) =>
-  executor.select().from(alarms).where(inPlaceholder(alarms.id, 'alarmIds')).orderBy(alarms.id).for('no key update'),
+  executor
+    .select()
+    .from(alarms)
+    .where(inPlaceholder(alarms.id, 'alarmIds'))
+    .orderBy(alarms.id)
+    .for('no key update'),
 );
 
 /** Every change of an alarm or of its answers holds this lock. */

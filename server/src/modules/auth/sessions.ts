@@ -21,18 +21,23 @@ export async function createSession(executor: Executor, userId: string) {
 
 const sessionsStatement = defineStatement('find_sessions', (executor) =>
   executor
-    .select({ tokenHash: sessions.tokenHash, session: { id: sessions.id, userId: sessions.userId } })
+    .select({
+      tokenHash: sessions.tokenHash,
+      session: { id: sessions.id, userId: sessions.userId },
+    })
     .from(sessions)
     .where(inPlaceholder(sessions.tokenHash, 'tokenHashes')),
 );
 
 /** Takes the bearer token. Runs on every signed-in request. */
-export const findSession = defineBatchedLookup<string, Session | undefined>(async (executor, tokens) => {
-  const tokenHashes = tokens.map(hashToken);
-  const rows = await sessionsStatement(executor).execute({ tokenHashes });
-  const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row.session]));
-  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
-});
+export const findSession = defineBatchedLookup<string, Session | undefined>(
+  async (executor, tokens) => {
+    const tokenHashes = tokens.map(hashToken);
+    const rows = await sessionsStatement(executor).execute({ tokenHashes });
+    const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row.session]));
+    return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+  },
+);
 
 /** Also unregisters the session's device, which references it. */
 export async function revokeSession(executor: Executor, sessionId: string) {

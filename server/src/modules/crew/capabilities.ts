@@ -13,7 +13,10 @@ const COMMAND_TYPES = ['commander', 'chief'];
 
 const qualificationsStatement = defineStatement('list_held_qualifications', (executor) => {
   const { userId, type, validUntil, brigadeId } = qualifications;
-  return executor.select({ userId, type, validUntil }).from(qualifications).where(eq(brigadeId, sql.placeholder('brigadeId')));
+  return executor
+    .select({ userId, type, validUntil })
+    .from(qualifications)
+    .where(eq(brigadeId, sql.placeholder('brigadeId')));
 });
 
 /** Loads what `getCapabilities` needs for every member of the brigade. */

@@ -41,7 +41,10 @@ const membersStatement = defineStatement('list_members', (executor) =>
 /** Lists the brigade's active members, or only the one that `membershipId` identifies. */
 export async function listMembers(executor: Executor, brigadeId: string, membershipId?: string) {
   if (!membershipId) return membersStatement(executor).execute({ brigadeId });
-  return selectMembers(executor, and(eq(memberships.brigadeId, brigadeId), eq(memberships.id, membershipId)));
+  return selectMembers(
+    executor,
+    and(eq(memberships.brigadeId, brigadeId), eq(memberships.id, membershipId)),
+  );
 }
 
 export type Member = Awaited<ReturnType<typeof listMembers>>[number];

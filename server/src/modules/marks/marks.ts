@@ -36,7 +36,11 @@ async function resolveRequiredTypes(executor: Executor, brigadeId: string, field
 }
 
 const marksStatement = defineStatement('list_marks', (executor) =>
-  executor.select().from(functionMarks).where(eq(functionMarks.brigadeId, sql.placeholder('brigadeId'))).orderBy(functionMarks.createdAt, functionMarks.label),
+  executor
+    .select()
+    .from(functionMarks)
+    .where(eq(functionMarks.brigadeId, sql.placeholder('brigadeId')))
+    .orderBy(functionMarks.createdAt, functionMarks.label),
 );
 
 export async function listMarks(executor: Executor, brigadeId: string) {

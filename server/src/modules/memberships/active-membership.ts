@@ -26,10 +26,19 @@ const membershipsStatement = defineStatement('find_active_memberships', (executo
   const requestedBrigadeId = sql`coalesce(requested.brigade_id, ${selectAlarmBrigadeId(sql`requested.alarm_id`)})`;
   return executor
     .select({ membership: { id, userId, brigadeId, roles } })
-    .from(sql`unnest(${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('brigadeIds')}::uuid[],
+    .from(
+      sql`unnest(${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('brigadeIds')}::uuid[],
         ${sql.placeholder('alarmIds')}::uuid[])
-      with ordinality as requested (user_id, brigade_id, alarm_id, ordinal)`)
-    .leftJoin(memberships, and(eq(userId, sql`requested.user_id`), eq(brigadeId, requestedBrigadeId), isActiveMembership))
+      with ordinality as requested (user_id, brigade_id, alarm_id, ordinal)`,
+    )
+    .leftJoin(
+      memberships,
+      and(
+        eq(userId, sql`requested.user_id`),
+        eq(brigadeId, requestedBrigadeId),
+        isActiveMembership,
+      ),
+    )
     .orderBy(sql`requested.ordinal`);
 });
 
@@ -43,7 +52,11 @@ const lookUpMembership = defineBatchedLookup(async (executor, keys: readonly Mem
 });
 
 /** Runs on every request that needs a role. */
-export function findActiveMembership(executor: Executor, userId: string, scope: BrigadeScope): Promise<ActiveMembership | undefined> {
+export function findActiveMembership(
+  executor: Executor,
+  userId: string,
+  scope: BrigadeScope,
+): Promise<ActiveMembership | undefined> {
   return lookUpMembership(executor, { ...scope, userId });
 }
 

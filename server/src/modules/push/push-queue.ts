@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, addSeconds } from 'date-fns';
 import { eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { defineStatement, inPlaceholder, selectJsonRows, toJsonRows } from '../../database/prepared.ts';
+import {
+  defineStatement,
+  inPlaceholder,
+  selectJsonRows,
+  toJsonRows,
+} from '../../database/prepared.ts';
 import { defineEvent } from '../../plugins/events.ts';
 import { RELAY_TIMEOUT_MS } from './gorush-gateway.ts';
 import type { PushContent } from './push-gateway.ts';
@@ -60,7 +65,10 @@ const cancelStatement = defineStatement('cancel_push_jobs', (executor) =>
     (select * from unnest(${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('tags')}::text[]))`),
 );
 
-export async function cancelTaggedPushes(executor: Executor, pushes: Pick<NewPush, 'userId' | 'tag'>[]) {
+export async function cancelTaggedPushes(
+  executor: Executor,
+  pushes: Pick<NewPush, 'userId' | 'tag'>[],
+) {
   await cancelStatement(executor).execute({
     userIds: pushes.map((push) => push.userId),
     tags: pushes.map((push) => push.tag),
@@ -68,7 +76,10 @@ export async function cancelTaggedPushes(executor: Executor, pushes: Pick<NewPus
 }
 
 export function cancelPushes(executor: Executor, tag: string, userIds: string[]) {
-  return cancelTaggedPushes(executor, userIds.map((userId) => ({ userId, tag })));
+  return cancelTaggedPushes(
+    executor,
+    userIds.map((userId) => ({ userId, tag })),
+  );
 }
 
 /** Skips rows that another transaction is claiming or cancelling, so the sender never waits. */
@@ -86,7 +97,10 @@ const claimStatement = defineStatement('claim_push_jobs', (executor) => {
     .limit(sql.placeholder('limit'));
   return executor
     .update(pushJobs)
-    .set({ dueAt: sql`${sql.placeholder('leaseEnd')}`, attemptCount: sql`${pushJobs.attemptCount} + 1` })
+    .set({
+      dueAt: sql`${sql.placeholder('leaseEnd')}`,
+      attemptCount: sql`${pushJobs.attemptCount} + 1`,
+    })
     .where(sql`${pushJobs.id} = any(array${dueIds})`)
     .returning();
 });

@@ -67,7 +67,9 @@ export class MemberStream {
   private listSessionBrigades() {
     const { database } = this.app;
     const { alarmId } = this;
-    const isInScope = alarmId ? eq(memberships.brigadeId, selectAlarmBrigadeId(alarmId)) : undefined;
+    const isInScope = alarmId
+      ? eq(memberships.brigadeId, selectAlarmBrigadeId(alarmId))
+      : undefined;
     return database
       .select({ brigadeId: memberships.brigadeId })
       .from(sessions)

@@ -28,7 +28,11 @@ function toVehicle(row: typeof vehicles.$inferSelect) {
 }
 
 const vehiclesStatement = defineStatement('list_vehicles', (executor) =>
-  executor.select().from(vehicles).where(matchBrigade(sql.placeholder('brigadeId'))).orderBy(vehicles.createdAt, vehicles.name),
+  executor
+    .select()
+    .from(vehicles)
+    .where(matchBrigade(sql.placeholder('brigadeId')))
+    .orderBy(vehicles.createdAt, vehicles.name),
 );
 
 export async function listVehicles(executor: Executor, brigadeId: string) {
