@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import type { ApiSchema } from '@/models/api';
@@ -12,7 +13,7 @@ import {
 
 function useAccessKeyScope(resource: AccessKeyResource) {
   const { brigadeId } = useActiveMembership();
-  return { scope: { brigadeId, resource }, queryKey: ['brigades', brigadeId, resource] };
+  return { scope: { brigadeId, resource }, queryKey: [...brigadeKeys.detail(brigadeId), resource] };
 }
 
 export function useAccessKeys(resource: AccessKeyResource) {

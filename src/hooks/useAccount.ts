@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { meKeys } from '@/hooks/useMe';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import { DATA_EXPORT_DOWNLOAD, deleteAccount, updateProfile } from '@/services/accountService';
@@ -12,7 +13,7 @@ export function useUpdateProfile() {
   return useSaveMutation({
     mutationFn: updateProfile,
     onSuccess: (me) => queryClient.setQueryData(meKeys.all, me),
-    invalidates: [['brigades']],
+    invalidates: [brigadeKeys.all],
   });
 }
 

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { meKeys } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -14,7 +15,7 @@ export function useAvailability() {
   const mutation = useSaveMutation({
     mutationFn: (until: string | null) => updateAvailability(brigadeId, until),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: meKeys.all }),
-    invalidates: [['brigades', brigadeId]],
+    invalidates: [brigadeKeys.detail(brigadeId)],
   });
   const storedUntil = membership.unavailableUntil;
   const unavailableUntil = storedUntil && Date.parse(storedUntil) > now ? storedUntil : null;

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import type { ApiSchema } from '@/models/api';
 import {
   answerBoardItem,
@@ -18,12 +19,12 @@ import { useActiveMembership } from './useActiveMembership';
 import { useSaveMutation } from './useSaveMutation';
 
 const boardKeys = {
-  all: (brigadeId: string) => ['brigades', brigadeId, 'board'],
+  all: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'board'],
   list: (brigadeId: string) => [...boardKeys.all(brigadeId), 'list'],
   month: (brigadeId: string, month: string) => [...boardKeys.all(brigadeId), 'month', month],
   item: (brigadeId: string, itemId: string) => [...boardKeys.all(brigadeId), 'item', itemId],
   engagement: (brigadeId: string, id: string) => [...boardKeys.all(brigadeId), 'engagement', id],
-  feed: (brigadeId: string) => ['brigades', brigadeId, 'calendar-feed'],
+  feed: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'calendar-feed'],
 };
 
 export function useBoardItems() {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import {
   fetchCrew,
   fetchExpiryMatrix,
@@ -10,11 +11,14 @@ import {
 } from '@/services/crewService';
 
 const crewKeys = {
-  summary: (brigadeId: string) => ['brigades', brigadeId, 'summary'],
-  list: (brigadeId: string) => ['brigades', brigadeId, 'crew'],
+  summary: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'summary'],
+  list: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'crew'],
   member: ({ brigadeId, membershipId }: MemberKey) => [...crewKeys.list(brigadeId), membershipId],
-  expiryMatrix: (brigadeId: string) => ['brigades', brigadeId, 'expiryMatrix'],
-  qualificationTypes: (brigadeId: string) => ['brigades', brigadeId, 'qualificationTypes'],
+  expiryMatrix: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'expiryMatrix'],
+  qualificationTypes: (brigadeId: string) => [
+    ...brigadeKeys.detail(brigadeId),
+    'qualificationTypes',
+  ],
 };
 
 export function useUnitSummary(brigadeId: string) {

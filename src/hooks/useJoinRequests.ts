@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
 import {
   decideJoinRequest,
@@ -8,7 +9,7 @@ import {
 } from '@/services/membershipService';
 
 const joinRequestKeys = {
-  list: (brigadeId: string) => ['brigades', brigadeId, 'joinRequests'] as const,
+  list: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'joinRequests'] as const,
 };
 
 export function useJoinRequests(brigadeId: string, { enabled = true } = {}) {
@@ -26,7 +27,7 @@ export function useDecideJoinRequest(brigadeId: string, membershipId: string) {
     queryClient.invalidateQueries({ queryKey: joinRequestKeys.list(brigadeId) });
   return useSaveMutation({
     mutationFn: (decision: JoinDecision) => decideJoinRequest(brigadeId, membershipId, decision),
-    invalidates: [['brigades', brigadeId]],
+    invalidates: [brigadeKeys.detail(brigadeId)],
     // Another admin may have answered the request, or the applicant may have withdrawn it.
     onError: () => void refreshRequests(),
   });

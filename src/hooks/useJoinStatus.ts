@@ -1,11 +1,16 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { meKeys } from '@/hooks/useMe';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
-import { fetchJoinStatus, submitJoinRequest, withdrawJoinRequest } from '@/services/membershipService';
+import {
+  fetchJoinStatus,
+  submitJoinRequest,
+  withdrawJoinRequest,
+} from '@/services/membershipService';
 
 const joinStatusKeys = {
-  detail: (brigadeId: string) => ['brigades', brigadeId, 'joinStatus'] as const,
+  detail: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'joinStatus'] as const,
 };
 
 export function useJoinStatus(brigadeId: string) {

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { fetchMarks } from '@/services/markService';
 
 const markKeys = {
-  list: (brigadeId: string) => ['brigades', brigadeId, 'marks'],
+  list: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'marks'],
 };
 
 export function useMarks(brigadeId: string) {

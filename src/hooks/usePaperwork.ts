@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import type { ApiSchema } from '@/models/api';
 import { toIsoDate } from '@/models/dates';
 import type { Period } from '@/models/incidents';
@@ -14,7 +15,7 @@ import {
 import { useActiveMembership } from './useActiveMembership';
 import { useSaveMutation } from './useSaveMutation';
 
-const getPayRatesKey = (brigadeId: string) => ['brigades', brigadeId, 'pay-rates'];
+const getPayRatesKey = (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'pay-rates'];
 
 export function usePayRates() {
   const { brigadeId } = useActiveMembership();

@@ -1,14 +1,13 @@
 import { useSaveMutation } from '@/hooks/useSaveMutation';
-import { useSession } from '@/hooks/useSession';
 import { authorizeWithProvider, requestSignInCode, verifySignInCode } from '@/services/authService';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+import { signIn } from '@/services/sessionService';
 
 export function useRequestSignInCode() {
   return useSaveMutation({ mutationFn: requestSignInCode, showsErrorToast: false });
 }
 
 export function useVerifySignInCode(email: string) {
-  const { signIn } = useSession();
   return useSaveMutation({
     mutationFn: (code: string) => verifySignInCode(email, code),
     onSuccess: signIn,
@@ -17,7 +16,6 @@ export function useVerifySignInCode(email: string) {
 }
 
 export function useProviderSignIn() {
-  const { signIn } = useSession();
   const { links } = useDeviceServices();
   return useSaveMutation({
     mutationFn: () => authorizeWithProvider(links),

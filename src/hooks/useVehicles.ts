@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { fetchVehicles } from '@/services/vehicleService';
 
 const vehicleKeys = {
-  list: (brigadeId: string) => ['brigades', brigadeId, 'vehicles'],
+  list: (brigadeId: string) => [...brigadeKeys.detail(brigadeId), 'vehicles'],
 };
 
 export function useVehicles(brigadeId: string) {

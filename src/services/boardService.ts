@@ -1,4 +1,5 @@
 import type { ApiSchema } from '@/models/api';
+import { saveRecord } from '@/services/saveRecord';
 
 import { httpClient } from './httpClient';
 
@@ -26,15 +27,12 @@ export async function fetchBoardItem(brigadeId: string, itemId: string) {
 }
 
 /** Creates the item unless `itemId` is given. */
-export async function saveBoardItem(
+export function saveBoardItem(
   brigadeId: string,
   itemId: string | undefined,
   fields: ApiSchema<'BoardItemFieldsInput'>,
 ) {
-  const response = itemId
-    ? await httpClient.put<ItemDetails>(`${getItemsPath(brigadeId)}/${itemId}`, fields)
-    : await httpClient.post<ItemDetails>(getItemsPath(brigadeId), fields);
-  return response.data;
+  return saveRecord<ItemDetails>(getItemsPath(brigadeId), itemId, fields);
 }
 
 export async function deleteBoardItem(brigadeId: string, itemId: string) {

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { Row, RowGroup, Stack, ToggleChip } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
-import { useIsSignedIn, useSession } from '@/hooks/useSession';
+import { useIsSignedIn } from '@/hooks/useSession';
+import { signIn, signOut } from '@/services/sessionService';
 
 import { createDevSession, fetchDevState, fetchLastCode } from '../devApi';
 
 const meta = { persist: false };
 
 export function LoginRows({ closePanel }: { closePanel(): void }) {
-  const { signIn, signOut } = useSession();
   const isSignedIn = useIsSignedIn();
   const currentEmail = useMe().data?.email;
   const devState = useQuery({

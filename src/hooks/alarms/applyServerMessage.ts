@@ -1,6 +1,9 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
+import { incidentKeys } from '@/hooks/useIncidents';
 import { meKeys } from '@/hooks/useMe';
+import { notificationKeys } from '@/hooks/useNotifications';
 import { mergeMembers, mergeResponse, type AlarmResponse } from '@/models/alarm';
 import type { ApiSchema } from '@/models/api';
 import type { ServerMessage } from '@/services/alarmSocket';
@@ -8,9 +11,6 @@ import { findQueuedResponse } from '@/services/local/responseQueue';
 import { revokeSharing, revokeSharingExcept } from '@/services/local/sharingStore';
 
 import { storeActiveAlarms, storeAlarm, updateCachedAlarm } from './alarmCache';
-
-const NOTIFICATIONS_KEY = ['notifications'];
-const INCIDENTS_KEY = ['incidents'];
 
 /** Covers a "Not coming" that another device or a commander recorded for this user. */
 function revokeSharingIfRefused(queryClient: QueryClient, response: AlarmResponse): void {
@@ -21,20 +21,20 @@ function revokeSharingIfRefused(queryClient: QueryClient, response: AlarmRespons
 }
 
 export function applyServerMessage(queryClient: QueryClient, message: ServerMessage): void {
-  const invalidate = (...queryKeys: (readonly string[])[]) =>
+  const invalidateQueries = (...queryKeys: QueryKey[]) =>
     queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 
   switch (message.type) {
     case 'ready':
       storeActiveAlarms(queryClient, message.alarms);
       revokeSharingExcept(message.alarms.map(({ id }) => id));
-      return invalidate(meKeys.all, NOTIFICATIONS_KEY, INCIDENTS_KEY);
+      return invalidateQueries(meKeys.all, notificationKeys.all, incidentKeys.all);
     case 'alarm.created':
     case 'alarm.updated':
     case 'alarm.closed':
       storeAlarm(queryClient, message.alarm);
       if (message.alarm.status === 'closed') revokeSharing(message.alarmId);
-      return invalidate(INCIDENTS_KEY);
+      return invalidateQueries(incidentKeys.all);
     case 'response.updated':
       updateCachedAlarm(queryClient, message.alarmId, (alarm) => ({
         ...mergeResponse(alarm, message.response),
@@ -53,10 +53,10 @@ export function applyServerMessage(queryClient: QueryClient, message: ServerMess
         commanderId: message.commanderId,
       }));
     case 'membership.changed':
-      return invalidate(meKeys.all, ['brigades', message.brigadeId]);
+      return invalidateQueries(meKeys.all, brigadeKeys.detail(message.brigadeId));
     case 'notification.created':
       // A notification announces a change in a brigade, such as a join request or a board item.
-      return invalidate(NOTIFICATIONS_KEY, ['brigades']);
+      return invalidateQueries(notificationKeys.all, brigadeKeys.all);
     case 'error':
       if (message.alarmId && message.code === 'SHARING_NOT_ALLOWED') revokeSharing(message.alarmId);
   }

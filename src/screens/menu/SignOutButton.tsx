@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button, confirmAction, showToast } from '@/components/ui';
-import { useSession } from '@/hooks/useSession';
+import { signOut } from '@/services/sessionService';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const signOut = useMutation({
-    mutationFn: useSession().signOut,
+  const mutation = useMutation({
+    mutationFn: signOut,
     networkMode: 'always',
     onSuccess: ({ isRevoked }) => {
       if (!isRevoked) showToast({ message: t('menu.signOut.unconfirmed'), tone: 'warning' });
@@ -22,7 +22,7 @@ export function SignOutButton() {
       confirmLabel: t('menu.signOut.confirm'),
       destructive: true,
     });
-    if (isConfirmed) signOut.mutate();
+    if (isConfirmed) mutation.mutate();
   }
 
   return (
@@ -30,7 +30,7 @@ export function SignOutButton() {
       variant="dangerTonal"
       icon={faRightFromBracket}
       label={t('menu.signOut.action')}
-      loading={signOut.isPending}
+      loading={mutation.isPending}
       onPress={confirmSignOut}
     />
   );

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { BrigadeSwitcher } from '@/components/BrigadeSwitcher';
 import { QueryView, Screen } from '@/components/ui';
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useUnitSummary } from '@/hooks/useCrew';
 import { AlertWarning } from '@/screens/alarm/AlertWarning';
@@ -21,7 +22,7 @@ export function UnitScreen({ showsNewAlarmButton = true }) {
     <Screen
       header={<BrigadeSwitcher />}
       footer={isCommander && showsNewAlarmButton && <NewAlarmButton />}
-      onRefresh={() => queryClient.invalidateQueries({ queryKey: ['brigades', brigadeId] })}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: brigadeKeys.detail(brigadeId) })}
     >
       <AlertWarning />
       <QueryView query={summaryQuery}>

@@ -1,5 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
+import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { brigadeCardKeys } from '@/hooks/useBrigadeCard';
 import { brigadePinKeys } from '@/hooks/useBrigadePins';
@@ -9,7 +10,7 @@ import { meKeys } from '@/hooks/useMe';
 export function useUnitQueryKeys(): QueryKey[] {
   const { brigadeId } = useActiveMembership();
   return [
-    ['brigades', brigadeId],
+    brigadeKeys.detail(brigadeId),
     brigadeCardKeys.detail(brigadeId),
     brigadePinKeys.all,
     meKeys.all,

@@ -1,16 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { BrigadePin } from '@/models/brigadePins';
 
+import { createStoreOptions } from './storeOptions';
+
 /** Favourites stay on the device. Each is a copy of its pin, so that it needs no request. */
 export const useFavoritesStore = create<{ favorites: BrigadePin[] }>()(
-  persist(() => ({ favorites: [] as BrigadePin[] }), {
-    name: 'zastep.favorites',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => ({ favorites: [] as BrigadePin[] }), createStoreOptions('favorites')),
 );
 
 export function toggleFavorite({ id, name, kind, inRescueSystem, lat, lng }: BrigadePin): void {

@@ -1,8 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { Coordinates } from '@/models/geo';
+
+import { createStoreOptions } from './storeOptions';
 
 export interface Station extends Coordinates {
   name: string;
@@ -24,9 +25,7 @@ interface SavedAreaState {
 
 export const useSavedAreaStore = create<SavedAreaState>()(
   persist((): SavedAreaState => ({ area: null, download: null, hasDownloadFailed: false }), {
-    name: 'zastep.savedArea',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...createStoreOptions<SavedAreaState, Pick<SavedAreaState, 'area'>>('savedArea'),
     partialize: ({ area }) => ({ area }),
-    skipHydration: true,
   }),
 );
