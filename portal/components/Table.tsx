@@ -17,7 +17,7 @@ interface TableProps<Row> {
   columns: Column<Row>[];
   rows: Row[];
   getRowKey(row: Row): string;
-  selectedRowKey?: string;
+  isRowSelected?(row: Row): boolean;
   onRowPress(row: Row): void;
 }
 
@@ -26,7 +26,7 @@ export function Table<Row>({
   columns,
   rows,
   getRowKey,
-  selectedRowKey,
+  isRowSelected,
   onRowPress,
 }: TableProps<Row>) {
   const [nameColumn, ...valueColumns] = columns;
@@ -47,7 +47,7 @@ export function Table<Row>({
         {rows.map((row) => (
           <tr
             key={getRowKey(row)}
-            aria-current={getRowKey(row) === selectedRowKey}
+            aria-current={isRowSelected?.(row)}
             onClick={() => onRowPress(row)}
           >
             <th scope="row">

@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement, type ReactNode } from 
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { DetailRouteContext } from '@/navigation/detailRoute';
 
 import { Pane } from '../shell/Pane';
 import { getListWidth, PaneWidthContext } from './paneLayout';
@@ -53,7 +54,9 @@ export function PaneNavigator({ children, views = {}, overview }: PaneNavigatorP
                   width={isList ? listWidth : undefined}
                   isHidden={!isList && descriptor !== stack.at(-1)}
                 >
-                  {descriptor.render()}
+                  <DetailRouteContext value={isList && detail ? detail.route : null}>
+                    {descriptor.render()}
+                  </DetailRouteContext>
                 </Pane>
               </PaneWidthContext>
             );

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import { CrewScreen } from '@/screens/unit/crew/CrewScreen';
 import type { CrewMember } from '@/services/crewService';
 
 import { Table, TableScroller, type Column } from '../components/Table';
 import { useFitsTable } from '../navigation/paneLayout';
-import { useSelectedParam } from '../navigation/useSelectedParam';
 import { ExpiryCell } from './ExpiryCell';
 import { MemberName } from './MemberName';
 import { useExpiryColumns } from './useExpiryColumns';
@@ -15,7 +15,7 @@ import { useExpiryColumns } from './useExpiryColumns';
 function CrewTable({ members }: { members: CrewMember[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const selectedMembershipId = useSelectedParam('membershipId');
+  const isDetailRoute = useIsDetailRoute();
   const { query, columns: expiryColumns } = useExpiryColumns();
 
   const columns: Column<CrewMember>[] = [
@@ -44,7 +44,7 @@ function CrewTable({ members }: { members: CrewMember[] }) {
             columns={columns}
             rows={members}
             getRowKey={({ membershipId }) => membershipId}
-            selectedRowKey={selectedMembershipId}
+            isRowSelected={({ membershipId }) => isDetailRoute('Member', { membershipId })}
             onRowPress={({ membershipId }) => navigation.navigate('Member', { membershipId })}
           />
         </TableScroller>

@@ -4,6 +4,7 @@ import { IncidentClassTile } from '@/components/IncidentClassTile';
 import { Button, ListFooter, Stack } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ApiSchema } from '@/models/api';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import type { IncidentTableProps } from '@/screens/incidents/history/IncidentList';
 import { getIncidentRouteName } from '@/screens/incidents/history/IncidentRow';
@@ -12,13 +13,12 @@ import { IncidentFlags } from '@/screens/incidents/IncidentFlags';
 
 import { Table, TableScroller, type Column } from '../components/Table';
 import { useFitsTable } from '../navigation/paneLayout';
-import { useSelectedParam } from '../navigation/useSelectedParam';
 
 function IncidentTable({ query, header }: IncidentTableProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDateTime } = useDateFormat();
-  const selectedAlarmId = useSelectedParam('alarmId');
+  const isDetailRoute = useIsDetailRoute();
 
   const columns: Column<ApiSchema<'IncidentSummary'>>[] = [
     {
@@ -53,7 +53,7 @@ function IncidentTable({ query, header }: IncidentTableProps) {
           columns={columns}
           rows={query.data ?? []}
           getRowKey={({ id }) => id}
-          selectedRowKey={selectedAlarmId}
+          isRowSelected={({ id }) => isDetailRoute('Incident', { alarmId: id })}
           onRowPress={(incident) =>
             navigation.navigate(getIncidentRouteName(incident), { alarmId: incident.id })
           }

@@ -11,7 +11,8 @@ import { StatisticsScreen } from '@/screens/incidents/statistics/StatisticsScree
 import { Stack, stackDefaults } from './stack';
 
 export type IncidentsParamList = {
-  Incidents: undefined;
+  /** The filter. Strings, because they are also the link's query. */
+  Incidents: { from?: string; to?: string; class?: string; report?: string } | undefined;
   Incident: { alarmId: string };
   /** Without `alarmId`, records a trip that had no alarm in the app. */
   Report: { alarmId?: string } | undefined;

@@ -6,7 +6,7 @@ import { Stack, stackDefaults } from './stack';
 
 export type MapParamList = {
   /** The point to show, in decimal degrees. Strings, because they are also the link's query. */
-  Map: { lat: string; lng: string } | undefined;
+  Map: { lat: string; lng: string; zoom?: string } | undefined;
 };
 
 export const mapPaths: PathConfigMap<MapParamList> = {

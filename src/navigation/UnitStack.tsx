@@ -25,7 +25,7 @@ import { Stack, stackDefaults } from './stack';
 /** A form route without its record's id creates a new record. */
 export type UnitParamList = {
   Unit: undefined;
-  Crew: undefined;
+  Crew: { filter?: string } | undefined;
   Member: { membershipId: string };
   MemberMarks: { membershipId: string };
   QualificationForm: { membershipId: string; qualificationId?: string };

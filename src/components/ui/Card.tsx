@@ -10,16 +10,30 @@ interface CardProps {
   variant?: 'outlined' | 'filled';
   onPress?: () => void;
   label?: string;
+  /** Highlights the card whose detail is shown beside the list. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, variant = 'outlined', onPress, label, style }: CardProps) {
+export function Card({
+  children,
+  variant = 'outlined',
+  onPress,
+  label,
+  selected,
+  style,
+}: CardProps) {
   const styles = useStyles();
-  const cardStyle = [styles.card, styles[variant], style];
+  const cardStyle = [styles.card, styles[variant], selected && styles.selected, style];
 
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable label={label} onPress={() => void onPress()} style={cardStyle}>
+    <Touchable
+      label={label}
+      aria-current={selected}
+      onPress={() => void onPress()}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   );
@@ -29,4 +43,5 @@ const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
   outlined: { borderWidth: 1, borderColor: colors.divider },
   filled: { backgroundColor: colors.surface },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

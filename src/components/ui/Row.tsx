@@ -1,9 +1,9 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -23,6 +23,8 @@ export interface RowProps {
   checked?: boolean;
   /** The role of an option row. */
   checkRole?: 'radio' | 'checkbox';
+  /** Highlights the row whose detail is shown beside the list. */
+  selected?: boolean;
   chevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
@@ -44,6 +46,7 @@ export function Row({
   onPress,
   checked,
   checkRole = 'radio',
+  selected,
   destructive,
   chevron = Boolean(onPress) && checked === undefined && !destructive,
   disabled,
@@ -51,6 +54,7 @@ export function Row({
   label = [title, subtitle, value].filter(Boolean).join(', '),
   children,
 }: RowProps) {
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const valueText = value ? (
     <AppText variant="meta" color="textSecondary" style={!isLargeText && styles.value}>
@@ -60,7 +64,9 @@ export function Row({
   const content = (
     <>
       {leading}
-      {icon && !isLargeText && <Icon icon={icon} size={20} color={destructive ? 'danger' : 'accent'} />}
+      {icon && !isLargeText && (
+        <Icon icon={icon} size={20} color={destructive ? 'danger' : 'accent'} />
+      )}
       <View style={styles.text}>
         <AppText
           variant={emphasized ? 'rowTitle' : 'body'}
@@ -89,17 +95,19 @@ export function Row({
     <Touchable
       role={checked === undefined ? 'button' : checkRole}
       aria-checked={checked}
+      aria-current={selected}
       label={label}
       disabled={disabled}
       onPress={() => void onPress()}
       style={[styles.row, disabled && styles.disabled]}
     >
+      {selected && <View style={styles.highlight} />}
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ tones }) => ({
   row: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -110,4 +118,14 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
   disabled: { opacity: 0.45 },
-});
+  highlight: {
+    position: 'absolute',
+    zIndex: -1,
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: -spacing.md,
+    right: -spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: tones.accent.background,
+  },
+}));

@@ -5,6 +5,7 @@ import { AppText, Card, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ApiSchema } from '@/models/api';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -13,6 +14,7 @@ import { BoardItemChips } from './BoardItemChips';
 export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { formatPattern, formatDate } = useDateFormat();
   const expectsAnswer = Boolean(item.deadline ?? item.eventAt);
   const subtitle = item.eventAt
@@ -20,7 +22,7 @@ export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
     : `${item.authorName} · ${formatDate(item.createdAt)}`;
 
   return (
-    <Card style={styles.card}>
+    <Card selected={isDetailRoute('BoardItem', { itemId: item.id })} style={styles.card}>
       <Touchable
         label={`${item.title}, ${subtitle}`}
         onPress={() => navigation.navigate('BoardItem', { itemId: item.id })}

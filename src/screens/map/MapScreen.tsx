@@ -35,7 +35,11 @@ const RESULT_ZOOMS: Record<SearchResult['kind'], number> = {
 };
 const OWN_POSITION_ZOOM = 16;
 
-export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>) {
+interface MapScreenProps extends ScreenProps<'Map'> {
+  onRegionChange?: (region: MapRegion) => void;
+}
+
+export function MapScreen({ navigation, route: { params }, onRegionChange }: MapScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const mapRef = useRef<AppMapHandle>(null);
@@ -53,6 +57,11 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   useEffect(() => {
     if (linkedTarget) mapRef.current?.moveTo(linkedTarget);
   }, [linkedTarget]);
+
+  function handleRegionChange(newRegion: MapRegion) {
+    setRegion(newRegion);
+    onRegionChange?.(newRegion);
+  }
 
   function moveTo({ lat, lng }: Coordinates, zoom: number) {
     mapRef.current?.moveTo({ lat, lng, zoom });
@@ -102,7 +111,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
           markers={[...brigadeMarkers, ...selection.markers]}
           ownPosition={ownPosition.position}
           selectedFeature={selection.feature}
-          onRegionChange={setRegion}
+          onRegionChange={handleRegionChange}
           onFeaturePress={selection.selectFeature}
           onPress={dismissOverlays}
         />

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Avatar, Button, Card, Row, RowGroup } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { useMe } from '@/hooks/useMe';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 export function AccountSummary() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const me = useMe().data;
 
   return (
@@ -23,6 +25,7 @@ export function AccountSummary() {
             size={52}
           />
         }
+        selected={isDetailRoute('Account')}
         onPress={() => navigation.navigate('Account')}
       />
     </RowGroup>

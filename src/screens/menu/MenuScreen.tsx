@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, PageTitle, Row, RowGroup, Screen } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useSession';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import { meKeys } from '@/hooks/useMe';
@@ -17,12 +18,17 @@ import { SignOutButton } from './SignOutButton';
 
 export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
   const { t } = useTranslation();
+  const isDetailRoute = useIsDetailRoute();
   const isSignedIn = useIsSignedIn();
   const queryClient = useQueryClient();
   const { appVersion } = useDeviceServices();
 
   const refresh = () =>
-    Promise.all([meKeys.all, notificationKeys.all].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    Promise.all(
+      [meKeys.all, notificationKeys.all].map((queryKey) =>
+        queryClient.invalidateQueries({ queryKey }),
+      ),
+    );
 
   return (
     <Screen header={<PageTitle title={t('common.tabs.menu')} />} onRefresh={refresh}>
@@ -30,8 +36,18 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
       {isSignedIn && <RecentNotifications />}
       <SettingsGroup />
       <RowGroup title={t('menu.about')}>
-        <Row icon={faShieldHalved} title={t('menu.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
-        <Row icon={faBookOpen} title={t('menu.credits.title')} onPress={() => navigation.navigate('Credits')} />
+        <Row
+          icon={faShieldHalved}
+          title={t('menu.privacy.title')}
+          selected={isDetailRoute('Privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Row
+          icon={faBookOpen}
+          title={t('menu.credits.title')}
+          selected={isDetailRoute('Credits')}
+          onPress={() => navigation.navigate('Credits')}
+        />
       </RowGroup>
       {isSignedIn && <SignOutButton />}
       <AppText variant="caption" color="textSecondary" align="center">

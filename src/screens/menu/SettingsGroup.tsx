@@ -9,6 +9,7 @@ import { useSaveLanguage } from '@/hooks/useAccount';
 import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { resolveLanguage } from '@/locales/i18n';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import { updateSettings, useSettingsStore, type Settings } from '@/services/local/settingsStore';
 
@@ -18,6 +19,7 @@ const APPEARANCES = ['system', 'light', 'dark'] as const;
 export function SettingsGroup() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const isSignedIn = useIsSignedIn();
   const { language, appearance } = useSettingsStore();
   const hasSoundTest = useHasPhoneFeatures();
@@ -40,6 +42,7 @@ export function SettingsGroup() {
       <Row
         icon={faLayerGroup}
         title={t('menu.layers.title')}
+        selected={isDetailRoute('LayerDefaults')}
         onPress={() => navigation.navigate('LayerDefaults')}
       />
       <OptionRow

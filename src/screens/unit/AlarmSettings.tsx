@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import { AvailabilityRow } from '@/screens/alarm/AvailabilityRow';
 
 export function AlarmSettings() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { isCommander } = useActiveMembership();
 
   return (
@@ -19,6 +21,7 @@ export function AlarmSettings() {
         <Row
           icon={faTowerBroadcast}
           title={t('alarm.intake.title')}
+          selected={isDetailRoute('IntakeKeys')}
           onPress={() => navigation.navigate('IntakeKeys')}
         />
       )}
@@ -26,6 +29,7 @@ export function AlarmSettings() {
         <Row
           icon={faTv}
           title={t('portal.displayLinks.title')}
+          selected={isDetailRoute('DisplayLinks')}
           onPress={() => navigation.navigate('DisplayLinks')}
         />
       )}

@@ -8,12 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Chip, Row, RowGroup } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useJoinRequests } from '@/hooks/useJoinRequests';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import type { UnitSummary } from '@/services/crewService';
 
 function CrewSectionRow({ summary }: { summary: UnitSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const count = summary.expiringMedicalCheckCount + summary.expiredMedicalCheckCount;
   const tone = summary.expiredMedicalCheckCount > 0 ? 'danger' : 'warning';
   const title = t('unit.crew.title');
@@ -35,6 +37,7 @@ function CrewSectionRow({ summary }: { summary: UnitSummary }) {
           <Chip size="small" tone={tone} label={t('unit.summary.checkCount', { count })} />
         )
       }
+      selected={isDetailRoute('Crew')}
       onPress={() => navigation.navigate('Crew')}
     />
   );
@@ -43,6 +46,7 @@ function CrewSectionRow({ summary }: { summary: UnitSummary }) {
 export function UnitSections({ summary }: { summary: UnitSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { brigadeId, isAdmin } = useActiveMembership();
   const joinRequestCount = useJoinRequests(brigadeId, { enabled: isAdmin }).data?.length ?? 0;
   const { photoCount } = summary;
@@ -54,18 +58,21 @@ export function UnitSections({ summary }: { summary: UnitSummary }) {
         icon={faTruck}
         title={t('unit.vehicles.title')}
         subtitle={summary.vehicleNames.join(' · ')}
+        selected={isDetailRoute('Vehicles')}
         onPress={() => navigation.navigate('Vehicles')}
       />
       <Row
         icon={faImage}
         title={t('unit.details.title')}
         subtitle={photoCount > 0 ? t('unit.summary.photoCount', { count: photoCount }) : null}
+        selected={isDetailRoute('BrigadeDetails')}
         onPress={() => navigation.navigate('BrigadeDetails')}
       />
       <Row
         icon={faTags}
         title={t('unit.marks.title')}
         subtitle={summary.markLabels.join(', ')}
+        selected={isDetailRoute('Marks')}
         onPress={() => navigation.navigate('Marks')}
       />
       {isAdmin && (
@@ -74,6 +81,7 @@ export function UnitSections({ summary }: { summary: UnitSummary }) {
           title={t('unit.summary.joinRequests')}
           label={`${t('unit.summary.joinRequests')}, ${joinRequestCount}`}
           trailing={<Badge count={joinRequestCount} />}
+          selected={isDetailRoute('JoinRequests')}
           onPress={() => navigation.navigate('JoinRequests')}
         />
       )}

@@ -75,8 +75,9 @@ export function IncidentList({ filter, Table }: IncidentListProps) {
                 </>
               );
             }}
+            style={styles.list}
             contentContainerStyle={styles.content}
-          maintainVisibleContentPosition={{ disabled: true }}
+            maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
             onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
@@ -97,6 +98,8 @@ export function IncidentList({ filter, Table }: IncidentListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  // The highlight of a selected row extends into the page's padding.
+  list: { marginHorizontal: -spacing.page },
+  content: { flexGrow: 1, paddingHorizontal: spacing.page },
   month: { paddingTop: spacing.lg, paddingBottom: spacing.xxs },
 });

@@ -4,6 +4,7 @@ import { IncidentClassTile } from '@/components/IncidentClassTile';
 import { Row } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ApiSchema } from '@/models/api';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 import { IncidentFlags, listIncidentFlags } from '../IncidentFlags';
@@ -15,6 +16,7 @@ export function getIncidentRouteName({ status }: ApiSchema<'IncidentSummary'>) {
 export function IncidentRow({ incident }: { incident: ApiSchema<'IncidentSummary'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { formatPattern } = useDateFormat();
   const time = formatPattern(incident.createdAt, 'd MMM, HH:mm');
   const subtitle = [time, incident.address].filter(Boolean).join(' · ');
@@ -28,6 +30,7 @@ export function IncidentRow({ incident }: { incident: ApiSchema<'IncidentSummary
       subtitle={subtitle}
       label={[incident.type, subtitle, ...flagLabels].join(', ')}
       trailing={<IncidentClassTile incidentClass={incident.incidentClass} />}
+      selected={isDetailRoute('Incident', { alarmId: incident.id })}
       onPress={() => navigation.navigate(getIncidentRouteName(incident), { alarmId: incident.id })}
     >
       <IncidentFlags incident={incident} />

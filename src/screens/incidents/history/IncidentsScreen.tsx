@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageTitle, Screen } from '@/components/ui';
-import { EMPTY_FILTER } from '@/models/incidents';
 
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { IncidentList, type IncidentListProps } from './IncidentList';
 import { IncidentsActions } from './IncidentsActions';
+import { useIncidentFilter } from './useIncidentFilter';
 
 export function IncidentsScreen({ Table }: Pick<IncidentListProps, 'Table'>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { filter, setFilter } = useIncidentFilter();
   const actions = <IncidentsActions filter={filter} onChangeFilter={setFilter} />;
 
   return (

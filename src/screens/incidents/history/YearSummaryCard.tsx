@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Icon, Stack } from '@/components/ui';
 import { useMonthlyCounts } from '@/hooks/useIncidents';
 import { getLastTwelveMonths, sumCounts } from '@/models/incidents';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 import { MonthlyChart } from '../statistics/MonthlyChart';
@@ -16,13 +17,18 @@ const CHART_HEIGHT = 80;
 export function YearSummaryCard() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const [period] = useState(() => getLastTwelveMonths(Date.now()));
   const { data: months } = useMonthlyCounts(period);
   const count = sumCounts(months?.flatMap(({ counts }) => Object.values(counts)) ?? []);
   const title = t('incidents.statistics.title');
 
   return (
-    <Card label={title} onPress={() => navigation.navigate('Statistics')}>
+    <Card
+      label={title}
+      selected={isDetailRoute('Statistics')}
+      onPress={() => navigation.navigate('Statistics')}
+    >
       <Stack direction="row" align="center" gap="sm">
         {months && <AppText variant="title">{count}</AppText>}
         <AppText color={months ? 'textSecondary' : 'text'} style={styles.caption}>

@@ -1,4 +1,5 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +14,10 @@ import {
   useRefreshControl,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useAppNavigation, type ScreenProps } from '@/navigation/types';
 import type { CrewMember } from '@/services/crewService';
 
-import { CREW_FILTERS, filterCrew, type CrewFilter } from './crewFilters';
+import { CREW_FILTERS, filterCrew } from './crewFilters';
 import { CrewRow } from './CrewRow';
 
 export interface CrewListProps {
@@ -27,8 +29,10 @@ export interface CrewListProps {
 
 export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { params } = useRoute<ScreenProps<'Crew'>['route']>();
   const [searchText, setSearchText] = useState('');
-  const [selectedFilter, setSelectedFilter] = useState<CrewFilter>('all');
+  const selectedFilter = CREW_FILTERS.find((filter) => filter === params?.filter) ?? 'all';
   const refreshControl = useRefreshControl(onRefresh);
   const members = filterCrew(crew, selectedFilter, searchText);
 
@@ -54,7 +58,7 @@ export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
             role="radio"
             label={t(`unit.crew.filters.${filter}`)}
             selected={filter === selectedFilter}
-            onPress={() => setSelectedFilter(filter)}
+            onPress={() => navigation.setParams({ filter })}
           />
         ))}
       </ScrollView>
@@ -73,6 +77,8 @@ export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
               message={t('unit.crew.noMatchMessage')}
             />
           }
+          style={styles.list}
+          contentContainerStyle={styles.rows}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -84,6 +90,9 @@ export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
 }
 
 const styles = StyleSheet.create({
+  // The highlight of a selected row extends into the page's padding.
+  list: { marginHorizontal: -spacing.page },
+  rows: { paddingHorizontal: spacing.page },
   filterBar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
   filters: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
 });

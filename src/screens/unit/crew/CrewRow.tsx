@@ -5,6 +5,7 @@ import { MarkBadge } from '@/components/MarkBadge';
 import { Avatar, Chip, Row, Stack } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { spacing } from '@/constants/theme';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import type { CrewMember } from '@/services/crewService';
 
@@ -14,6 +15,7 @@ import { useUnavailabilityText } from './useUnavailabilityText';
 export function CrewRow({ member }: { member: CrewMember }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { membershipId, displayName, avatarUrl, marks } = member;
   const flags = listMemberFlags(member);
   const roleNames = member.roles
@@ -36,6 +38,7 @@ export function CrewRow({ member }: { member: CrewMember }) {
       subtitle={subtitle}
       label={labelParts.filter(Boolean).join(', ')}
       leading={<Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />}
+      selected={isDetailRoute('Member', { membershipId })}
       onPress={() => navigation.navigate('Member', { membershipId })}
     >
       {marks.length + flags.length > 0 && (

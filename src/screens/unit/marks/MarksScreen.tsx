@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, RowGroup, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMarks } from '@/hooks/useMarks';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AddButton } from '../AddButton';
@@ -12,6 +13,7 @@ import { useRequirementsText } from './useRequirementsText';
 
 export function MarksScreen({ navigation }: ScreenProps<'Marks'>) {
   const { t } = useTranslation();
+  const isDetailRoute = useIsDetailRoute();
   const { brigadeId, isCommander } = useActiveMembership();
   const marksQuery = useMarks(brigadeId);
   const getRequirementsText = useRequirementsText();
@@ -39,6 +41,7 @@ export function MarksScreen({ navigation }: ScreenProps<'Marks'>) {
                 key={mark.id}
                 mark={mark}
                 subtitle={getRequirementsText(mark)}
+                selected={isDetailRoute('MarkForm', { markId: mark.id })}
                 onPress={isCommander ? () => openForm(mark.id) : undefined}
               />
             ))}

@@ -25,6 +25,7 @@ interface ExpiryRowProps {
   /** Omitted for a record that a later one replaces. */
   expiry?: Expiry;
   chevron?: boolean;
+  selected?: boolean;
   onPress?: () => void;
 }
 

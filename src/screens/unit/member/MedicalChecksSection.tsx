@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, RowGroup, Section } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import type { MedicalCheck } from '@/services/crewService';
 
@@ -17,6 +18,7 @@ interface MedicalChecksSectionProps {
 export function MedicalChecksSection({ membershipId, checks }: MedicalChecksSectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { isCommander } = useActiveMembership();
   const { formatDate } = useDateFormat();
 
@@ -40,6 +42,7 @@ export function MedicalChecksSection({ membershipId, checks }: MedicalChecksSect
               title={t('unit.expiry.validUntil', { date: formatDate(check.validUntil) })}
               subtitle={getSubtitle(check)}
               expiry={check.isCurrent ? check : undefined}
+              selected={isDetailRoute('MedicalCheckForm', { checkId: check.id })}
               onPress={isCommander ? () => openForm(check.id) : undefined}
             />
           ))}

@@ -8,6 +8,7 @@ import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDocumentDownload } from '@/hooks/useDocumentDownload';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 import type { MemberDetails, Qualification } from '@/services/crewService';
 
@@ -22,6 +23,7 @@ interface QualificationRowProps {
 function QualificationRow({ membershipId, qualification }: QualificationRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isDetailRoute = useIsDetailRoute();
   const { brigadeId, isCommander } = useActiveMembership();
   const { formatDate } = useDateFormat();
   const download = useDocumentDownload({ brigadeId, membershipId }, qualification);
@@ -43,6 +45,7 @@ function QualificationRow({ membershipId, qualification }: QualificationRowProps
           subtitle={subtitle}
           expiry={qualification}
           chevron={isCommander && !document}
+          selected={isDetailRoute('QualificationForm', { qualificationId })}
           onPress={isCommander ? openForm : undefined}
         />
       </Stack>

@@ -9,7 +9,13 @@ import type { Vehicle } from '@/services/vehicleService';
 
 import { MediaImage } from '../MediaImage';
 
-export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress?: () => void }) {
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export function VehicleCard({ vehicle, selected, onPress }: VehicleCardProps) {
   const { t } = useTranslation();
   const facts = [
     vehicle.callsign,
@@ -18,7 +24,12 @@ export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress?: 
   ].filter(Boolean);
 
   return (
-    <Card label={[vehicle.name, ...facts].join(', ')} onPress={onPress} style={styles.card}>
+    <Card
+      label={[vehicle.name, ...facts].join(', ')}
+      selected={selected}
+      onPress={onPress}
+      style={styles.card}
+    >
       {vehicle.photoUrl && <MediaImage url={vehicle.photoUrl} />}
       <Stack direction="row" style={styles.caption}>
         {!vehicle.photoUrl && <Icon icon={faTruck} size={24} color="accent" />}

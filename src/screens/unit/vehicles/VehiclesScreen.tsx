@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useVehicles } from '@/hooks/useVehicles';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AddButton } from '../AddButton';
@@ -12,6 +13,7 @@ import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>) {
   const { t } = useTranslation();
+  const isDetailRoute = useIsDetailRoute();
   const { brigadeId, isCommander } = useActiveMembership();
   const vehiclesQuery = useVehicles(brigadeId);
   const openForm = (vehicleId?: string) => navigation.navigate('VehicleForm', { vehicleId });
@@ -42,6 +44,7 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>) {
               <VehicleCard
                 key={vehicle.id}
                 vehicle={vehicle}
+                selected={isDetailRoute('VehicleForm', { vehicleId: vehicle.id })}
                 onPress={isCommander ? () => openForm(vehicle.id) : undefined}
               />
             ))}
