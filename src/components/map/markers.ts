@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { MARKER_COLORS, type MarkerIconName } from '@/constants/markerIcons';
 import type { ApiSchema } from '@/models/api';
+import { getInitials } from '@/models/initials';
 import type { MarkerAppearance, MarkerBadge } from '@/services/device/mapView';
 import type { MapFeature } from '@/services/mapService';
 
@@ -24,11 +25,7 @@ export function getStationIcon({
 }
 
 export function createInitialsAppearance(displayName: string): { badge: MarkerBadge } {
-  const initials = displayName
-    .trim()
-    .split(/\s+/, 2)
-    .map((word) => word.charAt(0));
-  const text = initials.join('').toUpperCase();
+  const text = getInitials(displayName);
   return { badge: { text, color: MARKER_COLORS.accent, shape: 'circle', size: 34 } };
 }
 

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/constants/theme';
+import { getInitials } from '@/models/initials';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,12 +12,6 @@ interface AvatarProps {
   name: string;
   imageUrl?: string | null;
   size?: number;
-}
-
-/** The first letters of the first and the last word: "Jan Maria Nowak" gives "JN". */
-function getInitials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
-  return [...letters.slice(0, 1), ...letters.slice(1).slice(-1)].join('').toUpperCase();
 }
 
 function getColorIndex(name: string, colorCount: number): number {
