@@ -31,12 +31,23 @@ interface NoticeProps {
   message?: string;
   icon?: IconDefinition;
   action?: LabeledAction;
+  /** Limits the text size where the notice cannot scroll. */
+  maxFontScale?: number;
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'info', title, message, icon, action, children }: NoticeProps) {
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  icon,
+  action,
+  maxFontScale,
+  children,
+}: NoticeProps) {
   const appearance = NOTICE_APPEARANCES[tone];
   const { text, background } = useTheme().tones[appearance.tone];
+  const textProps = { tint: text, ...(maxFontScale && { maxFontSizeMultiplier: maxFontScale }) };
 
   return (
     <View
@@ -48,12 +59,12 @@ export function Notice({ tone = 'info', title, message, icon, action, children }
         <Icon icon={icon ?? appearance.icon} size={22} tint={text} />
         <View style={styles.text}>
           {title ? (
-            <AppText variant="label" tint={text}>
+            <AppText variant="label" {...textProps}>
               {title}
             </AppText>
           ) : null}
           {message ? (
-            <AppText variant="meta" tint={text}>
+            <AppText variant="meta" {...textProps}>
               {message}
             </AppText>
           ) : null}
