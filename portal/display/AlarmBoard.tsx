@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useTheme } from '@/constants/theme';
-import { READINESS_TONES, useReadinessTitle } from '@/screens/alarm/live/ReadinessCard';
+import { READINESS_TONES, useReadinessTitle } from '@/screens/alarm/live/readiness';
 
 import { AlarmBanner } from './AlarmBanner';
 import styles from './AlarmBoard.module.css';

@@ -4,32 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Stack } from '@/components/ui';
-import { radii, spacing, useTheme, type Tone } from '@/constants/theme';
+import { radii, spacing, useTheme } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
-import type { ApiSchema } from '@/models/api';
 import { useIsSocketReady } from '@/services/alarmSocket';
 
-type Readiness = ApiSchema<'CrewReadiness'>;
-
-export const READINESS_TONES: Record<Readiness['status'], Tone> = {
-  ready: 'success',
-  expected: 'success',
-  unconfirmed: 'warning',
-  incomplete: 'warning',
-};
-
-export function useReadinessTitle() {
-  const { t } = useTranslation();
-  return ({ status, etaMin, missingCrewCount, hasDriver, hasCommander }: Readiness) => {
-    if (status !== 'incomplete') return t(`alarm.readiness.${status}`, { minutes: etaMin });
-    const missingParts = [
-      missingCrewCount > 0 && t('alarm.readiness.missingCrew', { count: missingCrewCount }),
-      !hasDriver && t('alarm.readiness.missingDriver'),
-      !hasCommander && t('alarm.readiness.missingCommander'),
-    ];
-    return t('alarm.readiness.incomplete', { missing: missingParts.filter(Boolean).join(', ') });
-  };
-}
+import { READINESS_TONES, useReadinessTitle } from './readiness';
 
 function Requirement({ label, isMet, color }: { label: string; isMet: boolean; color: string }) {
   return (
