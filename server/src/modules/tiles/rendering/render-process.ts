@@ -1,6 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { forkModule } from '../../../lib/fork-module.ts';
 import type { RenderedImages, RenderRequest, RenderResponse } from './messages.ts';
 
@@ -73,7 +73,9 @@ export class RenderProcess {
       if (this.child === child) this.child = undefined;
     };
     child.on('exit', discardChild).on('error', discardChild);
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    // An import already runs at the lowest priority, and only root may raise that of its child.
+    const niceValue = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+    if (child.pid) setPriority(child.pid, niceValue);
     return child;
   }
 }
