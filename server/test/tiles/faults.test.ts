@@ -59,6 +59,22 @@ describe('render pool', () => {
     expect(results.at(0)).toMatchObject({ status: 'fulfilled' });
     expect(results.at(-1)).toMatchObject({ reason: { code: 'RENDER_QUEUE_FULL' } });
   });
+
+  test('cancelled renders leave their positions in the queue to a new one', async () => {
+    let isCancelled = false;
+    const earlierRenders = Promise.allSettled(
+      Array.from({ length: 3 }, () => pool.render(request, () => isCancelled)),
+    );
+
+    isCancelled = true;
+
+    expect(await pool.render(request)).toEqual(expectedImages);
+    expect(await earlierRenders).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { code: 'RENDER_CANCELLED' } },
+      { reason: { code: 'RENDER_CANCELLED' } },
+    ]);
+  });
 });
 
 describe('tile store', () => {
@@ -77,6 +93,23 @@ describe('tile store', () => {
     expect(render).toHaveBeenCalledOnce();
   });
 
+  test('a shared render is not cancelled while one request still waits for it', async () => {
+    const store = createStore();
+    const tile = { z: 12, x: 0, y: 100 };
+    const otherMetatiles = [0, 2, 4, 6].map((x) => ({ z: 12, x, y: 102 }));
+    const render = vi.spyOn(store.renderPool, 'render');
+    const otherImages = Promise.all(otherMetatiles.map((other) => store.getTile('labels', other)));
+    await vi.waitFor(() => expect(render).toHaveBeenCalledTimes(otherMetatiles.length), 10_000);
+
+    const [, result] = await Promise.allSettled([
+      store.getTile('labels', tile, () => true),
+      store.getTile('labels', tile),
+      otherImages,
+    ]);
+
+    expect(result.status).toBe('fulfilled');
+  });
+
   test('a second instance reads a tile from disk without rendering', async () => {
     const renderedImage = (await server.request(null, 'GET', '/tiles/labels/6/35/21')).rawPayload;
     const store = createStore();
@@ -89,6 +122,23 @@ describe('tile store', () => {
 });
 
 describe('server', () => {
+  test('the render of an aborted request is cancelled', async () => {
+    const render = vi.spyOn(RenderPool.prototype, 'render');
+    onTestFinished(() => render.mockRestore());
+    // A render that stays pending, as it does in a long queue.
+    render.mockReturnValueOnce(new Promise(() => undefined));
+    const client = new AbortController();
+    const response = fetch(`${server.url}/tiles/labels/13/0/0`, { signal: client.signal });
+    await vi.waitFor(() => expect(render).toHaveBeenCalled(), 10_000);
+    const [[, isCancelled]] = render.mock.calls;
+    expect(isCancelled?.()).toBe(false);
+
+    client.abort();
+
+    await expect(response).rejects.toThrow('aborted');
+    await vi.waitFor(() => expect(isCancelled?.()).toBe(true), 10_000);
+  });
+
   test('tiles are served and health is degraded while the cache cannot be written', async () => {
     const cacheDirectory = path.join(server.app.config.DATA_DIRECTORY, 'tiles');
     await rm(cacheDirectory, { recursive: true, force: true });

@@ -57,7 +57,7 @@ export const tileRoutes: FastifyPluginAsyncZod = async (app) => {
       const etag = `W/"${await tiles.version.get()}"`;
       reply.headers({ etag, 'cache-control': TILE_CACHE_CONTROL });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();
-      const image = await tiles.getTile(layer, tile);
+      const image = await tiles.getTile(layer, tile, () => request.socket.destroyed);
       return reply.type('image/png').send(image);
     },
   );

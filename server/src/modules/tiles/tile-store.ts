@@ -19,13 +19,19 @@ import { transparentTile } from './transparent-tile.ts';
 const DEFAULT_CACHE_MEGABYTES = 2048;
 const IMAGE_OPTIONS = { scale: 2, format: 'png8:m=h' };
 
+interface PendingRender {
+  imagesByPath: Promise<Map<string, Buffer>>;
+  /** One for each request that shares the render. */
+  cancellationChecks: (() => boolean)[];
+}
+
 /** Returns tiles from the cache, and renders the missing ones. */
 export class TileStore {
   readonly renderPool;
   readonly cache;
   /** Changes with every import and with every change of the style. */
   readonly version;
-  private readonly pendingRenders = new Map<string, Promise<Map<string, Buffer>>>();
+  private readonly pendingRenders = new Map<string, PendingRender>();
 
   constructor(config: StorageConfig, database: Executor, onCacheError: (error: unknown) => void) {
     this.renderPool = new RenderPool(config.DATABASE_URL);
@@ -40,7 +46,8 @@ export class TileStore {
     });
   }
 
-  async getTile(layer: RenderedLayer, tile: TileCoordinates): Promise<Buffer> {
+  /** A queued render is dropped when `isCancelled` returns true for every request that shares it. */
+  async getTile(layer: RenderedLayer, tile: TileCoordinates, isCancelled = () => false) {
     const keyPrefix = `${await this.version.get()}/${layer}`;
     const cachedImage = await this.cache.get(`${keyPrefix}/${getTilePath(tile)}`);
     if (cachedImage) return cachedImage;
@@ -48,23 +55,36 @@ export class TileStore {
     const metatile = getMetatile(tile);
     const renderKey = `${keyPrefix}/${getTilePath(metatile)}`;
     let render = this.pendingRenders.get(renderKey);
-    if (!render) {
-      render = this.renderIntoCache(layer, metatile, keyPrefix).finally(() =>
-        this.pendingRenders.delete(renderKey),
-      );
+    if (render) {
+      render.cancellationChecks.push(isCancelled);
+    } else {
+      const cancellationChecks = [isCancelled];
+      const areAllCancelled = () => cancellationChecks.every((check) => check());
+      const imagesByPath = this.renderIntoCache(
+        layer,
+        metatile,
+        keyPrefix,
+        areAllCancelled,
+      ).finally(() => this.pendingRenders.delete(renderKey));
+      render = { imagesByPath, cancellationChecks };
       this.pendingRenders.set(renderKey, render);
     }
-    return (await render).get(getTilePath(tile)) ?? transparentTile.get();
+    return (await render.imagesByPath).get(getTilePath(tile)) ?? transparentTile.get();
   }
 
   stop() {
     return this.renderPool.stop();
   }
 
-  private async renderIntoCache(layer: RenderedLayer, metatile: Metatile, keyPrefix: string) {
+  private async renderIntoCache(
+    layer: RenderedLayer,
+    metatile: Metatile,
+    keyPrefix: string,
+    isCancelled: () => boolean,
+  ) {
     const style = buildMapStyle(layer, metatile.z);
     if (style.layers.length === 0) return new Map<string, Buffer>();
-    const images = await this.renderPool.render({ style, metatile, ...IMAGE_OPTIONS });
+    const images = await this.renderPool.render({ style, metatile, ...IMAGE_OPTIONS }, isCancelled);
     const emptyImage = await transparentTile.get();
     const imagesByPath = new Map(
       listTiles(metatile).map((tile, index) => [getTilePath(tile), images[index] ?? emptyImage]),

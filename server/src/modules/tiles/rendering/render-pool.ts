@@ -1,5 +1,4 @@
 import { availableParallelism } from 'node:os';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from '../../../lib/errors.ts';
 import type { RenderRequest } from './messages.ts';
 import { RenderProcess } from './render-process.ts';
@@ -7,6 +6,12 @@ import { RenderProcess } from './render-process.ts';
 interface RenderPoolOptions {
   processCount?: number;
   maxQueueLength?: number;
+}
+
+interface QueuedRender {
+  isCancelled: () => boolean;
+  resolve: (renderProcess: RenderProcess) => void;
+  reject: (error: ApiError) => void;
 }
 
 /** Half of the cores stay free for alarms and for the database. */
@@ -18,7 +23,7 @@ export class RenderPool {
   isHealthy = true;
   private readonly processes: RenderProcess[];
   private readonly idleProcesses: RenderProcess[];
-  private readonly limit: LimitFunction;
+  private readonly queue = new Set<QueuedRender>();
   private readonly maxQueueLength: number;
   private isStopped = false;
 
@@ -26,7 +31,6 @@ export class RenderPool {
     const { processCount = DEFAULT_PROCESS_COUNT } = options;
     this.processes = Array.from({ length: processCount }, () => new RenderProcess(databaseUrl));
     this.idleProcesses = [...this.processes];
-    this.limit = pLimit(processCount);
     this.maxQueueLength = options.maxQueueLength ?? DEFAULT_MAX_QUEUE_LENGTH;
   }
 
@@ -34,20 +38,23 @@ export class RenderPool {
     return this.processes.flatMap(({ pid }) => pid ?? []);
   }
 
-  async render(request: RenderRequest) {
-    if (this.limit.pendingCount >= this.maxQueueLength) {
-      throw new ApiError(503, 'RENDER_QUEUE_FULL', 'Too many tiles are waiting to be rendered.');
-    }
+  /** A queued render rejects once `isCancelled` returns true. A started one always finishes. */
+  async render(request: RenderRequest, isCancelled = () => false) {
+    const renderProcess = await this.acquireProcess(isCancelled);
+    const attemptRender = async () => {
+      if (this.isStopped) throw new ApiError(503, 'SERVICE_UNAVAILABLE', 'Rendering has stopped.');
+      return renderProcess.render(request);
+    };
     try {
       // The first render after a process has died or the database has restarted fails once.
-      const images = await this.limit(() =>
-        this.renderInIdleProcess(request).catch(() => this.renderInIdleProcess(request)),
-      );
+      const images = await attemptRender().catch(attemptRender);
       this.isHealthy = true;
       return images;
     } catch (error) {
       this.isHealthy = false;
       throw error;
+    } finally {
+      this.releaseProcess(renderProcess);
     }
   }
 
@@ -57,13 +64,35 @@ export class RenderPool {
   }
 
   /** Takes the most recently used process, so that the others start only under load. */
-  private async renderInIdleProcess(request: RenderRequest) {
-    const renderProcess = this.isStopped ? undefined : this.idleProcesses.pop();
-    if (!renderProcess) throw new ApiError(503, 'SERVICE_UNAVAILABLE', 'Rendering has stopped.');
-    try {
-      return await renderProcess.render(request);
-    } finally {
+  private async acquireProcess(isCancelled: () => boolean) {
+    const idleProcess = this.idleProcesses.pop();
+    if (idleProcess) return idleProcess;
+    this.rejectCancelledRenders();
+    if (this.queue.size >= this.maxQueueLength) {
+      throw new ApiError(503, 'RENDER_QUEUE_FULL', 'Too many tiles are waiting to be rendered.');
+    }
+    return new Promise<RenderProcess>((resolve, reject) => {
+      this.queue.add({ isCancelled, resolve, reject });
+    });
+  }
+
+  private releaseProcess(renderProcess: RenderProcess) {
+    this.rejectCancelledRenders();
+    const [nextRender] = this.queue;
+    if (nextRender) {
+      this.queue.delete(nextRender);
+      nextRender.resolve(renderProcess);
+    } else {
       this.idleProcesses.push(renderProcess);
+    }
+  }
+
+  /** A map that zooms or pans aborts its requests. Their renders must not delay the new view. */
+  private rejectCancelledRenders() {
+    for (const render of this.queue) {
+      if (!render.isCancelled()) continue;
+      this.queue.delete(render);
+      render.reject(new ApiError(503, 'RENDER_CANCELLED', 'No client is waiting for the tile.'));
     }
   }
 }
