@@ -110,10 +110,22 @@ describe('coordinates', () => {
     `51°07'30"N 18°45'00"E`,
     `N 51°7.5' E 18°45'`,
     'https://maps.example/@51.125,18.75,17z',
+    `18°45'E 51°07'30N`,
+    '51 07 30 N 18 45 00 E',
+    '51 7 30,0n, 18 45 0,0e',
+    'N 51 07.5 E 18 45',
+    '51:07:30N 18:45:00E',
+    '51 07 30, 18 45 00',
+    'Pożar lasu, oddział 12 51 07 30 N 18 45 00 E, dojazd od północy',
   ])('parses %s', (text) => expect(parseCoordinates(text)).toEqual({ lat: 51.125, lng: 18.75 }));
 
-  test('two clock times are not coordinates', () => {
-    expect(parseCoordinates('12.30 14.45')).toBeUndefined();
+  test.each([
+    ['two clock times', '12.30 14.45'],
+    ['a phone number and a time', 'tel. 51 07 30 18 45 00'],
+    ['four bare numbers', '51 07 18 45'],
+    ['an angle of over 59 minutes', '51 77 30 N 18 45 00 E'],
+  ])('finds none in %s', (_description, text) => {
+    expect(parseCoordinates(text)).toBeUndefined();
   });
 });
 

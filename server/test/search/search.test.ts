@@ -30,6 +30,13 @@ describe('addresses', () => {
     ['1 maja 5 a', '1 Maja 5A, Brzeźnica'],
     ['paderewskiego 51', 'Ignacego Paderewskiego 51, Brzeźnica'],
     ['jana pawla 2 15', 'Jana Pawła II 15, Brzeźnica'],
+    ['al. AK 7', 'Aleja Armii Krajowej 7, Brzeźnica'],
+    ['AK 7 w Brzeźnicy', 'Aleja Armii Krajowej 7, Brzeźnica'],
+    ['JP II 15', 'Jana Pawła II 15, Brzeźnica'],
+    ['JP2 15', 'Jana Pawła II 15, Brzeźnica'],
+    ['ul. JPII 15, Brzeźnica', 'Jana Pawła II 15, Brzeźnica'],
+    ['Powst. Wlkp. 3', 'Powstańców Wielkopolskich 3, Brzeźnica'],
+    ['al. KEN 2', 'Aleja KEN 2, Brzeźnica'],
     ['poln 14 brz', 'Północna 14, Brzeźnica'],
     ['Północna 14/3', 'Północna 14/3, Brzeźnica'],
     ['na Północnej 14 w Brzeźnicy', 'Północna 14, Brzeźnica'],
@@ -70,6 +77,10 @@ describe('addresses', () => {
 
   test('an address without a locality takes that of its street', async () => {
     expect((await search('polnocna 16 brzeznica'))[0]).toMatchObject({ approximate: false });
+  });
+
+  test('an abbreviation is also the start of other names', async () => {
+    expect(await searchLabels('ak')).toContain('Akacjowa, Brzeźnica');
   });
 
   test('a street without houses is found', async () => {
@@ -170,6 +181,10 @@ describe('alarm texts', () => {
     ['Łąkie, Północna 14', 'Łąkie'],
     ['Pożar na Północnej 14 w Brzeźnicy', 'Północna 14, Brzeźnica'],
     ['Pożar lasu 51.0100N 19.0200E', '51.01000, 19.02000'],
+    ['Pożar lasu 51 00 36 N 19 01 12 E', '51.01000, 19.02000'],
+    ['MZ Brzeźnica, al. AK 7', 'Aleja Armii Krajowej 7, Brzeźnica'],
+    ['MZ Brzeźnica, JP II 15', 'Jana Pawła II 15, Brzeźnica'],
+    ['MZ Brzeźnica, al. KEN 2', 'Aleja KEN 2, Brzeźnica'],
     ['Alarm, wyjazd', undefined],
   ])('"%s" is at %s', async (text, label) => {
     expect((await geocodeText(server.database, text, STATION))?.label).toBe(label);

@@ -7,6 +7,7 @@ import { resolveAddresses } from './house-numbers.ts';
 import { withIndexScans } from './index-scans.ts';
 import { selectMentionedAddress, splitMessageTokens } from './mentions.ts';
 import { type Place, PLACE_COLUMNS } from './places.ts';
+import { expandAbbreviations } from './query/abbreviations.ts';
 import { listNominatives } from './query/inflection.ts';
 import { parseCoordinates } from './query/parse-coordinates.ts';
 import { parseRoadQuery } from './query/parse-road-position.ts';
@@ -28,11 +29,12 @@ async function geocodeRoadPosition(executor: Executor, text: string, near: Posit
 async function geocodeAddress(executor: Executor, text: string, near: Position) {
   const tokens = splitMessageTokens(text);
   const stems = tokens.map((token) => token.slice(0, STEM_LENGTH));
+  const words = [...tokens, ...expandAbbreviations(tokens), ...tokens.flatMap(listNominatives)];
   const { rows: places } = await executor.execute<Place>(sql`
     select ${PLACE_COLUMNS} from search_places
     where extent && ${buildBoxAround(near, RADIUS_METERS)} and case kind
       when 'locality' then left(name_words[1], ${STEM_LENGTH}) = any(${buildTextArray(stems)})
-      else name_words && ${buildTextArray([...tokens, ...tokens.flatMap(listNominatives)])} end
+      else name_words && ${buildTextArray(words)} end
     order by ${buildDistanceMeters(near)}`);
   const request = selectMentionedAddress(tokens, places);
   const [address] = await resolveAddresses(executor, request ? [request] : []);

@@ -1,5 +1,6 @@
 import type { AddressRequest } from './house-numbers.ts';
 import type { Place } from './places.ts';
+import { expandAbbreviations } from './query/abbreviations.ts';
 import { isFormOfName } from './query/inflection.ts';
 import { OPTIONAL_STREET_WORDS, STREET_TYPES } from './query/optional-words.ts';
 import { isNumberToken, splitAddressTokens } from './query/parse-address.ts';
@@ -23,8 +24,9 @@ export function splitMessageTokens(text: string) {
 }
 
 /** A street is recognised by the end of its name, after its type and its patron's first name. */
-function getRequiredWords({ kind, nameWords }: Place) {
-  if (kind === 'locality') return nameWords;
+function getRequiredWords(place: Place) {
+  const nameWords = expandAbbreviations(place.nameWords);
+  if (place.kind === 'locality') return nameWords;
   const omittedIndex = nameWords.findLastIndex((word) => OPTIONAL_STREET_WORDS.has(word));
   const words = nameWords.slice(omittedIndex + 1);
   // "Jana Pawła II" is not mentioned by every "II".
@@ -63,7 +65,8 @@ export function selectMentionedAddress(
   tokens: string[],
   places: Place[],
 ): AddressRequest | undefined {
-  const mentions = places.flatMap((place) => listMentions(tokens, place));
+  const expandedTokens = expandAbbreviations(tokens);
+  const mentions = places.flatMap((place) => listMentions(expandedTokens, place));
   const streets = mentions.filter(({ place }) => place.kind === 'street');
   const localities = mentions.filter(
     ({ place, previousToken }) => place.kind === 'locality' && !STREET_TYPES.has(previousToken),

@@ -1,6 +1,7 @@
 import type { Database, Executor } from '../../database/client.ts';
 import { toCoordinatesResult } from './coordinates.ts';
 import { withIndexScans } from './index-scans.ts';
+import { expandAbbreviations, listTypedSpellings } from './query/abbreviations.ts';
 import {
   FILLER_WORDS,
   FIRST_NAMES,
@@ -24,7 +25,7 @@ const OPTIONAL_WORDS = new Set([...TITLES, ...FIRST_NAMES, ...FILLER_WORDS]);
 const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
 
 function keepSpelling(words: string[]) {
-  return { spellings: words.map((word) => [word]), isCorrected: false };
+  return { spellings: listTypedSpellings(words), isCorrected: false };
 }
 
 /** Yields the words as typed, then without the optional ones, then corrected. */
@@ -35,7 +36,7 @@ async function* generateSpellings(executor: Executor, words: string[]) {
     .map((word) => (VOLUNTEER_STATION_WORDS.includes(word) ? 'osp' : word));
   if (requiredWords.length === 0) return;
   if (requiredWords.join() !== words.join()) yield keepSpelling(requiredWords);
-  const correctedSpellings = await correctSpelling(executor, requiredWords);
+  const correctedSpellings = await correctSpelling(executor, expandAbbreviations(requiredWords));
   if (correctedSpellings) yield { spellings: correctedSpellings, isCorrected: true };
 }
 

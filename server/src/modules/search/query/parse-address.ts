@@ -6,6 +6,8 @@ const MAX_TOKEN_COUNT = 12;
 const POSTCODE_PATTERN = /\b\d{2}-\d{3}\b/g;
 const APARTMENT_PATTERN = /(?<=\d(?: ?[a-z])?)[\s,]+(?:m|lok|lokal)\.?\s*\d+\b(?![a-z])/g;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-?(?:go|ego)\b/g;
+/** "JPII" and "JP2" are "JP II". With a space, the 2 can be a house number. */
+const JOINED_POPE_NAME_PATTERN = /\bjp(?:ii|2)\b/g;
 const NUMBER_LABEL_PATTERN = /\b(?:nr|numer)\b/g;
 /** The unit's name ends before a street type, or before a word that a house number follows. */
 const AREA_PATTERN =
@@ -33,6 +35,7 @@ export const isNumberToken = (token: string) => /^\d/.test(token);
 export function splitAddressTokens(text: string) {
   const addressText = foldText(text)
     .replace(POSTCODE_PATTERN, ' ')
+    .replace(JOINED_POPE_NAME_PATTERN, 'jp ii')
     .replace(APARTMENT_PATTERN, ' ')
     .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(NUMBER_LABEL_PATTERN, ' ');
