@@ -62,6 +62,9 @@ test('join', async ({ openApp }) => {
   await captureScreen(page, 'join-choose');
   await page.getByRole('searchbox').fill('Wólka');
   await captureScreen(page, 'join-results');
+  await page.getByRole('searchbox').fill('qqqq');
+  await page.getByText(translate('auth.join.noResultsTitle')).waitFor();
+  await captureScreen(page, 'join-no-results');
 });
 
 test('join request', async ({ openApp }) => {
@@ -92,6 +95,34 @@ test('join without an admin', async ({ openApp }) => {
   await captureScreen(page, 'join-no-admin');
   await forceOffline(page);
   await captureScreen(page, 'join-offline');
+});
+
+test('join as a visitor', async ({ openApp }) => {
+  await captureScreen(await openApp({ path: '/app/join' }), 'join-visitor');
+});
+
+test('join as a member', async ({ openApp }) => {
+  const { member, brigade } = await createBrigade();
+  const page = await openApp({ user: member, path: `/app/join?brigadeId=${brigade.id}` });
+  await page.getByText(translate('auth.join.activeTitle')).waitFor();
+  await captureScreen(page, 'join-active');
+});
+
+test('join after a declined request', async ({ openApp }) => {
+  const { admin, newcomer, brigade } = await createBrigade();
+  const requestsPath = `/brigades/${brigade.id}/join-requests`;
+  await callApi(newcomer, 'PUT', `/brigades/${brigade.id}/join-request`, { note: '' });
+  const { items } = await callApi<{ items: { membershipId: string }[] }>(
+    admin,
+    'GET',
+    requestsPath,
+  );
+  await callApi(admin, 'POST', `${requestsPath}/${items[0]?.membershipId}/decline`);
+  const page = await openApp({ user: newcomer, path: '/app/join' });
+  await page.getByText(translate('auth.join.ownRequests')).waitFor();
+  await captureScreen(page, 'join-own-requests');
+  await pressButton(page, brigade.name);
+  await captureScreen(page, 'join-declined');
 });
 
 test('join requests', async ({ openApp }) => {

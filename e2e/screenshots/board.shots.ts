@@ -1,6 +1,12 @@
 import { callApi, createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureAfterPress, captureScreen, forceOffline, translate } from '../support/screenshots';
+import {
+  captureAfterPress,
+  captureScrolled,
+  captureScreen,
+  forceOffline,
+  translate,
+} from '../support/screenshots';
 import { LONG_PERSON_NAME } from './longNames';
 
 const path = '/app/board';
@@ -17,10 +23,27 @@ test('notices', async ({ openApp }) => {
   await captureScreen(page, 'form');
 });
 
+test('announcement', async ({ openApp }) => {
+  const page = await openApp({ path, user: await signInAs('commander') });
+  await captureAfterPress(page, 'Nowy kod do bramy', 'announcement');
+  await captureAfterPress(page, translate('ui.delete'), 'delete-confirmation');
+});
+
+test('new notice', async ({ openApp }) => {
+  const page = await openApp({ path, user: await signInAs('commander') });
+  await captureAfterPress(page, translate('board.form.newTitle'), 'form-new');
+  await page.getByRole('switch').click();
+  await captureAfterPress(page, translate('board.form.post'), 'form-errors');
+  await captureAfterPress(page, translate('ui.back'), 'form-unsaved');
+});
+
 test('calendar', async ({ openApp }) => {
   const page = await openApp({ path, user: await signInAs('member') });
   await page.getByText(translate('board.views.calendar'), { exact: true }).click();
   await captureScreen(page, 'calendar');
+  await captureScrolled(page, 'calendar-end');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'calendar-day');
 });
 
 test('calendar link', async ({ openApp }) => {

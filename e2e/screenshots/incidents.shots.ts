@@ -58,9 +58,32 @@ test('long names and a report conflict', async ({ openApp }) => {
   await captureAfterPress(page, translate('incidents.conflict.resolve'), 'report-conflict-options');
 });
 
+test('filter without matches', async ({ openApp }) => {
+  const page = await openApp({ path, user: (await createBrigade()).member });
+  await pressButton(page, translate('incidents.filter.title'));
+  await page.getByRole('radio', { name: translate('ui.incidentClass.MZ') }).click();
+  await page.getByRole('switch').click();
+  await captureAfterPress(page, translate('incidents.filter.apply'), 'history-no-matches');
+});
+
+test('trip without an alarm', async ({ openApp }) => {
+  const page = await openApp({ path, user: (await createBrigade()).commander });
+  const manualTitle = translate('incidents.report.manualTitle');
+  await captureAfterPress(page, translate('ui.more'), 'actions');
+  await captureAfterPress(page, manualTitle, 'manual-report');
+  await page.getByLabel(translate('incidents.report.type')).fill('Zabezpieczenie dożynek');
+  await pressButton(page, translate('ui.back'));
+  await pressButton(page, translate('ui.more'));
+  await captureAfterPress(page, manualTitle, 'manual-report-draft');
+});
+
 test('statistics', async ({ openApp }) => {
   const page = await openApp({ path: `${path}/statistics`, user: await signInAs('member') });
   await captureScreen(page, 'statistics');
+  await page
+    .getByRole('img', { name: translate('incidents.statistics.byHour') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'statistics-hours');
   await page.getByRole('progressbar').nth(3).scrollIntoViewIfNeeded();
   await captureScreen(page, 'turnout');
 });

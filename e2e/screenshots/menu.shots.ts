@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureScreen, forceResponse, translate } from '../support/screenshots';
+import { captureAfterPress, captureScreen, forceResponse, translate } from '../support/screenshots';
 import { LONG_PERSON_NAME } from './longNames';
 
 const HOUR_MS = 3_600_000;
@@ -42,6 +42,11 @@ test('member', async ({ openApp }) => {
   await captureScreen(page, 'menu-end');
   await page.getByText(translate('menu.language.title')).click();
   await captureScreen(page, 'language');
+});
+
+test('sign-out', async ({ openApp }) => {
+  const page = await openApp({ user: (await createBrigade()).member, path: '/app/menu' });
+  await captureAfterPress(page, translate('menu.signOut.action'), 'sign-out');
 });
 
 test('notifications', async ({ openApp }) => {

@@ -80,7 +80,7 @@ const SCREENS: Record<string, QueryScreen> = {
   account: { path: 'menu/account', pathGlob: '/me' },
 };
 
-async function createAdminWithCommand() {
+async function createAdminCommander() {
   const { brigade, admin } = await createBrigade();
   const rolesPath = `/brigades/${brigade.id}/members/${admin.membershipId}/roles`;
   await callApi(admin, 'PUT', rolesPath, { roles: ['member', 'commander', 'admin'] });
@@ -91,7 +91,7 @@ for (const [name, { path, pathGlob, emptyKey }] of Object.entries(SCREENS)) {
   test(name, async ({ openApp }) => {
     const page = await openApp({
       path: `/app/${path}`,
-      user: await createAdminWithCommand(),
+      user: await createAdminCommander(),
       prepare: (page) => forceLoading(page, pathGlob),
     });
     await page.getByRole('progressbar').last().waitFor();

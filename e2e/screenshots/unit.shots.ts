@@ -77,6 +77,27 @@ test('empty brigade', async ({ openApp }) => {
   await captureScreen(page, 'vehicle-form-errors');
 });
 
+test('crew search without matches', async ({ openApp }) => {
+  const page = await openApp({ path: '/app/unit/crew', user: await signInAs('member') });
+  await page.getByRole('searchbox').fill('qqqq');
+  await captureScreen(page, 'crew-no-matches');
+});
+
+test('details without photos', async ({ openApp }) => {
+  const page = await openApp({ path: '/app/unit/details', user: (await createBrigade()).admin });
+  await page.getByText(translate('unit.photos.empty')).waitFor();
+  await captureScreen(page, 'details-empty');
+});
+
+test('display links', async ({ openApp }) => {
+  const { commander } = await createBrigade();
+  const page = await openApp({ path: '/app/unit/display-links', user: commander });
+  await captureAfterPress(page, translate('portal.displayLinks.create'), 'display-link-form');
+  await page.getByRole('textbox').fill('Telewizor w garażu');
+  await captureAfterPress(page, translate('portal.displayLinks.generate'), 'display-link-created');
+  await captureAfterPress(page, translate('portal.displayLinks.done'), 'display-links');
+});
+
 test('offline with saved data', async ({ openApp }) => {
   const page = await openApp({ path: '/app/unit', user: await signInAs('member') });
   await page.getByText('SLRt').waitFor();
