@@ -1,7 +1,7 @@
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, confirmAction, IconButton, Row } from '@/components/ui';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { AppText, Row } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useRevokeAccessKey } from '@/hooks/useAccessKeys';
 import type { ApiSchema } from '@/models/api';
@@ -19,16 +19,6 @@ export function AccessKeyRow({ kind, accessKey }: AccessKeyRowProps) {
   const revokeKey = useRevokeAccessKey(kind.resource);
   const { id, name, lastUsedAt, createdAt, createdByName, isActive } = accessKey;
 
-  async function confirmRevocation() {
-    const isConfirmed = await confirmAction({
-      title: t(`${kind.textKey}.revokeTitle`, { name }),
-      message: t(`${kind.textKey}.revokeMessage`),
-      confirmLabel: t(`${kind.textKey}.revoke`),
-      destructive: true,
-    });
-    if (isConfirmed) revokeKey.mutate(id);
-  }
-
   return (
     <Row
       icon={kind.icon}
@@ -39,12 +29,13 @@ export function AccessKeyRow({ kind, accessKey }: AccessKeyRowProps) {
           : t(`${kind.textKey}.neverUsed`)
       }
       trailing={
-        <IconButton
-          icon={faTrash}
-          color="danger"
+        <DeleteButton
+          title={t(`${kind.textKey}.revokeTitle`, { name })}
+          message={t(`${kind.textKey}.revokeMessage`)}
           label={`${t(`${kind.textKey}.revoke`)}: ${name}`}
-          disabled={revokeKey.isPending}
-          onPress={confirmRevocation}
+          confirmLabel={t(`${kind.textKey}.revoke`)}
+          isPending={revokeKey.isPending}
+          onConfirm={() => revokeKey.mutate(id)}
         />
       }
     >

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  BackHeader,
   EmptyState,
   QueryView,
   RowGroup,
   Screen,
-  BackHeader,
   SubmitButton,
 } from '@/components/ui';
 import { useAccessKeys } from '@/hooks/useAccessKeys';

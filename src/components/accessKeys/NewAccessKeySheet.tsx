@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { Button, Notice, Sheet, SubmitButton, TextField } from '@/components/ui';
 import { useCreateAccessKey } from '@/hooks/useAccessKeys';
 
@@ -46,7 +47,7 @@ export function NewAccessKeySheet({ kind, visible, onClose }: NewAccessKeySheetP
             label={t(`${kind.textKey}.name`)}
             placeholder={t(`${kind.textKey}.namePlaceholder`)}
             maxLength={MAX_NAME_LENGTH}
-            rules={{ required: true }}
+            rules={REQUIRED_TEXT}
           />
           <SubmitButton
             label={t(`${kind.textKey}.generate`)}

@@ -1,14 +1,12 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { AppText, Button, Stack } from '@/components/ui';
 import { useAnswerBoardItem } from '@/hooks/useBoard';
 import type { ApiSchema } from '@/models/api';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
-export const ANSWERS = ['yes', 'maybe', 'no'] as const;
+import { ANSWERS } from './boardAnswers';
 
 export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
   const { t } = useTranslation();
@@ -16,15 +14,22 @@ export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
   const { mutate, isPending, variables } = useAnswerBoardItem();
   const isSavingThisItem = isPending && variables.itemId === item.id;
   const selectedAnswer = isSavingThisItem ? variables.answer : item.ownAnswer;
+  const labelKey = item.eventAt ? 'board.answers' : 'board.pollAnswers';
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('board.yourAnswer')} style={styles.buttons}>
+      <Stack
+        direction="row"
+        gap="sm"
+        align="stretch"
+        role="radiogroup"
+        aria-label={t('board.yourAnswer')}
+      >
         {ANSWERS.map((answer) => (
           <Button
             key={answer}
             fill
-            label={t(`board.answers.${answer}`)}
+            label={t(`${labelKey}.${answer}`)}
             selected={answer === selectedAnswer}
             variant={answer === selectedAnswer ? 'primary' : 'tonal'}
             icon={answer === selectedAnswer ? faCheck : undefined}
@@ -34,7 +39,7 @@ export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
             }}
           />
         ))}
-      </View>
+      </Stack>
       {item.mandatory && item.isOwnAnswerLate && (
         <AppText variant="meta" color="warning">
           {t('board.ownAnswerLate')}
@@ -43,7 +48,3 @@ export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-});

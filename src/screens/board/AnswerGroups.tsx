@@ -4,19 +4,23 @@ import { PersonRow } from '@/components/PersonRow';
 import { Chip, RowGroup } from '@/components/ui';
 import type { ApiSchema } from '@/models/api';
 
-import { ANSWERS } from './AnswerButtons';
+import { ANSWERS } from './boardAnswers';
 
-export function AnswerGroups({ members }: { members: ApiSchema<'BoardMember'>[] }) {
+interface AnswerGroupsProps {
+  members: ApiSchema<'BoardMember'>[];
+  isEvent: boolean;
+}
+
+export function AnswerGroups({ members, isEvent }: AnswerGroupsProps) {
   const { t } = useTranslation();
+  const labelKey = isEvent ? 'board.answerGroups' : 'board.pollAnswers';
 
   return [null, ...ANSWERS].map((answer) => {
     const groupMembers = members.filter((member) => member.answer === answer);
     if (groupMembers.length === 0) return null;
+    const label = answer ? t(`${labelKey}.${answer}`) : t('board.answerGroups.none');
     return (
-      <RowGroup
-        key={answer ?? 'none'}
-        title={`${t(`board.answerGroups.${answer ?? 'none'}`)} · ${groupMembers.length}`}
-      >
+      <RowGroup key={answer ?? 'none'} title={`${label} · ${groupMembers.length}`}>
         {groupMembers.map((member) => (
           <PersonRow
             key={member.userId}

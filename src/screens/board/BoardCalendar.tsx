@@ -1,57 +1,37 @@
-import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText, Button, QueryView, Row, RowGroup, useRefreshControl } from '@/components/ui';
+import { EmptySection } from '@/components/EmptySection';
+import { Button, QueryView, RowGroup, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useMonthItems } from '@/hooks/useBoard';
-import { useDateFormat } from '@/hooks/useDateFormat';
-import type { ApiSchema } from '@/models/api';
 import { getMonthOfDay } from '@/models/calendarMonth';
 import { toIsoDate } from '@/models/dates';
 import { useAppNavigation } from '@/navigation/types';
 
+import { listCalendarEntries } from './calendarEntries';
+import { CalendarEntryRow } from './CalendarEntryRow';
 import { MonthGrid } from './MonthGrid';
-
-const ENTRY_ICONS = { eventAt: faCalendarDay, deadline: faClock };
-
-/** An item appears twice when it has both an event and a deadline. */
-function listEntries(items: ApiSchema<'BoardItem'>[], month: string) {
-  return items
-    .flatMap((item) =>
-      (['eventAt', 'deadline'] as const).flatMap((kind) => {
-        const time = item[kind];
-        return time ? [{ item, kind, time, day: toIsoDate(time) }] : [];
-      }),
-    )
-    .filter((entry) => getMonthOfDay(entry.day) === month)
-    .sort((left, right) => left.time.localeCompare(right.time));
-}
 
 export function BoardCalendar() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatPattern } = useDateFormat();
   const [today] = useState(() => toIsoDate(Date.now()));
   const [month, setMonth] = useState(getMonthOfDay(today));
   const [selectedDay, setSelectedDay] = useState<string | null>(null);
   const query = useMonthItems(month);
   const refreshControl = useRefreshControl(query.refetch);
-  const entries = listEntries(query.data ?? [], month);
+  const entries = listCalendarEntries(query.data ?? [], month);
   const visibleEntries = entries.filter((entry) => !selectedDay || entry.day === selectedDay);
-  const emptyText = (
-    <AppText color="textSecondary" align="center">
-      {t(selectedDay ? 'board.calendar.emptyDay' : 'board.calendar.emptyMonth')}
-    </AppText>
-  );
+  const emptyKey = selectedDay ? 'board.calendar.emptyDay' : 'board.calendar.emptyMonth';
 
   return (
     <ScrollView
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       <MonthGrid
@@ -65,33 +45,31 @@ export function BoardCalendar() {
           setSelectedDay(null);
         }}
       />
+      <QueryView
+        query={query}
+        isEmpty={() => visibleEntries.length === 0}
+        empty={<EmptySection message={t(emptyKey)} />}
+      >
+        {() => (
+          <RowGroup variant="plain">
+            {visibleEntries.map((entry) => (
+              <CalendarEntryRow key={`${entry.item.id}-${entry.kind}`} entry={entry} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
       <Button
         variant="tonal"
         icon={faCalendarPlus}
         label={t('board.feed.title')}
         onPress={() => navigation.navigate('CalendarFeed')}
       />
-      <QueryView query={query} isEmpty={() => visibleEntries.length === 0} empty={emptyText}>
-        {() => (
-          <RowGroup>
-            {visibleEntries.map(({ item, kind, time }) => (
-              <Row
-                key={`${item.id}-${kind}`}
-                icon={ENTRY_ICONS[kind]}
-                title={item.title}
-                subtitle={t(`board.calendar.${kind}`, {
-                  time: formatPattern(time, 'EEE, d MMM, HH:mm'),
-                })}
-                onPress={() => navigation.navigate('BoardItem', { itemId: item.id })}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </QueryView>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingBottom: spacing.page },
+  // Spans the page padding, so that it does not clip the grid on a narrow screen.
+  scrollView: { marginHorizontal: -spacing.page },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
 });

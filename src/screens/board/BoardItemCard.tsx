@@ -9,6 +9,7 @@ import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
+import { expectsAnswer } from './boardAnswers';
 import { BoardItemChips } from './BoardItemChips';
 
 export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
@@ -16,10 +17,9 @@ export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
   const navigation = useAppNavigation();
   const isDetailRoute = useIsDetailRoute();
   const { formatPattern, formatDate } = useDateFormat();
-  const expectsAnswer = Boolean(item.deadline ?? item.eventAt);
   const subtitle = item.eventAt
     ? formatPattern(item.eventAt, 'EEE, d MMM, HH:mm')
-    : `${item.authorName} · ${formatDate(item.createdAt)}`;
+    : `${formatDate(item.createdAt)} · ${item.authorName}`;
 
   return (
     <Card selected={isDetailRoute('BoardItem', { itemId: item.id })} style={styles.card}>
@@ -37,7 +37,7 @@ export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
         </AppText>
         {item.body ? <AppText numberOfLines={3}>{item.body}</AppText> : null}
       </Touchable>
-      {expectsAnswer && (
+      {expectsAnswer(item) && (
         <>
           <AnswerButtons item={item} />
           <AppText variant="meta" color="textSecondary">

@@ -1,64 +1,38 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DateTimeField,
-  Screen,
-  BackHeader,
-  SubmitButton,
-  SwitchField,
-  TextField,
-  useUnsavedChangesGuard,
-} from '@/components/ui';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { REQUIRED_TEXT } from '@/components/forms/rules';
+import { DateTimeField, SwitchField, TextField } from '@/components/ui';
 import { useSaveBoardItem } from '@/hooks/useBoard';
 import type { ApiSchema } from '@/models/api';
-import { useAppNavigation } from '@/navigation/types';
-import { ApiError } from '@/services/apiError';
 
-type FormValues = Required<ApiSchema<'BoardItemFieldsInput'>>;
+type FormValues = ApiSchema<'BoardItemFieldsInput'>;
 
 const EMPTY_VALUES = { title: '', body: '', eventAt: null, mandatory: false, deadline: null };
 
 export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { title, body, eventAt, mandatory, deadline } = item ?? EMPTY_VALUES;
-  const { control, handleSubmit, formState, setError } = useForm<FormValues>({
+  const form = useForm<FormValues>({
     defaultValues: { title, body, eventAt, mandatory, deadline },
   });
-  const allowLeave = useUnsavedChangesGuard(formState.isDirty);
-  const saveItem = useSaveBoardItem(item?.id);
-
-  const submitForm = handleSubmit((values) =>
-    saveItem.mutate(values, {
-      onSuccess: () => {
-        allowLeave();
-        navigation.goBack();
-      },
-      onError: (error) => {
-        if (error instanceof ApiError && error.code === 'DEADLINE_IN_PAST') {
-          setError('deadline', { message: t('board.errors.DEADLINE_IN_PAST') });
-        }
-      },
-    }),
-  );
+  const { control } = form;
+  const saveMutation = useSaveBoardItem(item?.id);
 
   return (
-    <Screen
-      header={<BackHeader title={t(item ? 'board.form.editTitle' : 'board.form.newTitle')} />}
-      footer={
-        <SubmitButton
-          label={t(item ? 'ui.save' : 'board.form.post')}
-          loading={saveItem.isPending}
-          onPress={submitForm}
-        />
-      }
+    <FormScreen
+      title={t(item ? 'board.form.editTitle' : 'board.form.newTitle')}
+      form={form}
+      saveMutation={saveMutation}
+      submitLabel={item ? undefined : t('board.form.post')}
+      errorFields={{ DEADLINE_IN_PAST: 'deadline' }}
     >
       <TextField
         control={control}
         name="title"
         label={t('board.form.title')}
-        rules={{ required: true, maxLength: 120 }}
+        rules={{ ...REQUIRED_TEXT, maxLength: 120 }}
       />
       <TextField
         control={control}
@@ -91,6 +65,6 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
         }}
         clearable
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, BackHeader } from '@/components/ui';
+import { FormLoader } from '@/components/forms/FormLoader';
 import { useBoardItem } from '@/hooks/useBoard';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -10,11 +10,10 @@ function ExistingItemForm({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
   const query = useBoardItem(itemId);
 
-  if (query.data) return <BoardItemForm item={query.data} />;
   return (
-    <Screen header={<BackHeader title={t('board.form.editTitle')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormLoader title={t('board.form.editTitle')} query={query}>
+      {(item) => <BoardItemForm item={item} />}
+    </FormLoader>
   );
 }
 

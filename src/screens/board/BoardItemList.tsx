@@ -1,9 +1,8 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { EmptyState, ListFooter, QueryView, useRefreshControl } from '@/components/ui';
+import { PagedList } from '@/components/PagedList';
+import { EmptyState, QueryView, useRefreshControl } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItems } from '@/hooks/useBoard';
 import { useAppNavigation } from '@/navigation/types';
@@ -31,22 +30,14 @@ export function BoardItemList() {
 
   return (
     <QueryView query={query}>
-      {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => <BoardItemCard item={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsVerticalScrollIndicator={false}
+      {() => (
+        <PagedList
+          query={query}
           refreshControl={refreshControl}
-          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-          contentContainerStyle={styles.content}
+          renderItem={({ item }) => <BoardItemCard item={item} />}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={<ListFooter query={query} />}
         />
       )}
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,8 +1,6 @@
-import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, QueryView, Row, RowGroup, Screen, Stack, BackHeader } from '@/components/ui';
+import { AppText, BackHeader, QueryView, Screen, Stack } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItem } from '@/hooks/useBoard';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -10,16 +8,17 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
 import { AnswerGroups } from './AnswerGroups';
+import { expectsAnswer } from './boardAnswers';
 import { BoardItemActions } from './BoardItemActions';
 import { BoardItemChips } from './BoardItemChips';
+import { BoardItemDates } from './BoardItemDates';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
-const LONG_DATE_PATTERN = 'EEEE, d MMMM yyyy, HH:mm';
 
 export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
   const { t } = useTranslation();
   const { isCommander } = useActiveMembership();
-  const { formatPattern, formatDateTime } = useDateFormat();
+  const { formatDateTime } = useDateFormat();
   const query = useBoardItem(route.params.itemId);
   const actions = isCommander && query.data && <BoardItemActions item={query.data} />;
 
@@ -40,30 +39,17 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
                 {item.title}
               </AppText>
               <AppText variant="meta" color="textSecondary">
-                {item.authorName} · {formatDateTime(item.createdAt)}
+                {formatDateTime(item.createdAt)} · {item.authorName}
               </AppText>
             </Stack>
             {item.body ? <AppText selectable>{item.body}</AppText> : null}
-            {(item.eventAt ?? item.deadline) ? (
-              <RowGroup>
-                {item.eventAt ? (
-                  <Row
-                    icon={faCalendarDay}
-                    title={t('board.eventAt')}
-                    subtitle={formatPattern(item.eventAt, LONG_DATE_PATTERN)}
-                  />
-                ) : null}
-                {item.deadline ? (
-                  <Row
-                    icon={faClock}
-                    title={t('board.deadline')}
-                    subtitle={formatPattern(item.deadline, LONG_DATE_PATTERN)}
-                  />
-                ) : null}
-              </RowGroup>
-            ) : null}
-            <AnswerButtons item={item} />
-            <AnswerGroups members={item.members} />
+            {expectsAnswer(item) && (
+              <>
+                <BoardItemDates item={item} />
+                <AnswerButtons item={item} />
+                <AnswerGroups members={item.members} isEvent={item.eventAt !== null} />
+              </>
+            )}
           </>
         )}
       </QueryView>

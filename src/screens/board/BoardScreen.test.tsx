@@ -4,6 +4,7 @@ import { BRIGADE_ID, createMe } from '../../../test/accountFixtures';
 import { failWith } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { BoardItemFormScreen } from './BoardItemFormScreen';
+import { BoardItemScreen } from './BoardItemScreen';
 import { BoardScreen } from './BoardScreen';
 
 const ITEMS_PATH = `/brigades/${BRIGADE_ID}/board-items`;
@@ -35,27 +36,40 @@ async function renderFormWithTitle(routes = {}) {
   await userEvent.paste(await screen.findByLabelText('Title'), 'Drill');
 }
 
-it('says when nothing is posted', async () => {
+test('says when nothing is posted', async () => {
   await renderBoard([]);
   expect(await screen.findByText('Nothing posted')).toBeOnTheScreen();
 });
 
-it('leaves an answer unselected when its save fails', async () => {
+test('leaves an answer unselected when its save fails', async () => {
   await renderBoard([ITEM], {
     [`PUT ${ITEMS_PATH}/item-1/answer`]: failWith(500, 'INTERNAL_ERROR'),
   });
   await userEvent.press(await screen.findByRole('radio', { name: 'Yes' }));
-  expect(await screen.findByRole('radio', { name: 'Yes', checked: false })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Dismiss' });
+  expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
 });
 
-it('asks for the deadline of a mandatory item', async () => {
+test('asks for no answer to an item without an event or a deadline', async () => {
+  const item = { ...ITEM, eventAt: null, deadline: null, mandatory: false, members: [] };
+  await renderScreen(BoardItemScreen, {
+    me: createMe(['member']),
+    isGated: true,
+    params: { itemId: item.id },
+    routes: { [`GET ${ITEMS_PATH}/item-1`]: item },
+  });
+  await screen.findByText('Annual meeting');
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('asks for the deadline of a mandatory item', async () => {
   await renderFormWithTitle();
   await userEvent.press(screen.getByRole('switch', { name: /Mandatory/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Post' }));
   expect(await screen.findByText('A mandatory notice needs a deadline.')).toBeOnTheScreen();
 });
 
-it('keeps the form after a failed save', async () => {
+test('keeps the form after a failed save', async () => {
   await renderFormWithTitle({ [`POST ${ITEMS_PATH}`]: failWith(400, 'DEADLINE_IN_PAST') });
   await userEvent.press(screen.getByRole('button', { name: 'Post' }));
   await screen.findAllByText('The deadline must be in the future.');

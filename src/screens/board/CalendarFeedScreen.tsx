@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  BackHeader,
   confirmAction,
   EmptyState,
   Notice,
@@ -16,7 +17,6 @@ import {
   RowGroup,
   Screen,
   showToast,
-  BackHeader,
   SubmitButton,
 } from '@/components/ui';
 import { useCalendarFeed } from '@/hooks/useBoard';

@@ -1,9 +1,10 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { getMonthOfDay, listMonthWeeks, shiftMonth } from '@/models/calendarMonth';
 
@@ -26,9 +27,11 @@ export function MonthGrid(props: MonthGridProps) {
   const { t } = useTranslation();
   const { formatMonth } = useDateFormat();
   const weeks = listMonthWeeks(month);
+  // On a narrow screen the grid extends into the page padding, to keep its days easy to tap.
+  const minWidth = Math.min(useWindowDimensions().width, WEEKDAYS.length * sizes.touchTarget);
 
   return (
-    <View>
+    <View style={[styles.grid, { minWidth }]}>
       <View style={styles.row}>
         <IconButton
           icon={faChevronLeft}
@@ -80,6 +83,7 @@ export function MonthGrid(props: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
+  grid: { width: '100%', alignSelf: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
 });

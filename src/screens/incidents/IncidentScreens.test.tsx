@@ -5,6 +5,7 @@ import { Button } from '@/components/ui';
 
 import { BRIGADE_ID, createMe } from '../../../test/accountFixtures';
 import { failWith } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { IncidentsScreen } from './history/IncidentsScreen';
 import { ReportScreen } from './report/ReportScreen';
@@ -56,28 +57,25 @@ async function renderEditedReport(form = createForm()) {
   return api;
 }
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
-it('says when there are no alarms', async () => {
+test('says when there are no alarms', async () => {
   const routes = { [`GET /brigades/${BRIGADE_ID}/incidents`]: { items: [], nextCursor: null } };
   await renderScreen(IncidentsScreen, { me, isGated: true, routes });
   expect(await screen.findByText('No alarms yet')).toBeOnTheScreen();
 });
 
-it('restores the draft of a report', async () => {
+test('restores the draft of a report', async () => {
   await renderEditedReport();
   await pressButton('Reopen');
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('One hose line');
 });
 
-it('refuses a return before the departure', async () => {
+test('refuses a return before the departure', async () => {
   await renderEditedReport(createForm({ endedAt: '2027-01-08T09:00:00Z' }));
   await pressButton('Save report');
   expect(await screen.findByText(/Times must be in order/)).toBeOnTheScreen();
 });
 
-it('keeps the edit when another commander saved first', async () => {
+test('keeps the edit when another commander saved first', async () => {
   const api = await renderEditedReport();
   api.setRoutes({ [FORM_ROUTE]: createForm({ version: 1, description: 'Their text' }) });
   await pressButton('Save report');

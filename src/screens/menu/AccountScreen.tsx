@@ -2,12 +2,12 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 
 import { OwnMembershipRow } from '@/components/OwnMembershipRow';
-import { Avatar, QueryView, Row, RowGroup, Screen, BackHeader } from '@/components/ui';
-import { resolveApiUrl } from '@/constants/config';
+import { BackHeader, QueryView, Row, RowGroup, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AccountDataGroup } from './AccountDataGroup';
+import { ProfileRow } from './ProfileRow';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
@@ -16,23 +16,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   return (
     <Screen header={<BackHeader title={t('menu.account.title')} />} onRefresh={meQuery.refetch}>
       <QueryView query={meQuery}>
-        {({ displayName, email, avatarUrl, memberships }) => (
+        {({ email, memberships }) => (
           <>
-            <RowGroup>
-              <Row
-                emphasized
-                title={displayName || t('auth.join.addName.action')}
-                subtitle={email}
-                leading={
-                  <Avatar
-                    name={displayName}
-                    imageUrl={avatarUrl && resolveApiUrl(avatarUrl)}
-                    size={52}
-                  />
-                }
-                onPress={() => navigation.navigate('EditProfile')}
-              />
-            </RowGroup>
+            <ProfileRow
+              fallbackTitle={t('auth.join.addName.action')}
+              subtitle={email}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
             <RowGroup title={t('auth.switcher.title')}>
               {memberships.map((membership) => (
                 <OwnMembershipRow key={membership.id} membership={membership} />

@@ -2,7 +2,7 @@ import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faAr
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Row, RowGroup, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, Icon, Row, RowGroup, Screen } from '@/components/ui';
 
 const CREDIT_GROUPS = [
   {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '@/components/ProfileForm';
-import { QueryView, Screen, showToast, BackHeader } from '@/components/ui';
+import { BackHeader, QueryView, Screen, showToast } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, Screen, BackHeader, SwitchRow } from '@/components/ui';
+import { BackHeader, RowGroup, Screen, SwitchRow } from '@/components/ui';
 import { LAYER_ICONS, LAYER_ORDER } from '@/screens/map/layers/layerIcons';
 import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
 

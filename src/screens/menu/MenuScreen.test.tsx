@@ -4,6 +4,7 @@ import { getSessionToken } from '@/services/local/sessionStore';
 
 import { BRIGADE_ID, createMe } from '../../../test/accountFixtures';
 import { failWith, type FakeRoutes } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { AccountScreen } from './AccountScreen';
 import { MenuScreen } from './MenuScreen';
@@ -36,9 +37,6 @@ function getOptions(routes: FakeRoutes = {}): Parameters<typeof renderScreen>[1]
     },
   };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('a notification', () => {
   test('opens an active alarm', async () => {

@@ -11,9 +11,10 @@ import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import { meKeys } from '@/hooks/useMe';
 import { notificationKeys } from '@/hooks/useNotifications';
 
-import { AccountSummary, SignInCard } from './AccountSummary';
+import { ProfileRow } from './ProfileRow';
 import { RecentNotifications } from './RecentNotifications';
 import { SettingsGroup } from './SettingsGroup';
+import { SignInCard } from './SignInCard';
 import { SignOutButton } from './SignOutButton';
 
 export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
@@ -23,7 +24,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
   const queryClient = useQueryClient();
   const { appVersion } = useDeviceServices();
 
-  const refresh = () =>
+  const refreshQueries = () =>
     Promise.all(
       [meKeys.all, notificationKeys.all].map((queryKey) =>
         queryClient.invalidateQueries({ queryKey }),
@@ -31,8 +32,16 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
     );
 
   return (
-    <Screen header={<PageTitle title={t('common.tabs.menu')} />} onRefresh={refresh}>
-      {isSignedIn ? <AccountSummary /> : <SignInCard />}
+    <Screen header={<PageTitle title={t('common.tabs.menu')} />} onRefresh={refreshQueries}>
+      {isSignedIn ? (
+        <ProfileRow
+          fallbackTitle={t('menu.account.title')}
+          subtitle={t('menu.account.summary')}
+          onPress={() => navigation.navigate('Account')}
+        />
+      ) : (
+        <SignInCard />
+      )}
       {isSignedIn && <RecentNotifications />}
       <SettingsGroup />
       <RowGroup title={t('menu.about')}>

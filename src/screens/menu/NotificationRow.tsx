@@ -11,7 +11,7 @@ import { faUserXmark } from '@fortawesome/free-solid-svg-icons/faUserXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Icon, Row, type IconDefinition } from '@/components/ui';
+import { AppText, Icon, type IconDefinition, Row } from '@/components/ui';
 import { createStyles, radii, useTheme, type Tone } from '@/constants/theme';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';

@@ -1,16 +1,15 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faCheckDouble } from '@fortawesome/free-solid-svg-icons/faCheckDouble';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
+import { PagedList } from '@/components/PagedList';
 import {
+  BackHeader,
   Divider,
   EmptyState,
   IconButton,
-  ListFooter,
   QueryView,
   Screen,
-  BackHeader,
   useRefreshControl,
 } from '@/components/ui';
 import {
@@ -27,10 +26,6 @@ export function NotificationsScreen() {
   const unreadCount = useUnreadNotificationCount();
   const markAllRead = useMarkAllNotificationsRead();
   const refreshControl = useRefreshControl(query.refetch);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-  }
 
   const markAllButton = unreadCount > 0 && (
     <IconButton
@@ -55,17 +50,12 @@ export function NotificationsScreen() {
           />
         }
       >
-        {(notifications) => (
-          <FlashList
-            data={notifications}
-            keyExtractor={({ id }) => id}
+        {() => (
+          <PagedList
+            query={query}
+            refreshControl={refreshControl}
             renderItem={({ item }) => <NotificationRow notification={item} />}
             ItemSeparatorComponent={Divider}
-            ListFooterComponent={<ListFooter query={query} />}
-            onEndReached={loadNextPage}
-            refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsVerticalScrollIndicator={false}
           />
         )}
       </QueryView>

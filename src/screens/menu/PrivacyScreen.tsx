@@ -5,7 +5,7 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faUserShield } from '@fortawesome/free-solid-svg-icons/faUserShield';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Icon, Screen, Stack, BackHeader } from '@/components/ui';
+import { AppText, BackHeader, Card, Icon, Screen, Stack } from '@/components/ui';
 
 const TOPICS = [
   { name: 'location', icon: faLocationDot },

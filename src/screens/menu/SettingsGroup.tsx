@@ -4,7 +4,7 @@ import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import { faVolumeHigh } from '@fortawesome/free-solid-svg-icons/faVolumeHigh';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup, showActionMenu, type IconDefinition, type Option } from '@/components/ui';
+import { type IconDefinition, type Option, Row, RowGroup, showActionMenu } from '@/components/ui';
 import { useSaveLanguage } from '@/hooks/useAccount';
 import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import { useIsSignedIn } from '@/hooks/useSession';

@@ -57,7 +57,7 @@ export function UnitSections({ summary }: { summary: UnitSummary }) {
       <Row
         icon={faTruck}
         title={t('unit.vehicles.title')}
-        subtitle={summary.vehicleNames.join(' · ')}
+        subtitle={summary.vehicleNames.join(' · ') || t('unit.vehicles.emptyTitle')}
         selected={isDetailRoute('Vehicles')}
         onPress={() => navigation.navigate('Vehicles')}
       />
@@ -71,7 +71,7 @@ export function UnitSections({ summary }: { summary: UnitSummary }) {
       <Row
         icon={faTags}
         title={t('unit.marks.title')}
-        subtitle={summary.markLabels.join(', ')}
+        subtitle={summary.markLabels.join(', ') || t('unit.marks.emptyTitle')}
         selected={isDetailRoute('Marks')}
         onPress={() => navigation.navigate('Marks')}
       />

@@ -2,16 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failWith, NETWORK_FAILURE, type FakeRoutes } from '../../../test/fakeApi';
+import { pressButton, typeText } from '../../../test/interactions';
 import { BRIGADE_PATH, createPickedFile, renderUnitScreen } from '../../../test/unitFixtures';
 import { BrigadeDetailsFormScreen } from './details/BrigadeDetailsFormScreen';
 import { StationFormScreen } from './details/StationFormScreen';
 import { MarkFormScreen } from './marks/MarkFormScreen';
 import { VehicleFormScreen } from './vehicles/VehicleFormScreen';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const typeText = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 afterEach(() => act(() => onlineManager.setOnline(true)));
 

@@ -9,6 +9,7 @@ import {
   MEMBERSHIP_ID,
 } from '../../../test/crewFixtures';
 import { failWith, type FakeRoutes } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/interactions';
 import { BRIGADE_PATH, createPickedFile, renderUnitScreen } from '../../../test/unitFixtures';
 import { CrewScreen } from './crew/CrewScreen';
 import { MedicalCheckFormScreen } from './member/MedicalCheckFormScreen';
@@ -17,9 +18,6 @@ import { QualificationFormScreen } from './member/QualificationFormScreen';
 
 const MEMBER_PATH = `${BRIGADE_PATH}/crew/${MEMBERSHIP_ID}`;
 const params = { membershipId: MEMBERSHIP_ID };
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('Crew', () => {
   test('announces the flags of a member', async () => {

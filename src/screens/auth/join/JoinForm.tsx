@@ -1,7 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
+import { Stack, SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
 import { useSubmitJoinRequest } from '@/hooks/useJoinStatus';
 
 const MAX_NOTE_LENGTH = 500;
@@ -23,11 +24,15 @@ export function JoinForm({ brigadeId }: { brigadeId: string }) {
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <SubmitButton
-        label={t('auth.join.submit')}
-        loading={submission.isPending}
-        onPress={handleSubmit(({ note }) => submission.mutate(note))}
-      />
+      <Stack style={styles.submit}>
+        <SubmitButton
+          label={t('auth.join.submit')}
+          loading={submission.isPending}
+          onPress={handleSubmit(({ note }) => submission.mutate(note))}
+        />
+      </Stack>
     </>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: 'auto' } });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BRIGADE_ID, createMe } from '../../../../test/accountFixtures';
 import { failWith, type FakeRoutes } from '../../../../test/fakeApi';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { JoinScreen } from './JoinScreen';
 
@@ -25,9 +26,6 @@ function renderJoin(routes: FakeRoutes = {}) {
     routes: { [`GET ${PATH}`]: OPEN, ...routes },
   });
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitNote(note: string) {
   await fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), note);

@@ -1,7 +1,7 @@
 import { faIdBadge } from '@fortawesome/free-solid-svg-icons/faIdBadge';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, EmptyState, QueryView, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useIsSignedIn } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';

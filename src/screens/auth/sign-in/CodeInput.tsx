@@ -18,13 +18,20 @@ interface CodeInputProps {
 export function CodeInput({ label, value, onChange, hasError, editable }: CodeInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
+  const activeIndex = isFocused && editable ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   return (
     <View>
       <View aria-hidden style={[styles.cells, !editable && styles.disabled]}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.cell, index === activeIndex && styles.active, hasError && styles.invalid]}>
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              index === activeIndex && styles.active,
+              hasError && styles.invalid,
+            ]}
+          >
             <AppText variant="title" weight="semibold">
               {value[index]}
             </AppText>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormField, Screen, showToast, BackHeader } from '@/components/ui';
+import { BackHeader, Button, FormField, Screen, showToast } from '@/components/ui';
 import { useRequestSignInCode, useVerifySignInCode } from '@/hooks/useSignIn';
 import { toApiError } from '@/services/apiError';
 

@@ -3,7 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Screen, BackHeader, TextField } from '@/components/ui';
+import { EMAIL_PATTERN } from '@/components/forms/rules';
+import { BackHeader, Button, Screen, TextField } from '@/components/ui';
 import { useRequestSignInCode } from '@/hooks/useSignIn';
 
 import { ProviderButton } from './ProviderButton';
@@ -11,8 +12,6 @@ import { SignInError } from './SignInError';
 import { StepHeading } from './StepHeading';
 
 import logoImage from '../../../../assets/splash-icon.png';
-
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]{2,}\s*$/;
 
 interface EmailStepProps {
   initialEmail: string;

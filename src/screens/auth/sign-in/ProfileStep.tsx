@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '@/components/ProfileForm';
-import { QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, QueryView, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useAppNavigation } from '@/navigation/types';
 

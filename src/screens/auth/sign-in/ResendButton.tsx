@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
+import { formatElapsedTime } from '@/models/alarm';
 
 interface ResendButtonProps {
   /** Counted down from the moment the component mounts. */
@@ -18,10 +19,9 @@ export function ResendButton({ delaySeconds, isSending, onPress }: ResendButtonP
   const seconds = delaySeconds - Math.round((now - mountedAt) / 1000);
 
   if (seconds > 0) {
-    const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     return (
       <AppText variant="meta" color="textSecondary" align="center" tabular>
-        {t('auth.signIn.resendIn', { time })}
+        {t('auth.signIn.resendIn', { time: formatElapsedTime(seconds * 1000) })}
       </AppText>
     );
   }

@@ -4,6 +4,7 @@ import { getSessionToken } from '@/services/local/sessionStore';
 
 import { createMe } from '../../../../test/accountFixtures';
 import { failWith, NETWORK_FAILURE, type FakeRoutes } from '../../../../test/fakeApi';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -20,9 +21,6 @@ function renderSignIn(routes: FakeRoutes = {}) {
     },
   });
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitEmail(email = EMAIL) {
   await fireEvent.changeText(screen.getByLabelText('E-mail address'), email);

@@ -1,8 +1,8 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, IconButton } from '@/components/ui';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { IconButton } from '@/components/ui';
 import { useDeleteManualTrip } from '@/hooks/useIncidents';
 import type { ApiSchema } from '@/models/api';
 import { useAppNavigation } from '@/navigation/types';
@@ -12,17 +12,6 @@ export function IncidentActions({ incident }: { incident: ApiSchema<'Incident'> 
   const navigation = useAppNavigation();
   const deleteTrip = useDeleteManualTrip(incident.id);
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: t('incidents.details.deleteTitle'),
-      message: t('incidents.details.deleteMessage'),
-      confirmLabel: t('ui.delete'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteTrip.mutate(undefined, { onSuccess: () => navigation.popTo('Incidents') });
-  }
-
   return (
     <>
       <IconButton
@@ -31,11 +20,13 @@ export function IncidentActions({ incident }: { incident: ApiSchema<'Incident'> 
         onPress={() => navigation.navigate('Report', { alarmId: incident.id })}
       />
       {incident.report?.isManual && (
-        <IconButton
-          icon={faTrash}
-          color="danger"
-          label={t('ui.delete')}
-          onPress={confirmDeletion}
+        <DeleteButton
+          title={t('incidents.details.deleteTitle')}
+          message={t('incidents.details.deleteMessage')}
+          isPending={deleteTrip.isPending}
+          onConfirm={() =>
+            deleteTrip.mutate(undefined, { onSuccess: () => navigation.popTo('Incidents') })
+          }
         />
       )}
     </>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { EmptySection } from '@/components/EmptySection';
 import { PersonRow } from '@/components/PersonRow';
-import { AppText, Chip, RowGroup, Section } from '@/components/ui';
+import { Chip, RowGroup, Section } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ApiSchema } from '@/models/api';
 
@@ -20,7 +21,7 @@ export function IncidentResponses({ responses }: Pick<ApiSchema<'Incident'>, 're
   return (
     <Section title={t('incidents.details.responses')}>
       {responses.length === 0 ? (
-        <AppText color="textSecondary">{t('incidents.details.noResponses')}</AppText>
+        <EmptySection message={t('incidents.details.noResponses')} />
       ) : (
         <RowGroup variant="plain">
           {responses.map(({ id, choice, respondedAt, ...person }) => (
@@ -28,7 +29,13 @@ export function IncidentResponses({ responses }: Pick<ApiSchema<'Incident'>, 're
               key={id}
               person={person}
               subtitle={formatTime(respondedAt)}
-              trailing={<Chip size="small" tone={CHOICE_TONES[choice]} label={t(`alarm.choice.${choice}`)} />}
+              trailing={
+                <Chip
+                  size="small"
+                  tone={CHOICE_TONES[choice]}
+                  label={t(`alarm.choice.${choice}`)}
+                />
+              }
             />
           ))}
         </RowGroup>

@@ -1,24 +1,20 @@
 import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/PersonRow';
 import { AppText, Button, Row, RowGroup, Section } from '@/components/ui';
-import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useShareConfirmationForm } from '@/hooks/usePaperwork';
 import type { ApiSchema } from '@/models/api';
-import { useAppNavigation } from '@/navigation/types';
 
 export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { isCommander } = useActiveMembership();
   const { formatDateTime } = useDateFormat();
   const shareForm = useShareConfirmationForm(incident);
   const { report } = incident;
+  if (!report) return null;
 
   function describeDuties(userId: string) {
     const duties = [
@@ -28,22 +24,11 @@ export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> })
     return duties.filter(Boolean).join(', ');
   }
 
-  if (!report) {
-    if (!isCommander || incident.isTest) return null;
-    return (
-      <Button
-        icon={faPen}
-        label={t('incidents.report.write')}
-        onPress={() => navigation.navigate('Report', { alarmId: incident.id })}
-      />
-    );
-  }
-
   return (
     <Section title={t('incidents.report.title')}>
       {report.description ? <AppText selectable>{report.description}</AppText> : null}
       <AppText variant="meta" color="textSecondary">
-        {report.authorName} · {formatDateTime(report.updatedAt)}
+        {formatDateTime(report.updatedAt)} · {report.authorName}
       </AppText>
       <RowGroup>
         <Row

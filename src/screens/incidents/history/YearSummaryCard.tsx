@@ -22,17 +22,18 @@ export function YearSummaryCard() {
   const { data: months } = useMonthlyCounts(period);
   const count = sumCounts(months?.flatMap(({ counts }) => Object.values(counts)) ?? []);
   const title = t('incidents.statistics.title');
+  const countText = t('incidents.statistics.inTwelveMonths', { count });
 
   return (
     <Card
-      label={title}
+      label={months ? `${title}, ${count} ${countText}` : title}
       selected={isDetailRoute('Statistics')}
       onPress={() => navigation.navigate('Statistics')}
     >
       <Stack direction="row" align="center" gap="sm">
         {months && <AppText variant="title">{count}</AppText>}
         <AppText color={months ? 'textSecondary' : 'text'} style={styles.caption}>
-          {months ? t('incidents.statistics.inTwelveMonths', { count }) : title}
+          {months ? countText : title}
         </AppText>
         <Icon icon={faChevronRight} size={14} color="textSecondary" />
       </Stack>

@@ -1,10 +1,10 @@
 import { faFileExcel } from '@fortawesome/free-solid-svg-icons/faFileExcel';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Notice, Screen, SubmitButton, TextField } from '@/components/ui';
+import { BackHeader, DateField, Notice, Screen, SubmitButton, TextField } from '@/components/ui';
 import { useSharePayStatement } from '@/hooks/usePaperwork';
 import type { ApiSchema } from '@/models/api';
 import { getPreviousQuarter, type Period } from '@/models/incidents';
@@ -15,10 +15,10 @@ const MAX_RATE_GROSZE = 100_000;
 
 interface PayStatementFormProps {
   rates: ApiSchema<'PayRates'>;
-  header: ReactNode;
+  title: string;
 }
 
-export function PayStatementForm({ rates, header }: PayStatementFormProps) {
+export function PayStatementForm({ rates, title }: PayStatementFormProps) {
   const { t } = useTranslation();
   const shareStatement = useSharePayStatement();
   const [defaultPeriod] = useState(() => getPreviousQuarter(Date.now()));
@@ -61,7 +61,7 @@ export function PayStatementForm({ rates, header }: PayStatementFormProps) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<BackHeader title={title} />} footer={footer}>
       <DateField
         control={control}
         name="from"

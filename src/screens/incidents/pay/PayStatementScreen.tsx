@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, BackHeader } from '@/components/ui';
+import { FormLoader } from '@/components/forms/FormLoader';
 import { usePayRates } from '@/hooks/usePaperwork';
 
 import { PayStatementForm } from './PayStatementForm';
@@ -8,12 +8,11 @@ import { PayStatementForm } from './PayStatementForm';
 export function PayStatementScreen() {
   const { t } = useTranslation();
   const query = usePayRates();
-  const header = <BackHeader title={t('incidents.pay.title')} />;
+  const title = t('incidents.pay.title');
 
-  if (query.data) return <PayStatementForm rates={query.data} header={header} />;
   return (
-    <Screen header={header}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormLoader title={title} query={query}>
+      {(rates) => <PayStatementForm title={title} rates={rates} />}
+    </FormLoader>
   );
 }

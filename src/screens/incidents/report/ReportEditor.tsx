@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Screen, SubmitButton } from '@/components/ui';
+import { BackHeader, Notice, Screen, SubmitButton } from '@/components/ui';
 import { useReportDraft, useSaveReport } from '@/hooks/useReport';
 import type { ApiSchema } from '@/models/api';
 import { useAppNavigation } from '@/navigation/types';
@@ -13,10 +13,10 @@ import { ReportFields } from './ReportFields';
 interface ReportEditorProps {
   alarmId?: string;
   serverForm: ApiSchema<'ReportForm'>;
-  header: ReactNode;
+  title: string;
 }
 
-export function ReportEditor({ alarmId, serverForm, header }: ReportEditorProps) {
+export function ReportEditor({ alarmId, serverForm, title }: ReportEditorProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const saveReport = useSaveReport(alarmId);
@@ -65,7 +65,7 @@ export function ReportEditor({ alarmId, serverForm, header }: ReportEditorProps)
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<BackHeader title={title} />} footer={footer}>
       {restoredDraft && (
         <Notice
           tone="info"

@@ -1,6 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { ChoiceField, DateTimeField, SelectField, TextField } from '@/components/ui';
 import type { ApiSchema } from '@/models/api';
 import { INCIDENT_CLASSES } from '@/models/incidents';
@@ -33,7 +34,7 @@ export function ReportFields({ control, serverForm, isDepartureRequired }: Repor
         control={control}
         name="type"
         label={t('incidents.report.type')}
-        rules={{ required: true, maxLength: 200 }}
+        rules={{ ...REQUIRED_TEXT, maxLength: 200 }}
       />
       <SelectField
         control={control}

@@ -8,6 +8,8 @@ import { sumCounts } from '@/models/incidents';
 
 const BAR_WIDTH_RATIO = 0.66;
 const BAR_RADIUS = 3;
+/** Keeps a single incident from filling the plot. */
+const MIN_AXIS_MAXIMUM = 3;
 /** Room above the tallest column for its total. */
 const TOTAL_LABEL_HEIGHT = 18;
 
@@ -31,7 +33,7 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
   const [width, setWidth] = useState(0);
   const columnWidth = width / columns.length;
   const gap = columnWidth * (1 - BAR_WIDTH_RATIO);
-  const maxTotal = Math.max(1, ...columns.map(getTotal));
+  const maxTotal = Math.max(MIN_AXIS_MAXIMUM, ...columns.map(getTotal));
   const stackData = columns.map((column) => ({
     stacks: column.segments,
     topLabelContainerStyle: styles.total,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptySection } from '@/components/EmptySection';
 import { PersonRow } from '@/components/PersonRow';
 import { AppText, ProgressBar, RowGroup } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -11,7 +12,7 @@ export function MemberTurnout({ statistics }: { statistics: ApiSchema<'Statistic
   const { t } = useTranslation();
   const language = useLanguage();
   if (statistics.tripCount === 0) {
-    return <AppText color="textSecondary">{t('incidents.statistics.noCrews')}</AppText>;
+    return <EmptySection message={t('incidents.statistics.noCrews')} />;
   }
 
   return (

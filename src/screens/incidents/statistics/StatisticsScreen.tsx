@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BackHeader,
   Card,
   EmptyState,
   QueryView,
   Screen,
   Section,
   SegmentedControl,
-  BackHeader,
-  SummaryStrip,
 } from '@/components/ui';
 import { useStatistics } from '@/hooks/useIncidents';
 import { toWarsawDate } from '@/models/dates';
@@ -20,15 +19,10 @@ import { ClassTotals } from './ClassTotals';
 import { HourlyChart } from './HourlyChart';
 import { MemberTurnout } from './MemberTurnout';
 import { MonthlyChart } from './MonthlyChart';
+import { StatisticsSummary } from './StatisticsSummary';
 
 const MONTHLY_CHART_HEIGHT = 160;
 const RECENT_PERIOD = 'recent';
-
-function formatMinutesAndSeconds(seconds: number | null) {
-  if (seconds === null) return '—';
-  const wholeSeconds = Math.round(seconds);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}
 
 export function StatisticsScreen() {
   const { t } = useTranslation();
@@ -63,18 +57,7 @@ export function StatisticsScreen() {
       <QueryView query={query} isEmpty={({ incidentCount }) => !incidentCount} empty={emptyState}>
         {(statistics) => (
           <>
-            <SummaryStrip
-              items={[
-                {
-                  value: String(statistics.incidentCount),
-                  label: t('incidents.statistics.incidents', { count: statistics.incidentCount }),
-                },
-                {
-                  value: formatMinutesAndSeconds(statistics.medianDepartureSeconds),
-                  label: t('incidents.statistics.medianDeparture'),
-                },
-              ]}
-            />
+            <StatisticsSummary statistics={statistics} />
             <Section title={t('incidents.statistics.byMonth')}>
               <Card>
                 <MonthlyChart

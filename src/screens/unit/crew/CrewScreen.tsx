@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useCrew } from '@/hooks/useCrew';
 

@@ -1,5 +1,5 @@
 import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
-import { faCertificate } from '@fortawesome/free-solid-svg-icons/faCertificate';
+import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
 
 import type { CrewMember } from '@/services/crewService';
@@ -26,7 +26,7 @@ function getMedicalFlag({ medicalStatus: status }: CrewMember) {
 function getQualificationFlag({ qualificationStatus: status }: CrewMember) {
   if (status === 'valid') return undefined;
   const key = `unit.crew.qualifications.${status}` as const;
-  return { key, icon: faCertificate, tone: FLAG_TONES[status] };
+  return { key, icon: faIdCard, tone: FLAG_TONES[status] };
 }
 
 /** The problems that the crew list shows for `member`. `key` is the translation key. */

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
+import { EMAIL_PATTERN, REQUIRED_TEXT } from '@/components/forms/rules';
 import { ChoiceField, TextField } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBrigadeCard } from '@/hooks/useBrigadeCard';
 import type { ApiSchema } from '@/models/api';
 import { updateBrigade } from '@/services/brigadeDetailsService';
 
-import { FormLoader } from '../form/FormLoader';
-import { FormScreen } from '../form/FormScreen';
 import { IntegerField } from '../form/IntegerField';
-import { REQUIRED_TEXT } from '../form/rules';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import {
   RESCUE_SYSTEM_CHOICES,
   toChanges,
@@ -20,7 +20,6 @@ import {
 } from './detailsValues';
 
 const PHONE_PATTERN = /^\s*\+?[\d ()-]{3,}$/;
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
 function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) 
   });
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={t('unit.details.section')}
       form={form}
       save={(values) => updateBrigade(brigade.id, toChanges(values, initialValues))}
@@ -76,7 +75,7 @@ function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) 
         autoCorrect={false}
         maxLength={254}
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, Button, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBrigadeCard } from '@/hooks/useBrigadeCard';
 import type { ScreenProps } from '@/navigation/types';

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { SwitchField, TextField } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBrigadeCard } from '@/hooks/useBrigadeCard';
@@ -8,8 +9,7 @@ import type { ApiSchema } from '@/models/api';
 import type { ScreenProps } from '@/navigation/types';
 import { deletePhoto, updatePhoto } from '@/services/brigadeDetailsService';
 
-import { FormLoader } from '../form/FormLoader';
-import { FormScreen } from '../form/FormScreen';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import { MediaImage } from '../MediaImage';
 
 function PhotoForm({ photo, isCover }: { photo: ApiSchema<'Photo'>; isCover: boolean }) {
@@ -18,7 +18,7 @@ function PhotoForm({ photo, isCover }: { photo: ApiSchema<'Photo'>; isCover: boo
   const form = useForm({ defaultValues: { caption: photo.caption ?? '', isCover } });
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={t('unit.photos.editTitle')}
       form={form}
       save={(values) => updatePhoto(brigadeId, photo.id, values)}
@@ -42,7 +42,7 @@ function PhotoForm({ photo, isCover }: { photo: ApiSchema<'Photo'>; isCover: boo
         hint={t('unit.photos.makeCoverHint')}
         disabled={isCover}
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }
 

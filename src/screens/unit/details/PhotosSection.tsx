@@ -3,8 +3,8 @@ import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptySection } from '@/components/EmptySection';
 import {
-  AppText,
   Chip,
   IconButton,
   OfflineEditNotice,
@@ -23,9 +23,9 @@ import type { ApiSchema } from '@/models/api';
 import { useAppNavigation } from '@/navigation/types';
 import { addPhoto } from '@/services/brigadeDetailsService';
 
+import { useUnitQueryKeys } from '../form/useUnitQueryKeys';
 import { MediaImage } from '../MediaImage';
 import { TileGrid } from '../TileGrid';
-import { useUnitQueryKeys } from '../useUnitQueryKeys';
 
 type Photo = ApiSchema<'Photo'>;
 
@@ -85,7 +85,7 @@ export function PhotosSection({ photos }: { photos: Photo[] }) {
       {isAdmin && <OfflineEditNotice />}
       <UploadStatus upload={upload} />
       {photos.length === 0 ? (
-        <AppText color="textSecondary">{t('unit.photos.empty')}</AppText>
+        <EmptySection message={t('unit.photos.empty')} />
       ) : (
         <TileGrid minTileWidth={130}>
           {photos.map((photo, index) => (

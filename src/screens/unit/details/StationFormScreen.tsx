@@ -1,6 +1,7 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { getStationIcon, PositionPicker } from '@/components/map';
 import { FormField } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
@@ -8,9 +9,8 @@ import { useBrigadeCard } from '@/hooks/useBrigadeCard';
 import type { ApiSchema } from '@/models/api';
 import { updateBrigade } from '@/services/brigadeDetailsService';
 
-import { FormLoader } from '../form/FormLoader';
-import { FormScreen } from '../form/FormScreen';
 import { IntegerField } from '../form/IntegerField';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 
 function StationForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ function StationForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
   const { field, fieldState } = useController({ control: form.control, name: 'position' });
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={t('unit.station.title')}
       form={form}
       save={(values) =>
@@ -50,7 +50,7 @@ function StationForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
         max={12}
         required
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }
 

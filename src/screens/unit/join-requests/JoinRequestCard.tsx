@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Avatar, Button, Card, confirmAction, showToast, Stack } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
+import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDecideJoinRequest } from '@/hooks/useJoinRequests';
@@ -44,7 +46,7 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
   });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Stack direction="row">
         <Avatar name={name} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={48} />
         <Stack fill gap="none">
@@ -54,10 +56,10 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
           </AppText>
         </Stack>
       </Stack>
-      {request.note !== '' && <AppText>{request.note}</AppText>}
       <AppText variant="meta" color="textSecondary">
         {request.email ?? t('auth.requests.noEmail')}
       </AppText>
+      {request.note !== '' && <AppText>{request.note}</AppText>}
       <Stack direction="row" gap="sm" align="stretch">
         <Button {...getButtonProps('decline')} variant="tonal" onPress={confirmDecline} />
         <Button {...getButtonProps('approve')} onPress={() => sendDecision('approve')} />
@@ -65,3 +67,5 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

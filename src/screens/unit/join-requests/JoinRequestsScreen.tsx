@@ -1,7 +1,7 @@
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, OfflineEditNotice, QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, EmptyState, OfflineEditNotice, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useJoinRequests } from '@/hooks/useJoinRequests';
 

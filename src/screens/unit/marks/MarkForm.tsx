@@ -1,6 +1,7 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { ChoiceField, TextField } from '@/components/ui';
 import { MARK_COLORS } from '@/constants/theme';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
@@ -8,8 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { QualificationType } from '@/services/crewService';
 import { deleteMark, saveMark, type FunctionMark } from '@/services/markService';
 
-import { FormScreen } from '../form/FormScreen';
-import { REQUIRED_TEXT } from '../form/rules';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import { ColorPicker } from './ColorPicker';
 import { MarkPreview } from './MarkPreview';
 
@@ -37,7 +37,7 @@ export function MarkForm({ title, types, mark }: MarkFormProps) {
   const { field: colorField } = useController({ control, name: 'color' });
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={title}
       form={form}
       save={({ customType, requiredQualTypes, ...fields }) =>
@@ -88,6 +88,6 @@ export function MarkForm({ title, types, mark }: MarkFormProps) {
         placeholder={t('unit.qualifications.customTypePlaceholder')}
         maxLength={60}
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }

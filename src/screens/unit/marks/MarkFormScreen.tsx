@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useQualificationTypes } from '@/hooks/useCrew';
 import { useMarks } from '@/hooks/useMarks';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FormLoader } from '../form/FormLoader';
 import { MarkForm } from './MarkForm';
 
 export function MarkFormScreen({ route }: ScreenProps<'MarkForm'>) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, RowGroup, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, QueryView, RowGroup, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMarks } from '@/hooks/useMarks';
 import { useIsDetailRoute } from '@/navigation/detailRoute';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { AppText, DateField, Stack, ToggleChip } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember } from '@/hooks/useCrew';
@@ -15,8 +16,7 @@ import {
   type MemberDetails,
 } from '@/services/crewService';
 
-import { FormLoader } from '../form/FormLoader';
-import { FormScreen } from '../form/FormScreen';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 
 const USUAL_VALIDITY_YEARS = [1, 2, 3];
 
@@ -45,7 +45,7 @@ function MedicalCheckForm({ title, member, check }: MedicalCheckFormProps) {
     });
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={title}
       form={form}
       save={(values) => saveMedicalCheck(memberKey, check?.id, values)}
@@ -81,7 +81,7 @@ function MedicalCheckForm({ title, member, check }: MedicalCheckFormProps) {
           />
         ))}
       </Stack>
-    </FormScreen>
+    </UnitFormScreen>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, RowGroup, Section } from '@/components/ui';
+import { EmptySection } from '@/components/EmptySection';
+import { RowGroup, Section } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsDetailRoute } from '@/navigation/detailRoute';
@@ -33,7 +34,7 @@ export function MedicalChecksSection({ membershipId, checks }: MedicalChecksSect
       action={<AddButton label={t('unit.medical.add')} onPress={() => openForm()} />}
     >
       {checks.length === 0 ? (
-        <AppText color="textSecondary">{t('unit.medical.empty')}</AppText>
+        <EmptySection message={t('unit.medical.empty')} />
       ) : (
         <RowGroup footer={t('unit.medical.privacy')}>
           {checks.map((check) => (

@@ -2,6 +2,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { AppText, Icon, RowGroup } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember } from '@/hooks/useCrew';
@@ -10,8 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import type { MemberDetails } from '@/services/crewService';
 import { assignMarks, type FunctionMark } from '@/services/markService';
 
-import { FormLoader } from '../form/FormLoader';
-import { FormScreen } from '../form/FormScreen';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import { MarkRow } from '../marks/MarkRow';
 import { NoMarksState } from '../marks/NoMarksState';
 import { useRequirementsText } from '../marks/useRequirementsText';
@@ -31,7 +31,7 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
     );
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={t('unit.member.editMarks')}
       form={form}
       save={({ markIds }) => assignMarks({ brigadeId, membershipId: member.membershipId }, markIds)}
@@ -56,7 +56,7 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
           ))}
         </RowGroup>
       )}
-    </FormScreen>
+    </UnitFormScreen>
   );
 }
 

@@ -1,7 +1,8 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, IconButton, RowGroup, Section } from '@/components/ui';
+import { EmptySection } from '@/components/EmptySection';
+import { IconButton, RowGroup, Section } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAppNavigation } from '@/navigation/types';
@@ -44,7 +45,7 @@ export function MemberMarksSection({ member }: { member: MemberDetails }) {
       }
     >
       {marks.length === 0 ? (
-        <AppText color="textSecondary">{t('unit.member.noMarks')}</AppText>
+        <EmptySection message={t('unit.member.noMarks')} />
       ) : (
         <RowGroup>
           {marks.map((mark) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EngagementCard } from '@/components/EngagementCard';
 import { MembershipActions } from '@/components/MembershipActions';
-import { QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember } from '@/hooks/useCrew';
 import type { ScreenProps } from '@/navigation/types';

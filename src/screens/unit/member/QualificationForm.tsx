@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { AppText, ChoiceField, DateField, TextField } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -13,8 +14,7 @@ import {
   type QualificationType,
 } from '@/services/crewService';
 
-import { FormScreen } from '../form/FormScreen';
-import { REQUIRED_TEXT } from '../form/rules';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import { DocumentField } from './DocumentField';
 
 /** The value of the "Other…" option. No type equals it, because the server trims types. */
@@ -56,7 +56,7 @@ export function QualificationForm({ title, member, types, qualification }: Quali
   const validityYears = types.find(({ type }) => type === selectedType)?.validityYears;
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={title}
       form={form}
       save={({ type, customType, ...fields }) =>
@@ -113,6 +113,6 @@ export function QualificationForm({ title, member, types, qualification }: Quali
         isAttached={documentId !== null}
         onRemove={() => setDocumentId(null)}
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }

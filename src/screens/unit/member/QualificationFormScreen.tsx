@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useMember, useQualificationTypes } from '@/hooks/useCrew';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FormLoader } from '../form/FormLoader';
 import { QualificationForm } from './QualificationForm';
 
 export function QualificationFormScreen({ route }: ScreenProps<'QualificationForm'>) {

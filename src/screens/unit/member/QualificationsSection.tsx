@@ -2,7 +2,8 @@ import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, IconButton, RowGroup, Section, Stack } from '@/components/ui';
+import { EmptySection } from '@/components/EmptySection';
+import { IconButton, RowGroup, Section, Stack } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -79,7 +80,7 @@ export function QualificationsSection({ member }: { member: MemberDetails }) {
       }
     >
       {qualifications.length === 0 ? (
-        <AppText color="textSecondary">{t('unit.qualifications.empty')}</AppText>
+        <EmptySection message={t('unit.qualifications.empty')} />
       ) : (
         <RowGroup>
           {qualifications.map((qualification) => (

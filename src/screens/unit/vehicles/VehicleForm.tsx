@@ -1,14 +1,14 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { ChoiceField, TextField } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useUpload } from '@/hooks/useUpload';
 import { deleteVehicle, saveVehicle, type Vehicle } from '@/services/vehicleService';
 
-import { FormScreen } from '../form/FormScreen';
 import { IntegerField } from '../form/IntegerField';
-import { REQUIRED_TEXT } from '../form/rules';
+import { UnitFormScreen } from '../form/UnitFormScreen';
 import { VehiclePhotoField } from './VehiclePhotoField';
 
 const LICENCE_CATEGORIES: Vehicle['licenceCategory'][] = ['B', 'C'];
@@ -31,7 +31,7 @@ export function VehicleForm({ title, vehicle }: { title: string; vehicle?: Vehic
   const upload = useUpload('photo', ({ id, url }) => photoField.onChange({ id, url }));
 
   return (
-    <FormScreen
+    <UnitFormScreen
       title={title}
       form={form}
       save={({ seats, photo, ...fields }) =>
@@ -87,6 +87,6 @@ export function VehicleForm({ title, vehicle }: { title: string; vehicle?: Vehic
           label: t('unit.vehicles.licenceCategory', { category }),
         }))}
       />
-    </FormScreen>
+    </UnitFormScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '@/components/forms/FormLoader';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useVehicles } from '@/hooks/useVehicles';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FormLoader } from '../form/FormLoader';
 import { VehicleForm } from './VehicleForm';
 
 export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {

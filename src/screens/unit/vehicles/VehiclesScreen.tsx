@@ -1,7 +1,7 @@
 import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, BackHeader } from '@/components/ui';
+import { BackHeader, EmptyState, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useVehicles } from '@/hooks/useVehicles';
 import { useIsDetailRoute } from '@/navigation/detailRoute';
