@@ -20,6 +20,7 @@ import { eventsPlugin } from './plugins/events.ts';
 import { healthPlugin } from './plugins/health.ts';
 import { jobsPlugin } from './plugins/jobs.ts';
 import { openApiPlugin } from './plugins/openapi.ts';
+import { pendingTasksPlugin } from './plugins/pending-tasks.ts';
 import { rateLimitPlugin } from './plugins/rate-limit.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -52,6 +53,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(drainPlugin);
   await app.register(corsPlugin);
   await app.register(databasePlugin);
+  await app.register(pendingTasksPlugin);
   await app.register(eventsPlugin);
   await app.register(jobsPlugin);
   await app.register(accessPlugin);

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import pg from 'pg';
 import type { Executor } from '../database/client.ts';
@@ -35,24 +35,21 @@ class EventListener {
   private client?: pg.Client;
   private timer?: NodeJS.Timeout;
 
-  constructor(
-    private readonly connectionString: string,
-    private readonly log: FastifyBaseLogger,
-  ) {}
+  constructor(private readonly app: FastifyInstance) {}
 
   subscribe<Payload>(event: EventDefinition<Payload>, handler: (payload: Payload) => unknown) {
     this.emitter.on(event.name, async (payload: Payload) => {
       try {
-        await handler(payload);
+        await this.app.pendingTasks.track(Promise.resolve(handler(payload)));
       } catch (error) {
-        this.log.error({ err: error, event: event.name }, 'Event handler failed');
+        this.app.log.error({ err: error, event: event.name }, 'Event handler failed');
       }
     });
   }
 
   async start() {
     const client = new pg.Client({
-      connectionString: this.connectionString,
+      connectionString: this.app.config.DATABASE_URL,
       connectionTimeoutMillis: 5000,
       query_timeout: 5000,
     });
@@ -88,7 +85,7 @@ class EventListener {
 
   private scheduleReconnect(failedClient: pg.Client, error: unknown) {
     if (this.client !== failedClient) return;
-    this.log.warn({ err: error }, 'Event listener lost its database connection');
+    this.app.log.warn({ err: error }, 'Event listener lost its database connection');
     void this.stop();
     this.timer = setTimeout(async () => {
       await this.start();
@@ -104,6 +101,6 @@ declare module 'fastify' {
 }
 
 export const eventsPlugin = fastifyPlugin(async (app) => {
-  app.decorate('events', new EventListener(app.config.DATABASE_URL, app.log));
+  app.decorate('events', new EventListener(app));
   app.addHook('onClose', () => app.events.stop());
 });

@@ -21,6 +21,28 @@ export function waitUntilHealthy(server: TestServer, component: string) {
   );
 }
 
+/** Blocks every statement on `tableName`, so that a test can act while one is in progress. */
+export async function lockTable(server: TestServer, tableName: string) {
+  const pool = server.database.$client;
+  const client = await pool.connect();
+  await client.query(`begin; lock table ${tableName}`);
+  const isContended = async () => {
+    const { rowCount } = await pool.query(
+      `select from pg_locks where relation = $1::regclass and not granted
+          and database = (select oid from pg_database where datname = current_database())`,
+      [tableName],
+    );
+    return Boolean(rowCount);
+  };
+  return {
+    waitUntilContended: () => vi.waitUntil(isContended, WAIT_OPTIONS),
+    async release() {
+      await client.query('rollback');
+      client.release();
+    },
+  };
+}
+
 /** Runs an alarm from its push to its close, and checks that each write is stored. */
 export async function expectAlarmsToWork(server: TestServer) {
   const unit = await createDispatchFixture(server);

@@ -64,7 +64,7 @@ export function createEtaQueue(app: FastifyInstance) {
       roadDurationSeconds,
     });
     // Not awaited: the wait for the event's batch must not count against the budget.
-    if (rowCount) publishChange(request).catch(logError);
+    if (rowCount) app.pendingTasks.track(publishChange(request)).catch(logError);
   }
   return new CpuBudgetQueue(CPU_BUDGET, (request: EtaRequest) =>
     updateEta(request).catch(logError),

@@ -66,7 +66,10 @@ export class BrigadeFeed {
   }
 
   private refreshInBackground() {
-    this.refresh().catch((error) => this.app.log.error({ err: error }, 'Reading an alarm failed'));
+    const { log, pendingTasks } = this.app;
+    pendingTasks
+      .track(this.refresh())
+      .catch((error) => log.error({ err: error }, 'Reading an alarm failed'));
   }
 
   private async applyPendingChanges() {

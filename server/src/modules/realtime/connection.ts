@@ -7,7 +7,7 @@ import { findActiveMembership } from '../memberships/active-membership.ts';
 import { MemberStream } from './member-stream.ts';
 import { MessageReader } from './message-reader.ts';
 import type { ClientMessage } from './schemas.ts';
-import { CLOSE_CODES } from './socket-server.ts';
+import { CLOSE_CODES, isOpen } from './socket-server.ts';
 import type { StreamRegistry } from './stream-registry.ts';
 
 /** The incoming side of a socket. Handles its messages in order. */
@@ -22,27 +22,33 @@ export class Connection {
     private readonly socket: WebSocket,
     private readonly alarmId?: string,
   ) {
-    this.reader = new MessageReader(socket, (message) => this.enqueue(message));
+    this.reader = new MessageReader(socket, (message) => this.enqueueMessage(message));
   }
 
-  private enqueue(message?: ClientMessage) {
-    this.queue = this.queue
-      .then(() => (this.stream ? this.handle(this.stream, message) : this.authenticate(message)))
-      .catch((error) => this.reportError(error, message));
+  private enqueueMessage(message?: ClientMessage) {
+    const task = this.queue.then(() =>
+      this.stream ? this.handleMessage(this.stream, message) : this.authenticate(message),
+    );
+    this.queue = this.trackTask(task, message);
+  }
+
+  private trackTask(task: Promise<void>, message?: ClientMessage) {
+    return this.app.pendingTasks.track(task).catch((error) => this.reportError(error, message));
   }
 
   private async authenticate(message?: ClientMessage) {
     const { app, registry, socket } = this;
     if (message?.type !== 'auth') return socket.close(CLOSE_CODES.unauthenticated);
+    if (!isOpen(socket)) return;
     this.reader.cancelAuthTimeout();
     const session = await registry.limitConcurrency(() => findSession(app.database, message.token));
     if (!session) return socket.close(CLOSE_CODES.unauthenticated);
-    if (!this.reader.isOpen()) return;
+    if (!isOpen(socket)) return;
     this.stream = new MemberStream(app, socket, session, this.alarmId);
     await registry.add(this.stream);
   }
 
-  private async handle(stream: MemberStream, message?: ClientMessage) {
+  private async handleMessage(stream: MemberStream, message?: ClientMessage) {
     if (!message || message.type === 'auth') {
       throw new ApiError(400, 'INVALID_MESSAGE', 'The message is malformed or unexpected.');
     }
@@ -54,9 +60,7 @@ export class Connection {
     if (!alarmId) throw new ApiError(400, 'INVALID_MESSAGE', 'alarmId is required.');
     if (message.type === 'position') {
       // Not awaited: a position waits for its batch, and an answer must not wait behind it.
-      app.positionWriter
-        .write(session, alarmId, message)
-        .catch((error) => this.reportError(error, message));
+      void this.trackTask(app.positionWriter.write(session, alarmId, message), message);
     } else if (await findActiveMembership(app.database, session.userId, { alarmId })) {
       await saveOwnResponse(app, session, alarmId, message);
     } else {

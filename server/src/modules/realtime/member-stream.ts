@@ -7,7 +7,7 @@ import { isActiveMembership, selectAlarmBrigadeId } from '../memberships/active-
 import { memberships } from '../memberships/tables.ts';
 import type { FeedSubscription } from './alarm-feeds.ts';
 import type { ServerMessage } from './schemas.ts';
-import { CLOSE_CODES, sendJson } from './socket-server.ts';
+import { CLOSE_CODES, isOpen, sendJson } from './socket-server.ts';
 
 /** The outgoing side of an authenticated socket. Without `alarmId` it covers all brigades. */
 export class MemberStream {
@@ -37,10 +37,10 @@ export class MemberStream {
   /** Verifies access, subscribes to the user's brigades and sends the `ready` snapshot. */
   async synchronize() {
     const { socket, alarmId } = this;
+    if (!isOpen(socket)) return;
     this.suspend();
     const { suspensionCount } = this;
-    const isSuperseded = () =>
-      this.suspensionCount !== suspensionCount || socket.readyState !== socket.OPEN;
+    const isSuperseded = () => this.suspensionCount !== suspensionCount || !isOpen(socket);
 
     const rows = await this.listSessionBrigades();
     if (isSuperseded()) return;

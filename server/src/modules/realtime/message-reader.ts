@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { type ClientMessage, clientMessageSchema } from './schemas.ts';
-import { CLOSE_CODES } from './socket-server.ts';
+import { CLOSE_CODES, isOpen } from './socket-server.ts';
 
 const AUTH_TIMEOUT_MS = 10_000;
 const RATE_LIMIT = { maxMessageCount: 50, windowMs: 10_000 };
@@ -19,14 +19,11 @@ export class MessageReader {
   private readonly authTimer;
 
   /** `onMessage` receives undefined for a malformed message. */
-  constructor(
-    private readonly socket: WebSocket,
-    onMessage: (message?: ClientMessage) => void,
-  ) {
+  constructor(socket: WebSocket, onMessage: (message?: ClientMessage) => void) {
     this.authTimer = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_TIMEOUT_MS);
     socket.on('close', () => this.cancelAuthTimeout());
     socket.on('message', (data) => {
-      if (!this.isOpen()) return;
+      if (!isOpen(socket)) return;
       if (this.countMessage()) onMessage(parseMessage(String(data)));
       else socket.close(CLOSE_CODES.limitExceeded);
     });
@@ -34,10 +31,6 @@ export class MessageReader {
 
   cancelAuthTimeout() {
     clearTimeout(this.authTimer);
-  }
-
-  isOpen() {
-    return this.socket.readyState === this.socket.OPEN;
   }
 
   /** Returns false when the message exceeds the rate limit. */

@@ -17,6 +17,15 @@ const MAX_BUFFERED_BYTES = 512 * 1024;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const DRAIN_TIMEOUT_MS = 2000;
 
+export function isOpen(socket: WebSocket) {
+  return socket.readyState === socket.OPEN;
+}
+
+/** Keeps the last `maxCount` of `sockets`, because the oldest are the likeliest to be dead. */
+export function closeOldestSockets(sockets: WebSocket[], maxCount: number) {
+  for (const socket of sockets.slice(0, -maxCount)) socket.close(CLOSE_CODES.limitExceeded);
+}
+
 /** Drops a client that does not read: it gets a fresh snapshot when it reconnects. */
 export function sendJson(socket: WebSocket, json: string) {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();

@@ -6,7 +6,7 @@ import { membershipChangedEvent } from '../memberships/events.ts';
 import { notificationCreatedEvent } from '../notifications/notify.ts';
 import type { MemberStream } from './member-stream.ts';
 import type { ServerMessage } from './schemas.ts';
-import { CLOSE_CODES } from './socket-server.ts';
+import { CLOSE_CODES, closeOldestSockets } from './socket-server.ts';
 
 const MAX_SOCKETS_PER_USER = 20;
 
@@ -36,7 +36,6 @@ export class StreamRegistry {
     });
   }
 
-  /** Above the limit the oldest socket is closed, since it is the likeliest to be dead. */
   add(stream: MemberStream) {
     const { userId } = stream.session;
     const streams = this.streamsByUserId.get(userId) ?? new Set();
@@ -45,9 +44,8 @@ export class StreamRegistry {
       streams.delete(stream);
       if (streams.size === 0) this.streamsByUserId.delete(userId);
     });
-    for (const { socket } of [...streams].slice(0, -MAX_SOCKETS_PER_USER)) {
-      socket.close(CLOSE_CODES.limitExceeded);
-    }
+    const sockets = [...streams].map(({ socket }) => socket);
+    closeOldestSockets(sockets, MAX_SOCKETS_PER_USER);
     return this.synchronize(stream);
   }
 
@@ -64,7 +62,7 @@ export class StreamRegistry {
   private async synchronize(stream: MemberStream) {
     stream.suspend();
     try {
-      await this.limitConcurrency(() => stream.synchronize());
+      await this.app.pendingTasks.track(this.limitConcurrency(() => stream.synchronize()));
     } catch (error) {
       this.app.log.error({ err: error }, 'Synchronizing a socket failed');
       stream.socket.close(CLOSE_CODES.serverError);

@@ -20,7 +20,7 @@ export class ApproachCache {
     const key = `${lat},${lng}`;
     if (!this.approachesByPosition.has(key)) {
       this.approachesByPosition.set(key, null);
-      void this.loadApproach(key, brigade, { lat, lng });
+      void this.app.pendingTasks.track(this.loadApproach(key, brigade, { lat, lng }));
     }
     return this.approachesByPosition.get(key) ?? null;
   }

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { findAccessKey } from '../access-keys/access-keys.ts';
 import { MessageReader } from '../realtime/message-reader.ts';
 import type { ClientMessage } from '../realtime/schemas.ts';
-import { CLOSE_CODES, sendJson } from '../realtime/socket-server.ts';
+import { CLOSE_CODES, isOpen, sendJson } from '../realtime/socket-server.ts';
 import { DisplayStream, serializeMessage } from './display-stream.ts';
 import { displayLinks } from './tables.ts';
 
@@ -19,7 +19,7 @@ export class DisplayConnection {
     readonly socket: WebSocket,
     private readonly onAuthenticated: () => void,
   ) {
-    this.reader = new MessageReader(socket, (message) => this.handle(message));
+    this.reader = new MessageReader(socket, (message) => this.handleMessage(message));
   }
 
   get link() {
@@ -29,12 +29,12 @@ export class DisplayConnection {
   /** Checks the link again and sends the current data. Closes the socket when either fails. */
   async refresh() {
     const { app, socket, key } = this;
-    if (key === undefined) return;
+    if (key === undefined || !isOpen(socket)) return;
     try {
       const link = await findAccessKey(app.database, displayLinks, key);
       if (!link) return socket.close(CLOSE_CODES.unauthenticated);
       if (!link.isActive) return socket.close(CLOSE_CODES.forbidden);
-      if (!this.reader.isOpen()) return;
+      if (!isOpen(socket)) return;
       this.stream ??= new DisplayStream(app, socket, link);
       await this.stream.refresh();
       await app.database
@@ -47,7 +47,7 @@ export class DisplayConnection {
     }
   }
 
-  private handle(message?: ClientMessage) {
+  private handleMessage(message?: ClientMessage) {
     if (this.key === undefined && message?.type === 'auth') {
       this.key = message.token;
       this.reader.cancelAuthTimeout();

@@ -4,10 +4,10 @@ import pLimit from 'p-limit';
 import { listenerReconnectedEvent } from '../../plugins/events.ts';
 import { accessKeyRevokedEvent } from '../access-keys/access-keys.ts';
 import { membershipChangedEvent } from '../memberships/events.ts';
-import { CLOSE_CODES } from '../realtime/socket-server.ts';
+import { CLOSE_CODES, closeOldestSockets } from '../realtime/socket-server.ts';
 import { DisplayConnection } from './display-connection.ts';
 
-/** Picks up what publishes no event: availability, names and the board. */
+/** Picks up what publishes no event: names, the board and an expired `unavailableUntil`. */
 const REFRESH_INTERVAL_MS = 60_000;
 const MAX_SOCKETS_PER_LINK = 10;
 
@@ -21,7 +21,7 @@ export class DisplayRegistry {
 
   constructor(private readonly app: FastifyInstance) {
     app.events.subscribe(accessKeyRevokedEvent, ({ keyId }) => {
-      for (const { socket } of this.listByLink(keyId)) socket.close(CLOSE_CODES.unauthenticated);
+      for (const socket of this.listSockets(keyId)) socket.close(CLOSE_CODES.unauthenticated);
     });
     app.events.subscribe(membershipChangedEvent, ({ brigadeId }) => {
       for (const connection of this.connections) {
@@ -43,20 +43,19 @@ export class DisplayRegistry {
     });
   }
 
-  /** Above the limit the oldest socket is closed, since it is the likeliest to be dead. */
   private async start(connection: DisplayConnection) {
     await this.refresh(connection);
     if (!connection.link) return;
-    for (const { socket } of this.listByLink(connection.link.id).slice(0, -MAX_SOCKETS_PER_LINK)) {
-      socket.close(CLOSE_CODES.limitExceeded);
-    }
+    closeOldestSockets(this.listSockets(connection.link.id), MAX_SOCKETS_PER_LINK);
   }
 
   private refresh(connection: DisplayConnection) {
-    return this.limitConcurrency(() => connection.refresh());
+    return this.app.pendingTasks.track(this.limitConcurrency(() => connection.refresh()));
   }
 
-  private listByLink(linkId: string) {
-    return [...this.connections].filter(({ link }) => link?.id === linkId);
+  private listSockets(linkId: string) {
+    return [...this.connections]
+      .filter(({ link }) => link?.id === linkId)
+      .map(({ socket }) => socket);
   }
 }
