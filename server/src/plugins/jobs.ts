@@ -11,10 +11,12 @@ import {
   type TaskList,
   type WorkerEvents,
 } from 'graphile-worker';
-import { createDatabase, type Executor } from '../database/client.ts';
+import { createDatabase, type Executor, getPoolTimeouts } from '../database/client.ts';
 
 const WORKER_CONCURRENCY = 8;
 const RESTART_DELAY_MS = 1000;
+const QUERY_TIMEOUT_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 3000;
 
 interface JobOptions {
   runAt?: Date;
@@ -48,6 +50,16 @@ export function defineJob<Payload = object>(
   };
 }
 
+/** The pool discards a silent connection, and the runner's `LISTEN` connection is mostly silent. */
+function startListenerHeartbeat(events: WorkerEvents) {
+  events.on('pool:listen:success', ({ client }) => {
+    // The runner handles the connection's `error` event itself.
+    const sendHeartbeat = () => client.query('select 1').catch(() => undefined);
+    const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    events.once('pool:listen:release', () => clearInterval(timer));
+  });
+}
+
 class JobRunner {
   private readonly taskList: TaskList = {};
   private readonly crontabLines: string[] = [];
@@ -66,7 +78,10 @@ class JobRunner {
     connectionString: string,
     private readonly log: FastifyBaseLogger,
   ) {
-    this.pool = createDatabase(connectionString, { max: 4 }).$client;
+    this.pool = createDatabase(connectionString, {
+      ...getPoolTimeouts(QUERY_TIMEOUT_MS),
+      max: 4,
+    }).$client;
   }
 
   get isRunning() {
@@ -97,6 +112,7 @@ class JobRunner {
   async start() {
     const events: WorkerEvents = new EventEmitter();
     events.once('pool:create', ({ workerPool }) => (this.workerPoolId = workerPool.id));
+    startListenerHeartbeat(events);
     const runner = await run({
       pgPool: this.pool,
       taskList: this.taskList,

@@ -12,6 +12,7 @@ export class TcpProxy {
   /** Connections that `dropTrigger` has closed since the last `restore`. */
   dropCount = 0;
   private readonly sockets = new Set<Socket>();
+  private readonly silencedSockets = new WeakSet<Socket>();
   private readonly server = createServer({ noDelay: true }, (client) => this.accept(client));
 
   constructor(private readonly targetUrl: URL) {}
@@ -26,6 +27,11 @@ export class TcpProxy {
 
   dropConnections() {
     for (const socket of this.sockets) socket.destroy();
+  }
+
+  /** Discards the data of the open connections, as a firewall that lost their state does. */
+  silenceConnections() {
+    for (const socket of this.sockets) this.silencedSockets.add(socket);
   }
 
   restore() {
@@ -54,7 +60,7 @@ export class TcpProxy {
       if (this.dropTrigger && chunk.includes(this.dropTrigger)) {
         this.dropCount++;
         source.destroy();
-      } else if (this.mode !== 'hang') {
+      } else if (this.mode !== 'hang' && !this.silencedSockets.has(source)) {
         destination.write(chunk);
       }
     });
