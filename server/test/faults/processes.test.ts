@@ -3,13 +3,15 @@ import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { ExtractBuilder } from '../../../dev/sample-region/extract-builder.ts';
 import { parsePoints } from '../../../dev/sample-region/vectors.ts';
 import { createUser } from '../../../dev/server/factories.ts';
 import { STATION } from '../alarms/dispatch-fixture.ts';
+import { ALARM_TIME, createIncidentFixture } from '../incidents/incident-fixture.ts';
 import { importExtract } from '../support/import-extract.ts';
 import { useTestServer } from '../support/test-server.ts';
+import { WAIT_OPTIONS } from '../support/test-socket.ts';
 import { expectAlarmsToWork, listDegraded } from './fault-fixture.ts';
 
 const server = useTestServer(() => ({ environment: { LOG_LEVEL: 'silent' } }));
@@ -30,6 +32,20 @@ async function requestRoute() {
 it('alarms work without a routing graph', async () => {
   await expectAlarmsToWork(server);
   expect(await listDegraded(server)).toEqual(['routing']);
+});
+
+it('a killed document process fails only its own request', async () => {
+  const fixture = await createIncidentFixture(server);
+  const trip = (await fixture.recordTrip(ALARM_TIME)).json();
+  const requestForm = () => fixture.callApi('GET', `/alarms/${trip.id}/confirmation-form`);
+  const processCount = childProcesses.length;
+
+  const interruptedRequest = requestForm();
+  await vi.waitUntil(() => childProcesses.length > processCount, WAIT_OPTIONS);
+  await killChildProcess('document-process-entry');
+
+  const responses = [await interruptedRequest, await requestForm()];
+  expect(responses.map((response) => response.statusCode)).toEqual([500, 200]);
 });
 
 describe('with a map', () => {

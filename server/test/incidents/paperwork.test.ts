@@ -1,6 +1,7 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import readExcelFile from 'read-excel-file/node';
 import { extractText } from 'unpdf';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMember } from '../../../dev/server/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { ALARM_TIME, createIncidentFixture } from './incident-fixture.ts';
@@ -54,6 +55,19 @@ describe('pay statement', () => {
       total: { tripCount, minutes, hours, amount },
     };
   }
+
+  it('is rendered in a child process, so that alarms do not wait for it', async () => {
+    const onChildProcess = vi.fn();
+    subscribe('child_process', onChildProcess);
+    await readStatement();
+    unsubscribe('child_process', onChildProcess);
+    expect(onChildProcess).toHaveBeenCalledOnce();
+  });
+
+  it('names its period', async () => {
+    const { summary } = await readStatement();
+    expect(summary.find(([label]) => label === 'Okres')[1]).toBe('01.01.2026 – 31.12.2026');
+  });
 
   it('needs a rate', async () => {
     const response = await fixture.getBrigadeResource(`/pay-statement?${YEAR}`);

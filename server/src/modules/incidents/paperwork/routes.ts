@@ -9,10 +9,9 @@ import { getWarsawDate } from '../../../lib/time.ts';
 import { brigades } from '../../brigades/tables.ts';
 import { getIncident } from '../incident.ts';
 import { payRateFieldsSchema, payRatesSchema, periodSchema } from '../schemas.ts';
-import { renderConfirmationForm } from './confirmation-form.ts';
+import { renderDocument } from './document-process.ts';
 import { findPayRates, savePayRates } from './pay-rates.ts';
 import { getPayStatement } from './pay-statement.ts';
-import { renderStatementWorkbook } from './statement-workbook.ts';
 
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const DOCUMENT_RATE_LIMIT = { max: 60, timeWindow: '1 minute' };
@@ -71,7 +70,7 @@ export const paperworkRoutes: FastifyPluginAsyncZod = async (app) => {
     async ({ membership: { brigadeId }, query }, reply) => {
       const statement = await getPayStatement(app.database, brigadeId, query);
       const brigadeName = await getBrigadeName(app.database, brigadeId);
-      const workbook = await renderStatementWorkbook(brigadeName, statement);
+      const workbook = await renderDocument({ kind: 'payStatement', brigadeName, statement });
       return sendFile(reply, XLSX_TYPE, `ekwiwalent_${query.from}_${query.to}.xlsx`, workbook);
     },
   );
@@ -84,9 +83,15 @@ export const paperworkRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async ({ params }, reply) => {
       const incident = await getIncident(app.database, params.alarmId);
-      if (!incident.report) throw new NotFoundError('Report');
+      const { report } = incident;
+      if (!report) throw new NotFoundError('Report');
       const brigadeName = await getBrigadeName(app.database, incident.brigadeId);
-      const form = await renderConfirmationForm(brigadeName, incident, incident.report);
+      const form = await renderDocument({
+        kind: 'confirmationForm',
+        brigadeName,
+        incident,
+        report,
+      });
       const fileName = `potwierdzenie_${getWarsawDate(incident.createdAt)}.pdf`;
       return sendFile(reply, 'application/pdf', fileName, form);
     },

@@ -1,5 +1,4 @@
 import type { Row } from 'write-excel-file/node';
-import { getDayStart } from '../period.ts';
 import { formatDate, formatDateTime, getTripMinutes } from './formats.ts';
 import type { PayStatement } from './pay-statement.ts';
 import {
@@ -70,7 +69,8 @@ function createRuleRow(): Row {
 
 function createSummaryRows(brigadeName: string, statement: PayStatement): Row[] {
   const { period, members } = statement;
-  const [from, to] = [period.from, period.to].map((date) => formatDate(getDayStart(date)));
+  // Midnight UTC falls on the same date in Warsaw.
+  const [from, to] = [period.from, period.to].map((date) => formatDate(new Date(date)));
   const allTrips = members.flatMap((member) => member.trips);
   return [
     [{ ...createBoldCell('Zestawienie godzin i ekwiwalentu'), fontSize: 14, height: 24 }],
