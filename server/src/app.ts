@@ -4,6 +4,7 @@ import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
 import { answerWriterPlugin } from './modules/alarms/answer-writer.ts';
 import { positionWriterPlugin } from './modules/alarms/position-writer.ts';
+import { resendSchedulerPlugin } from './modules/alarms/resend-scheduler.ts';
 import { modules } from './modules/index.ts';
 import { metricsServerPlugin } from './modules/metrics/metrics-server.ts';
 import { pushSenderPlugin } from './modules/push/push-sender.ts';
@@ -62,6 +63,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(healthPlugin);
   await app.register(routerPlugin);
   await app.register(pushSenderPlugin);
+  await app.register(resendSchedulerPlugin);
   await app.register(answerWriterPlugin);
   await app.register(positionWriterPlugin);
   await app.register(alarmFeedsPlugin);

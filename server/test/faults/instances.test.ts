@@ -8,6 +8,7 @@ import { FakeRelay } from '../support/fake-relay.ts';
 import { startServerProcess } from '../support/server-process.ts';
 import { type TestServer, useTestServer } from '../support/test-server.ts';
 import { TestSocket, WAIT_OPTIONS } from '../support/test-socket.ts';
+import { lockTable } from './fault-fixture.ts';
 
 const server = useTestServer();
 const relay = new FakeRelay();
@@ -56,6 +57,27 @@ it('shows on one instance every answer that another acknowledged before it was k
   expect((await alarm.close()).json().responses.length).toBeGreaterThanOrEqual(
     acknowledgedIds.length,
   );
+});
+
+it('sends the resend that a killed instance had started', async () => {
+  const killedInstance = await startSecondProcess();
+  const unit = await createDispatchFixture(server);
+  // By the other process's clock the first resend is due at once; by this one's it is not.
+  server.clock.advanceMinutes(-1);
+  const lock = await lockTable(server, 'alarm_timeline_entries');
+  const { id } = (await unit.postAlarm()).json();
+  await lock.waitUntilContended();
+
+  await killedInstance.stop('SIGKILL');
+  await lock.release();
+  server.clock.reset();
+
+  await vi.waitFor(async () => {
+    const { timeline } = (
+      await server.request(unit.member, 'GET', `/alarms/${id}/incident`)
+    ).json();
+    expect(timeline).toMatchObject([{ kind: 'created' }, { kind: 'resent' }]);
+  }, WAIT_OPTIONS);
 });
 
 it('closes its sockets, finishes a request in progress and exits on SIGTERM', async () => {

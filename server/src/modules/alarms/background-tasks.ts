@@ -7,7 +7,6 @@ import { cancelPushes } from '../push/push-queue.ts';
 import { dropAssignment } from './assignment.ts';
 import { recordPushResults } from './deliveries.ts';
 import { isActiveAlarm } from './repository.ts';
-import { resendAlarmPushJob, resendOnSchedule } from './resend.ts';
 import { endInvalidSharing, endInvalidSharingJob } from './sharing.ts';
 import { alarms, responses } from './tables.ts';
 
@@ -31,7 +30,6 @@ async function withdrawFormerMember(app: FastifyInstance, userId: string, brigad
 
 export function registerBackgroundTasks(app: FastifyInstance) {
   app.pushSender.onResults(recordPushResults);
-  app.jobs.handle(resendAlarmPushJob, ({ alarmId }) => resendOnSchedule(app, alarmId));
   app.jobs.schedule(endInvalidSharingJob, '* * * * *', () => endInvalidSharing(app));
   app.events.subscribe(sessionRevokedEvent, ({ sessionId }) =>
     endInvalidSharing(app, eq(responses.sharingSessionId, sessionId)),

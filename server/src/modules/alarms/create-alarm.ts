@@ -7,14 +7,14 @@ import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { sendAlarmPush } from './alarm-pushes.ts';
 import { alarmChangedEvent } from './events.ts';
 import { deriveIncidentClass } from './incident-class.ts';
-import { scheduleResends } from './resend.ts';
+import { scheduleNextResend } from './resend.ts';
 import type { NewAlarm } from './schemas.ts';
 import { type AlarmRow, alarms } from './tables.ts';
 
 /** Stores a new alarm's pushes in its transaction, so that neither exists without the other. */
 export async function dispatchAlarm(transaction: Executor, alarm: AlarmRow) {
   await sendAlarmPush(transaction, alarm);
-  await scheduleResends(transaction, alarm);
+  await scheduleNextResend(transaction, alarm, alarm.createdAt);
   await alarmChangedEvent.publish(transaction, { brigadeId: alarm.brigadeId });
 }
 

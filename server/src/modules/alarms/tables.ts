@@ -71,6 +71,8 @@ export const alarms = pgTable(
     createdBy: userIdColumn().notNull(),
     createdAt: createdAtColumn(),
     lastAlertedAt: createdAtColumn(),
+    /** When the next automatic resend is due. Null after the last one. */
+    nextResendAt: timestampColumn(),
     closedAt: timestampColumn(),
     driverId: userIdColumn(),
     commanderId: userIdColumn(),

@@ -1,0 +1,1 @@
+ALTER TABLE "alarms" ADD COLUMN "next_resend_at" timestamp (3) with time zone;
