@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createMember } from '../../../dev/server/factories.ts';
 import { createSession } from '../../src/modules/auth/sessions.ts';
 import { notifyUsers } from '../../src/modules/notifications/notify.ts';
 import { getRingStatuses } from '../../src/modules/push/devices.ts';
@@ -101,6 +102,14 @@ describe('the delivery state', () => {
     expect(await alarm.getDelivery(member)).toBe('sent');
     expect(await alarm.getDelivery(unit.secondMember)).toBe('failed');
     expect(await alarm.getDelivery(unit.admin)).toBe('noDevice');
+  });
+
+  it("leaves a closed alarm's roster unchanged after a later member's receipt", async () => {
+    const alarm = await unit.startAlarm();
+    const { members } = (await alarm.close()).json();
+    const laterMember = await createMember(server.database, unit.brigade.id);
+    await server.request(laterMember, 'POST', `${alarm.url}/receipt`);
+    expect((await alarm.getDetail()).members).toEqual(members);
   });
 
   it('stays delivered after a resend', async () => {

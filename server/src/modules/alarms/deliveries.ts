@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { defineStatement, selectJsonRows, toJsonRows } from '../../database/prepared.ts';
 import type { PushResult } from '../push/send-attempt.ts';
@@ -31,6 +31,28 @@ export async function saveDeliveries(executor: Executor, changes: DeliveryChange
 export async function recordDeliveries(executor: Executor, changes: DeliveryChange[]) {
   await saveDeliveries(executor, changes);
   await publishParticipantChanges(executor, changes);
+}
+
+/** Every push has a row, so the receipt of a member who was sent none changes nothing. */
+export async function recordReceipt(
+  executor: Executor,
+  { brigadeId, alarmId, userId }: ParticipantKey,
+) {
+  const rows = await executor
+    .update(deliveries)
+    .set({ status: 'delivered' })
+    .where(
+      and(
+        eq(deliveries.alarmId, alarmId),
+        eq(deliveries.userId, userId),
+        ne(deliveries.status, 'delivered'),
+      ),
+    )
+    .returning();
+  await publishParticipantChanges(
+    executor,
+    rows.map((row) => ({ ...row, brigadeId })),
+  );
 }
 
 export function recordPushResults(executor: Executor, results: PushResult[]) {

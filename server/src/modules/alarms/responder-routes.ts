@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from '../../lib/schemas.ts';
 import { updateMembership } from '../memberships/repository.ts';
-import { recordDeliveries } from './deliveries.ts';
+import { recordReceipt } from './deliveries.ts';
 import { saveOwnResponse } from './save-response.ts';
 import { alarmResponseSchema, newResponseSchema } from './schemas.ts';
 
@@ -52,7 +52,7 @@ export const responderRoutes: FastifyPluginAsyncZod = async (app) => {
     '/alarms/:alarmId/receipt',
     { config, schema: { params: alarmParamsSchema, response: { 204: noContentSchema } } },
     async ({ membership: { brigadeId, userId }, params: { alarmId } }, reply) => {
-      await recordDeliveries(app.database, [{ brigadeId, alarmId, userId, status: 'delivered' }]);
+      await recordReceipt(app.database, { brigadeId, alarmId, userId });
       return reply.status(204).send();
     },
   );
