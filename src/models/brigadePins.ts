@@ -3,6 +3,7 @@ import Supercluster from 'supercluster';
 import type { ApiSchema } from './api';
 import type { Coordinates } from './geo';
 import { MIN_ZOOM, type MapRegion } from './mapCamera';
+import { filterByWordPrefixes } from './textSearch';
 
 export type BrigadePin = ApiSchema<'BrigadeSummary'>;
 
@@ -56,20 +57,7 @@ export function listClusters(
   });
 }
 
-function listFoldedWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .replaceAll('ł', 'l')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .split(/[^a-z0-9]+/);
-}
-
 /** The pins in whose name each word of `text` starts a word, ignoring case and diacritics. */
 export function filterPinsByName(pins: BrigadePin[], text: string): BrigadePin[] {
-  const prefixes = listFoldedWords(text);
-  return pins.filter(({ name }) => {
-    const words = listFoldedWords(name);
-    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
-  });
+  return filterByWordPrefixes(pins, text, ({ name }) => name);
 }

@@ -32,6 +32,11 @@ test.each([
   expect(listNames('all', searchText)).toEqual([expectedName]);
 });
 
+test('searches a name in another alphabet', () => {
+  const crew = [...CREW, createMemberDetails({ displayName: 'Олена Коваль' })];
+  expect(filterCrew(crew, 'all', 'ков')).toMatchObject([{ displayName: 'Олена Коваль' }]);
+});
+
 test.each<[CrewFilter, string[]]>([
   ['available', ['Łukasz Bąk', 'Anna Lis-Wójcik']],
   ['drivers', ['Łukasz Bąk']],
