@@ -1,32 +1,13 @@
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.jsx', '.json'];
 
-/** Reanimated finds the values that an animation depends on through its Babel plugin. */
-const compileWorklets: Plugin = {
-  name: 'compile-worklets',
-  transform: {
-    filter: { id: /node_modules\/react-native-reanimated-carousel\/.*\.js$/ },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        configFile: false,
-        babelrc: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return result?.code;
-    },
-  },
-};
-
 export default defineConfig(({ mode }) => ({
   plugins: [
-    compileWorklets,
-    // The level of Brotli is slow for a watch build, and gains nothing on loopback.
-    mode === 'production' && compression({ algorithms: ['brotliCompress', 'gzip'] }),
+    // Brotli is too slow for a watch build, and gains nothing on loopback.
+    mode === 'production' &&
+      compression({ include: /\.(html|css|js|ttf)$/, algorithms: ['brotliCompress', 'gzip'] }),
   ],
   // The globals and the resolution that React Native libraries expect on the web.
   define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
