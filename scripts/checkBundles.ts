@@ -1,4 +1,4 @@
-/** Exports the phone app for both platforms, and checks what the bundles contain and weigh. */
+/** Exports the phone app for both platforms, and checks each bundle's modules and size. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';

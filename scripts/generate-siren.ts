@@ -1,4 +1,4 @@
-// Writes assets/sounds/siren.wav: the rising and falling wail of a station's motor siren.
+/** Synthesises a motor siren into assets/sounds/. Run with `npx tsx scripts/generate-siren.ts`. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 

@@ -1,6 +1,9 @@
 import type { AlarmDetail, PushData } from '@/models/alarm';
 import { publicHttpClient } from '@/services/httpClient';
 
+/** The app's first render waits for the state. */
+const STATE_TIMEOUT_MS = 3000;
+
 export interface RecordedPush {
   id: number;
   title: string;
@@ -18,7 +21,8 @@ interface DevState {
 }
 
 export async function fetchDevState(): Promise<DevState> {
-  return (await publicHttpClient.get<DevState>('/dev/state')).data;
+  const config = { timeout: STATE_TIMEOUT_MS };
+  return (await publicHttpClient.get<DevState>('/dev/state', config)).data;
 }
 
 export async function fetchLastCode() {
@@ -53,12 +57,12 @@ export async function raiseSampleAlarm(email: string): Promise<AlarmDetail> {
     result: { label: string; lat: number; lng: number } | null;
   }>('/reverse-geocode', { ...config, params: point });
 
-  const { label: address = '', ...position } = data.result ?? { ...point, label: undefined };
+  const place = data.result ?? { ...point, label: '' };
   const alarm = {
     type: 'Pożar budynku mieszkalnego',
-    address,
-    lat: position.lat,
-    lng: position.lng,
+    address: place.label,
+    lat: place.lat,
+    lng: place.lng,
   };
   return (await publicHttpClient.post<AlarmDetail>(`/brigades/${id}/alarms`, alarm, config)).data;
 }

@@ -7,6 +7,8 @@ import { fetchMe } from '@/services/sessionService';
 import { fetchPushes, type RecordedPush } from './devApi';
 
 const POLL_INTERVAL_MS = 1000;
+/** Short, so that the cursor is set before the first push after a sign-in. */
+const SIGNED_OUT_POLL_INTERVAL_MS = 100;
 
 const deviceToken = `dev-${randomUUID()}`;
 
@@ -14,7 +16,7 @@ export async function getFakePushToken(): Promise<PushToken> {
   return { token: deviceToken, platform: 'android' };
 }
 
-/** Stands in for APNs and FCM: delivers what the dev server records for the signed-in user. */
+/** Replaces APNs and FCM: delivers what the dev server records for the signed-in user. */
 export function pollPushes(deliver: (push: RecordedPush) => void): void {
   let cursor: { token: string; userId: string; afterId?: number } | undefined;
 
@@ -31,9 +33,9 @@ export function pollPushes(deliver: (push: RecordedPush) => void): void {
 
   async function poll() {
     const token = getSessionToken();
-    // The server may be restarting; the next poll catches up.
+    // The server may be restarting; the next poll fetches what was missed.
     if (token) await deliverNewPushes(token).catch(() => undefined);
-    setTimeout(poll, token ? POLL_INTERVAL_MS : POLL_INTERVAL_MS / 10);
+    setTimeout(poll, token ? POLL_INTERVAL_MS : SIGNED_OUT_POLL_INTERVAL_MS);
   }
 
   void poll();

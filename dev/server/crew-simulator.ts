@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { App } from '../../server/src/app.ts';
 import { ApiError } from '../../server/src/lib/errors.ts';
+import { getDistanceMeters } from '../../server/src/lib/geometry.ts';
 import type { Position } from '../../server/src/lib/schemas.ts';
 import { getAlarmDetail } from '../../server/src/modules/alarms/alarm-detail.ts';
 import { recordDeliveries } from '../../server/src/modules/alarms/deliveries.ts';
@@ -8,7 +9,6 @@ import { saveOwnResponse } from '../../server/src/modules/alarms/save-response.t
 import type { AlarmDetail } from '../../server/src/modules/alarms/schemas.ts';
 import type { ResponseChoice } from '../../server/src/modules/alarms/tables.ts';
 import type { Session } from '../../server/src/modules/auth/sessions.ts';
-import { getDistanceMeters } from '../../server/src/lib/geometry.ts';
 
 interface Script {
   choice: ResponseChoice;
@@ -16,7 +16,7 @@ interface Script {
   startKilometers?: number;
 }
 
-/** In the order of the seeded crew, so that a driver and a commander come. The rest stay silent. */
+/** In the order of the seeded crew, so that a driver and a commander come. The rest do not respond. */
 const SCRIPTS: Script[] = [
   { choice: '5', startKilometers: 0.6 },
   { choice: '5', startKilometers: 1.1 },
@@ -29,7 +29,7 @@ const SCRIPTS: Script[] = [
   { choice: 'no' },
 ];
 
-const ANSWER_INTERVAL_MS = 1200;
+const RESPONSE_INTERVAL_MS = 1200;
 const POSITION_INTERVAL_MS = 2000;
 /** Three times as fast as a real drive. */
 const STEP_KILOMETERS = 0.08;
@@ -73,7 +73,7 @@ async function playScript(app: App, alarm: AlarmDetail, session: Session, index:
   const script = SCRIPTS[index];
   if (!script) return;
   const { id: alarmId, brigadeId, brigade } = alarm;
-  await setTimeout(index * ANSWER_INTERVAL_MS);
+  await setTimeout(index * RESPONSE_INTERVAL_MS);
   const receipt = { brigadeId, alarmId, userId: session.userId, status: 'delivered' as const };
   await recordDeliveries(app.database, [receipt]);
   await saveOwnResponse(app, session, alarmId, { choice: script.choice });
@@ -86,7 +86,7 @@ async function playScript(app: App, alarm: AlarmDetail, session: Session, index:
   }
 }
 
-/** Has the seeded crew answer and drive to the station. Each member stops when the alarm closes. */
+/** Sends the seeded crew's responses and positions. Each member stops when the alarm closes. */
 export async function startCrewSimulation(app: App, alarmId: string) {
   const alarm = await getAlarmDetail(app, alarmId);
   const { rows: sessions } = await app.database.$client.query<Session>(

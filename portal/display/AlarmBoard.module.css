@@ -114,7 +114,7 @@
   text-transform: uppercase;
 }
 
-/* The lines give up their spacing when a banner takes some of the height. */
+/* The lines shrink when the disconnection banner takes some of the height. */
 .responders ul {
   display: flex;
   flex: 1;
@@ -146,7 +146,7 @@
   color: var(--success);
 }
 
-.responders [data-doubtful='true'] strong {
+.responders [data-uncertain='true'] strong {
   color: var(--warning);
 }
 

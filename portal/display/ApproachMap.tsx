@@ -22,15 +22,13 @@ function fitPoints(points: Coordinates[]) {
   return { points: points.map(({ lat, lng }) => ({ lat, lng })), maxZoom: MAX_ZOOM };
 }
 
-function Fact({
-  icon,
-  text,
-  isWarning = false,
-}: {
+interface FactProps {
   icon: IconDefinition;
   text: string;
   isWarning?: boolean;
-}) {
+}
+
+function Fact({ icon, text, isWarning = false }: FactProps) {
   return (
     <div className={styles.fact} data-warning={isWarning}>
       <Icon icon={icon} size={16} color={isWarning ? 'warning' : 'route'} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconDefinition } from '@/components/ui';
 
 import styles from './IdleBoard.module.css';
+import { limitLines } from './limitLines';
 import type { DisplayOverview } from './useDisplayFeed';
 
 const MAX_LINE_COUNT = 20;
@@ -27,7 +28,7 @@ function RoleCount({ icon, label, count }: { icon: IconDefinition; label: string
 export function AvailableCrew({ overview }: { overview: DisplayOverview }) {
   const { t } = useTranslation();
   const { availableCrew: crew, memberCount } = overview;
-  const listedCrew = crew.length > MAX_LINE_COUNT ? crew.slice(0, MAX_LINE_COUNT - 1) : crew;
+  const { listedItems, omittedCount } = limitLines(crew, MAX_LINE_COUNT);
   const drivers = crew.filter(({ isQualifiedDriver }) => isQualifiedDriver);
   const commanders = crew.filter(({ isQualifiedCommander }) => isQualifiedCommander);
 
@@ -49,17 +50,15 @@ export function AvailableCrew({ overview }: { overview: DisplayOverview }) {
         </div>
       </div>
       <ul>
-        {listedCrew.map(({ displayName, isQualifiedDriver, isQualifiedCommander }, index) => (
+        {listedItems.map(({ displayName, isQualifiedDriver, isQualifiedCommander }, index) => (
           <li key={index}>
             <span>{abbreviateName(displayName)}</span>
             {isQualifiedDriver && <Icon icon={faTruck} size={14} color="accent" />}
             {isQualifiedCommander && <Icon icon={faStar} size={14} color="accent" />}
           </li>
         ))}
-        {listedCrew.length < crew.length && (
-          <li className={styles.muted}>
-            {t('portal.display.moreCount', { count: crew.length - listedCrew.length })}
-          </li>
+        {omittedCount > 0 && (
+          <li className={styles.muted}>{t('portal.display.moreCount', { count: omittedCount })}</li>
         )}
       </ul>
     </section>

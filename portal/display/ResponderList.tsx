@@ -7,6 +7,7 @@ import type { ApiSchema } from '@/models/api';
 import { describeResponse } from '@/screens/alarm/live/useMemberStatus';
 
 import styles from './AlarmBoard.module.css';
+import { limitLines } from './limitLines';
 import type { DisplayAlarm } from './useDisplayFeed';
 
 const MAX_LINE_COUNT = 8;
@@ -18,7 +19,7 @@ function ResponderLine({ responder }: { responder: ApiSchema<'DisplayResponder'>
   const { headline, note } = describeResponse({ isActive: true, isClosest: false }, responder, t);
 
   return (
-    <li data-arrived={etaSource === 'station'} data-doubtful={note !== undefined}>
+    <li data-arrived={etaSource === 'station'} data-uncertain={note !== undefined}>
       <span className={styles.name}>{displayName}</span>
       {role && (
         <div role="img" aria-label={t(`alarm.role.${role}`)}>
@@ -32,9 +33,7 @@ function ResponderLine({ responder }: { responder: ApiSchema<'DisplayResponder'>
 
 export function ResponderList({ alarm: { responders, summary } }: { alarm: DisplayAlarm }) {
   const { t } = useTranslation();
-  const listedResponders =
-    responders.length > MAX_LINE_COUNT ? responders.slice(0, MAX_LINE_COUNT - 1) : responders;
-  const unlistedCount = responders.length - listedResponders.length;
+  const { listedItems, omittedCount } = limitLines(responders, MAX_LINE_COUNT);
 
   return (
     <section className={styles.responders}>
@@ -48,13 +47,11 @@ export function ResponderList({ alarm: { responders, summary } }: { alarm: Displ
         {responders.length === 0 && (
           <li className={styles.muted}>{t('alarm.live.nobodyComing')}</li>
         )}
-        {listedResponders.map((responder, index) => (
+        {listedItems.map((responder, index) => (
           <ResponderLine key={index} responder={responder} />
         ))}
-        {unlistedCount > 0 && (
-          <li className={styles.muted}>
-            {t('portal.display.moreCount', { count: unlistedCount })}
-          </li>
+        {omittedCount > 0 && (
+          <li className={styles.muted}>{t('portal.display.moreCount', { count: omittedCount })}</li>
         )}
       </ul>
     </section>

@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ApiSchema } from '@/models/api';
 import { openLiveSocket } from '@/services/liveSocket';
@@ -38,20 +38,19 @@ function applyEvent(feed: DisplayFeed, event: FeedEvent, time: number): DisplayF
 }
 
 export function useDisplayFeed(linkKey: string): DisplayFeed {
-  const [feed, dispatch] = useReducer(
-    (current: DisplayFeed, { event, time }: { event: FeedEvent; time: number }) =>
-      applyEvent(current, event, time),
-    INITIAL_FEED,
-  );
+  const [feed, setFeed] = useState(INITIAL_FEED);
 
   useEffect(() => {
-    const report = (event: FeedEvent) => dispatch({ event, time: Date.now() });
+    function handleEvent(event: FeedEvent) {
+      const time = Date.now();
+      setFeed((currentFeed) => applyEvent(currentFeed, event, time));
+    }
     const socket = openLiveSocket<ApiSchema<'DisplayMessage'>>({
       path: '/ws/display',
       token: linkKey,
-      onMessage: report,
-      onDisconnect: () => report({ type: 'disconnected' }),
-      onRefusal: () => report({ type: 'refused' }),
+      onMessage: handleEvent,
+      onDisconnect: () => handleEvent({ type: 'disconnected' }),
+      onRefusal: () => handleEvent({ type: 'refused' }),
     });
     return socket.close;
   }, [linkKey]);

@@ -34,8 +34,12 @@ export function withSimulatedDrive(
       listeners.add(listener);
       if (currentFix) listener(currentFix);
       const stopWatching = location.watchPosition(
-        (position) => currentFix ?? listener(position),
-        () => currentFix ?? onError?.(),
+        (position) => {
+          if (!currentFix) listener(position);
+        },
+        () => {
+          if (!currentFix) onError?.();
+        },
       );
       return () => {
         listeners.delete(listener);

@@ -9,15 +9,15 @@ import { useSaveMutation } from '@/hooks/useSaveMutation';
 
 import { raiseSampleAlarm, replayLastAlarmPush, simulateCrew } from '../devApi';
 
-/** Leaves time to lock the phone before it rings. */
+/** Leaves time to lock the phone before the push arrives. */
 const ALARM_DELAY_MS = 4000;
 
 export function AlarmRows({ closePanel }: { closePanel(): void }) {
   const me = useMe().data;
   const newestAlarm = useActiveAlarms().data?.[0];
   const action = useSaveMutation({ mutationFn: (run: () => Promise<unknown>) => run() });
-  // An alarm does not take over the app of whoever raised it, so another commander does.
-  const raisingEmail = `${me?.email?.startsWith('commander@') ? 'admin' : 'commander'}@zastep.test`;
+  // An alarm does not open for its creator, so another commander creates it.
+  const creatorEmail = `${me?.email?.startsWith('commander@') ? 'admin' : 'commander'}@zastep.test`;
 
   function runAction(run: () => Promise<unknown>, delayMs = 0) {
     closePanel();
@@ -30,7 +30,7 @@ export function AlarmRows({ closePanel }: { closePanel(): void }) {
         icon={faBell}
         title="Raise a sample alarm in 4 s"
         chevron={false}
-        onPress={() => runAction(() => raiseSampleAlarm(raisingEmail), ALARM_DELAY_MS)}
+        onPress={() => runAction(() => raiseSampleAlarm(creatorEmail), ALARM_DELAY_MS)}
       />
       <Row
         icon={faCarSide}

@@ -13,7 +13,7 @@ async function reportFix(): Promise<void> {
   if (position) await reportPosition({ ...position, timestamp: Date.now() });
 }
 
-/** Stands in for the phone's location task with the browser's position and a timer. */
+/** Replaces the phone's location task with the browser's position and a timer. */
 export const fakeBackgroundLocation: BackgroundLocationService = {
   async start() {
     timer ??= setInterval(reportFix, FIX_INTERVAL_MS);

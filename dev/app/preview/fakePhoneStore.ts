@@ -15,7 +15,7 @@ interface FakePhone {
 export const areDevToolsHidden = localStorage.getItem('dev.isPanelHidden') === 'true';
 const deniedRequirements = JSON.parse(localStorage.getItem('dev.deniedRequirements') ?? '[]');
 
-/** The state of the phone that the browser preview stands in for. */
+/** The state of the phone that the browser preview simulates. */
 export const useFakePhone = create<FakePhone>(() => ({
   isLocked: false,
   notifications: [],

@@ -4,6 +4,7 @@ import { requireRow } from '../../../server/src/database/client.ts';
 import { warsawTime } from '../../../server/src/lib/time.ts';
 import { boardAnswers, boardItems } from '../../../server/src/modules/board/tables.ts';
 import { listActiveUserIds } from '../../../server/src/modules/memberships/active-membership.ts';
+import { getItem } from '../../sample-region/random.ts';
 import { getDemoBrigade } from '../demo-brigade.ts';
 
 const ANSWER_CYCLE = ['yes', 'yes', 'yes', 'maybe', 'yes', 'no', 'yes'] as const;
@@ -73,7 +74,7 @@ export async function seedBoard(app: App) {
   const now = app.clock.now();
   await app.database.transaction(async (transaction) => {
     for (const [index, dayOffset] of EVENT_DAY_OFFSETS.entries()) {
-      const { hour, ...notice } = requireRow(NOTICES.slice(index % NOTICES.length), 'Notice');
+      const { hour, ...notice } = getItem(NOTICES, index % NOTICES.length);
       const time = { hours: hour ?? 12, minutes: 0, seconds: 0, milliseconds: 0 };
       const eventAt = new Date(set(addDays(now, dayOffset), time, { in: warsawTime }));
       const createdAt = dayOffset > 0 ? addDays(now, -1 - index) : addDays(eventAt, -12);
@@ -89,12 +90,13 @@ export async function seedBoard(app: App) {
         })
         .returning();
       if (!hour) continue;
+      // Each member skips items with a period of their own, so that response rates differ.
       const answers = memberIds
         .filter((_, memberIndex) => (memberIndex + index) % (3 + (memberIndex % 6)) !== 1)
         .map((userId, memberIndex) => ({
           itemId: requireRow(rows, 'Board item').id,
           userId,
-          answer: ANSWER_CYCLE[(memberIndex + index) % ANSWER_CYCLE.length] ?? 'yes',
+          answer: getItem(ANSWER_CYCLE, (memberIndex + index) % ANSWER_CYCLE.length),
           answeredAt: createdAt,
           firstAnsweredAt: createdAt,
         }));

@@ -1,12 +1,12 @@
+import { addDays } from 'date-fns';
 import type { App } from '../../../server/src/app.ts';
-import { getWarsawDate } from '../../../server/src/lib/time.ts';
+import { getWarsawDate, warsawTime } from '../../../server/src/lib/time.ts';
 import type { Member } from '../../../server/src/modules/crew/members.ts';
 import { medicalChecks, qualifications } from '../../../server/src/modules/crew/tables.ts';
 import { assignMarks, createMark } from '../../../server/src/modules/marks/marks.ts';
 import { DRIVER_TYPES } from '../unit-factories.ts';
 import { storeCertificate } from './unit-media.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MEDICAL_VALIDITY_DAYS = 3 * 365;
 const EXPIRING_TYPES = ['first aid', 'emergency vehicle permit'];
 
@@ -49,7 +49,7 @@ const PROFILES: Record<string, Profile> = {
 async function addRecords(app: App, member: Member, profile: Profile, remainingDays: number) {
   const owner = { userId: member.userId, brigadeId: member.brigadeId };
   const getDate = (dayOffset: number) =>
-    getWarsawDate(new Date(app.clock.now().getTime() + dayOffset * DAY_MS));
+    getWarsawDate(addDays(app.clock.now(), dayOffset, { in: warsawTime }));
 
   const medicalDays = profile.medicalRemainingDays ?? remainingDays;
   await app.database.insert(medicalChecks).values(

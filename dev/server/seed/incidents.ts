@@ -121,13 +121,17 @@ export async function seedIncidents(app: App) {
     await transaction
       .insert(payRates)
       .values({ brigadeId, hourlyRateGrosze: 2800, trainingHourlyRateGrosze: 1200 });
-    for (let age = 2; age < HISTORY_DAYS; age += Math.ceil(random.getNumber(0, 3) ** 2.2)) {
+    for (
+      let ageDays = 2;
+      ageDays < HISTORY_DAYS;
+      ageDays += Math.ceil(random.getNumber(0, 3) ** 2.2)
+    ) {
       const time = {
         hours: random.pickItem(ALARM_HOURS),
         minutes: Math.floor(random.getNumber(0, 60)),
       };
-      const createdAt = new Date(set(addDays(app.clock.now(), -age), time, { in: warsawTime }));
-      await insertIncident(transaction, context, createdAt, age > 2);
+      const createdAt = new Date(set(addDays(app.clock.now(), -ageDays), time, { in: warsawTime }));
+      await insertIncident(transaction, context, createdAt, ageDays > 2);
     }
   });
 }

@@ -8,6 +8,7 @@ import { drawScene } from './pictures/scenery.ts';
 import { drawStation } from './pictures/station.ts';
 import { drawFireEngine, drawRescueVan } from './pictures/vehicles.ts';
 
+// The server's copy of sharp, so that the process loads libvips once.
 const requireServerPackage = createRequire(new URL('../../../server/', import.meta.url));
 const sharp: (svg: Buffer) => { toBuffer(): Promise<Buffer> } = requireServerPackage('sharp');
 
