@@ -58,16 +58,20 @@
   z-index: 1;
 }
 
+.table tbody th:has(+ .compact) {
+  width: 240px;
+}
+
 .table tbody tr {
   cursor: pointer;
 }
 
-.table tbody tr:is(:hover, [aria-current='true']) > * {
+.table tbody tr:hover > * {
   background: var(--accentTint);
 }
 
-.table tbody tr[aria-current='true'] > th {
-  box-shadow: inset 3px 0 var(--accent);
+.table tbody tr[aria-current='true'] > * {
+  background: var(--accentBackground);
 }
 
 .table button {

@@ -1,12 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
 import { Avatar } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
+import { getRingFlag } from '@/screens/unit/crew/memberFlags';
+import { useMemberSubtitle } from '@/screens/unit/crew/useMemberSubtitle';
 import type { CrewMember } from '@/services/crewService';
 
-export function MemberName({ member: { displayName, avatarUrl } }: { member: CrewMember }) {
+import styles from './MemberName.module.css';
+
+export function MemberName({ member }: { member: CrewMember }) {
+  const { t } = useTranslation();
+  const { displayName, avatarUrl } = member;
+  const subtitle = useMemberSubtitle(member);
+  const ringFlag = getRingFlag(member);
+
   return (
     <>
       <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={32} />
-      {displayName}
+      <span className={styles.text}>
+        {displayName}
+        <small>
+          {subtitle}
+          {subtitle && ringFlag && ' · '}
+          {ringFlag && <span data-tone={ringFlag.tone}>{t(ringFlag.key)}</span>}
+        </small>
+      </span>
     </>
   );
 }

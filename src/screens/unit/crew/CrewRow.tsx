@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/navigation/types';
 import type { CrewMember } from '@/services/crewService';
 
 import { listMemberFlags } from './memberFlags';
-import { useUnavailabilityText } from './useUnavailabilityText';
+import { useMemberSubtitle } from './useMemberSubtitle';
 
 export function CrewRow({ member }: { member: CrewMember }) {
   const { t } = useTranslation();
@@ -18,10 +18,7 @@ export function CrewRow({ member }: { member: CrewMember }) {
   const isDetailRoute = useIsDetailRoute();
   const { membershipId, displayName, avatarUrl, marks } = member;
   const flags = listMemberFlags(member);
-  const roleNames = member.roles
-    .filter((role) => role !== 'member')
-    .map((role) => t(`auth.roles.${role}`));
-  const subtitle = [...roleNames, useUnavailabilityText(member)].filter(Boolean).join(' · ');
+  const subtitle = useMemberSubtitle(member);
   const labelParts = [
     displayName,
     subtitle,
