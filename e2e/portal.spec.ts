@@ -10,6 +10,10 @@ const MAX_FIRST_LOAD_BYTES = 900_000;
 const MAX_TAB_PRESS_COUNT = 40;
 const SECTION_NAMES = ['Incidents', 'Board', 'Menu', 'Unit'];
 
+function getLoadedTiles(page: Page, zoom: number) {
+  return page.locator(`.leaflet-tile-loaded[src*="/base-light/${zoom}/"]`);
+}
+
 async function expectNoSeriousViolation(page: Page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /Loading/ })).toHaveCount(0);
@@ -57,8 +61,87 @@ test('a visitor finds a brigade, and its URL survives reload and Back', async ({
   await expectNoSeriousViolation(page);
 
   await page.goBack();
-  await expect(page).toHaveURL('/app/map');
+  await expect(page).toHaveURL(/\/app\/map(#|$)/);
   await expect(heading).toBeHidden();
+});
+
+test("the map's position survives reload", async ({ openPortal }) => {
+  const page = await openPortal({ path: '/app/map#map=14/51.10000/19.66000' });
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await expect(page).toHaveURL(/#map=15\/51\.(09|10)\d+\/19\.6[56]/);
+
+  await page.reload();
+
+  await expect(getLoadedTiles(page, 15).first()).toBeVisible();
+});
+
+test('a link pasted into an open tab moves the map', async ({ openPortal }) => {
+  const page = await openPortal({ path: '/app/map#map=14/51.10000/19.66000' });
+  await getLoadedTiles(page, 14).first().waitFor();
+
+  await page.goto('/app/map#map=16/51.08059/19.69307');
+
+  await expect(getLoadedTiles(page, 16).first()).toBeVisible();
+});
+
+test("a reload at the device's position does not send it", async ({ openPortal }) => {
+  const page = await openPortal({ geolocation: { latitude: 51.10333, longitude: 19.65906 } });
+  const sentTexts: string[] = [];
+  page.on('request', (request) =>
+    sentTexts.push(request.url().replace(/#.*/, ''), request.headers().referer ?? ''),
+  );
+  await page.getByRole('button', { name: 'My location' }).click();
+  await expect(page).toHaveURL(/#map=16\/51\.103/);
+
+  await page.reload();
+  await getLoadedTiles(page, 16).first().waitFor();
+
+  expect(sentTexts.filter((text) => text.includes('51.103'))).toEqual([]);
+});
+
+test('a tile that failed is requested again', async ({ openPortal }) => {
+  const failedUrls = new Set<string>();
+  const page = await openPortal({
+    path: '/app/map#map=14/51.10000/19.66000',
+    prepare: (page) =>
+      page.route('**/tiles/base-light/**', (route) => {
+        const url = route.request().url();
+        if (failedUrls.has(url)) return route.continue();
+        failedUrls.add(url);
+        return route.fulfill({ status: 503 });
+      }),
+  });
+
+  await expect(getLoadedTiles(page, 14).first()).toBeVisible();
+});
+
+test("the crew's filter survives reload", async ({ openPortal }) => {
+  const page = await openPortal({ user: await signInAs('commander'), path: '/app/unit/crew' });
+  await page.getByRole('radio', { name: 'Drivers' }).click();
+  await expect(page).toHaveURL('/app/unit/crew?filter=drivers');
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'Drivers' })).toBeChecked();
+});
+
+test("the incidents' filter follows the URL's valid params", async ({ openPortal }) => {
+  const path = '/app/incidents?class=P&report=missing&from=2026-13-45';
+  const page = await openPortal({ user: await signInAs('commander'), path });
+
+  await page.getByRole('checkbox', { name: 'Fire' }).click();
+
+  await expect(page).toHaveURL('/app/incidents?report=missing');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+});
+
+test('a list marks the row that is open beside it', async ({ openPortal }) => {
+  const { commander } = await createBrigade();
+  const page = await openPortal({ user: commander, path: '/app/unit/vehicles' });
+
+  await page.getByRole('button', { name: /^Marks/ }).click();
+
+  await expect(page.locator('[aria-current=true]')).toHaveAccessibleName(/^Marks/);
 });
 
 test('the first load, fonts included, is at most 900 KB', async ({ openPortal }) => {

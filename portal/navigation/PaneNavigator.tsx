@@ -6,7 +6,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { DetailRouteContext } from '@/navigation/detailRoute';
 
 import { Pane } from '../shell/Pane';
-import { getListWidth, PaneWidthContext } from './paneLayout';
+import { getListWidth, PaneContext } from './paneLayout';
 import { createPaneRouter } from './paneRouter';
 
 interface PaneNavigatorProps {
@@ -14,7 +14,7 @@ interface PaneNavigatorProps {
   children: ReactNode;
   /** Desktop versions of some of them, by route name. */
   views?: Record<string, ComponentType>;
-  /** Stands beside the first screen while nothing is opened from it. */
+  /** Shown beside the first screen while it is the only one in the stack. */
   overview?: ReactElement;
 }
 
@@ -46,9 +46,9 @@ export function PaneNavigator({ children, views = {}, overview }: PaneNavigatorP
           stack.map((descriptor) => {
             const isList = descriptor === list && listWidth > 0;
             return (
-              <PaneWidthContext
+              <PaneContext
                 key={descriptor.route.key}
-                value={isList ? listWidth : totalWidth - listWidth}
+                value={{ isList, width: isList ? listWidth : totalWidth - listWidth }}
               >
                 <Pane
                   width={isList ? listWidth : undefined}
@@ -58,7 +58,7 @@ export function PaneNavigator({ children, views = {}, overview }: PaneNavigatorP
                     {descriptor.render()}
                   </DetailRouteContext>
                 </Pane>
-              </PaneWidthContext>
+              </PaneContext>
             );
           })}
         {showsOverview && list && listWidth > 0 && (

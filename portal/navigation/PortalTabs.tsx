@@ -6,12 +6,13 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { MembershipGate } from '@/components/MembershipGate';
 import { boardScreens } from '@/navigation/BoardStack';
 import { incidentsScreens } from '@/navigation/IncidentsStack';
-import { MapStack } from '@/navigation/MapStack';
 import { useMenuScreens } from '@/navigation/MenuStack';
+import { Stack, stackDefaults } from '@/navigation/stack';
 import { TabBar } from '@/navigation/TabBar';
 import type { TabParamList } from '@/navigation/types';
 import { unitScreens } from '@/navigation/UnitStack';
 import { ActiveAlarmBar } from '@/screens/alarm/ActiveAlarmBar';
+import { BoardScreen } from '@/screens/board/BoardScreen';
 import { UnitScreen } from '@/screens/unit/UnitScreen';
 
 import { Pane } from '../shell/Pane';
@@ -20,16 +21,10 @@ import { BoardOverview } from '../views/BoardOverview';
 import { CrewView } from '../views/CrewView';
 import { IncidentsView } from '../views/IncidentsView';
 import { MenuOverview } from '../views/MenuOverview';
+import { PublicMapView } from '../views/PublicMapView';
 import { UnitOverview } from '../views/UnitOverview';
+import { useIsListPane } from './paneLayout';
 import { PaneNavigator } from './PaneNavigator';
-
-export const TAB_ROOT_NAMES: Record<keyof TabParamList, string> = {
-  MapTab: 'Map',
-  UnitTab: 'Unit',
-  IncidentsTab: 'Incidents',
-  BoardTab: 'Board',
-  MenuTab: 'Menu',
-};
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -40,6 +35,14 @@ function TabPane({ routeKey, children }: PropsWithChildren<{ routeKey: string }>
     <Pane isHidden={!isActive}>
       <ErrorBoundary>{children}</ErrorBoundary>
     </Pane>
+  );
+}
+
+function MapPane() {
+  return (
+    <Stack.Navigator {...stackDefaults}>
+      <Stack.Screen name="Map" component={PublicMapView} />
+    </Stack.Navigator>
   );
 }
 
@@ -65,10 +68,17 @@ function IncidentsPanes() {
   );
 }
 
+/** Beside the notices, the overview is the calendar. */
+function BoardView() {
+  return <BoardScreen showsViewSwitch={!useIsListPane()} />;
+}
+
 function BoardPanes() {
   return (
     <MembershipGate>
-      <PaneNavigator overview={<BoardOverview />}>{boardScreens}</PaneNavigator>
+      <PaneNavigator views={{ Board: BoardView }} overview={<BoardOverview />}>
+        {boardScreens}
+      </PaneNavigator>
     </MembershipGate>
   );
 }
@@ -95,7 +105,7 @@ export function PortalTabs() {
         )
       }
     >
-      <Tab.Screen name="MapTab" component={MapStack} />
+      <Tab.Screen name="MapTab" component={MapPane} />
       <Tab.Screen name="UnitTab" component={UnitPanes} />
       <Tab.Screen name="IncidentsTab" component={IncidentsPanes} />
       <Tab.Screen name="BoardTab" component={BoardPanes} />

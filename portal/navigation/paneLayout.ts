@@ -9,7 +9,7 @@ const TABLE_WIDTHS: Record<string, number> = { Crew: 880, Incidents: 700 };
 
 /**
  * Returns the width of the pane beside the top one, or 0 when only the top one fits. A table
- * takes the room that its detail leaves, and keeps the whole width rather than become a list.
+ * takes the width that its detail leaves, and keeps the whole width rather than become a list.
  */
 export function getListWidth(totalWidth: number, listName: string, detailName = ''): number {
   if (totalWidth < LIST_WIDTH + (TABLE_WIDTHS[detailName] ?? MIN_DETAIL_WIDTH)) return 0;
@@ -19,8 +19,13 @@ export function getListWidth(totalWidth: number, listName: string, detailName = 
     : LIST_WIDTH;
 }
 
-export const PaneWidthContext = createContext(0);
+export const PaneContext = createContext({ width: 0, isList: false });
+
+/** Whether a detail or an overview is shown beside the calling screen. */
+export function useIsListPane(): boolean {
+  return use(PaneContext).isList;
+}
 
 export function useFitsTable(routeName: string): boolean {
-  return use(PaneWidthContext) >= (TABLE_WIDTHS[routeName] ?? Infinity);
+  return use(PaneContext).width >= (TABLE_WIDTHS[routeName] ?? Infinity);
 }

@@ -11,6 +11,11 @@ interface PaneProps extends PropsWithChildren {
   isPanel?: boolean;
 }
 
+function getClassName({ width, isPanel }: PaneProps) {
+  if (width) return styles.listPane;
+  return isPanel ? styles.panel : styles.pane;
+}
+
 export function Pane({ width, isHidden = false, isPanel, children }: PaneProps) {
   const paneRef = useRef<HTMLDivElement>(null);
 
@@ -23,13 +28,12 @@ export function Pane({ width, isHidden = false, isPanel, children }: PaneProps) 
     }
   }, [isHidden]);
 
-  const fixedClassName = width ? styles.listPane : undefined;
   return (
     <div
       ref={paneRef}
       tabIndex={-1}
       hidden={isHidden}
-      className={fixedClassName ?? (isPanel ? styles.panel : styles.pane)}
+      className={getClassName({ width, isPanel })}
       style={{ width }}
     >
       {children}

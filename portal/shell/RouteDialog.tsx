@@ -9,7 +9,7 @@ interface RouteDialogProps extends PropsWithChildren {
   onEscape(): void;
 }
 
-/** A screen over the workspace. It is no `<dialog>`, whose top layer would cover the toasts. */
+/** A screen over the workspace. Not a `<dialog>`, whose top layer would cover the toasts. */
 export function RouteDialog({ label, isCompact, isHidden, onEscape, children }: RouteDialogProps) {
   const dialogRef = useRef<HTMLDivElement>(null);
   const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) => key === 'Escape' && onEscape());

@@ -9,11 +9,19 @@ import { useMe } from '@/hooks/useMe';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { TABS } from '@/navigation/tabs';
+import type { TabParamList } from '@/navigation/types';
 
 import logoUrl from '../../assets/favicon.png?url';
-import { TAB_ROOT_NAMES } from '../navigation/PortalTabs';
 import styles from './Sidebar.module.css';
 import { SidebarLink } from './SidebarLink';
+
+const TAB_ROOT_NAMES: Record<keyof TabParamList, string> = {
+  MapTab: 'Map',
+  UnitTab: 'Unit',
+  IncidentsTab: 'Incidents',
+  BoardTab: 'Board',
+  MenuTab: 'Menu',
+};
 
 function UnreadBadge() {
   const { t } = useTranslation();

@@ -10,7 +10,9 @@ export function BrigadePanel({ route, navigation }: ScreenProps<'BrigadeCard'>) 
   // Only a route that was opened from its URL has a path.
   const [linkedBrigadeId] = useState(route.path && brigadeId);
   const { data: brigade } = useBrigadeCard(brigadeId);
-  const { lat, lng } = brigade?.id === linkedBrigadeId ? { ...brigade } : {};
+  const linkedBrigade = brigadeId === linkedBrigadeId ? brigade : undefined;
+  const lat = linkedBrigade?.lat;
+  const lng = linkedBrigade?.lng;
 
   // Moves the map beside the panel to the station of a share link.
   useEffect(() => {

@@ -21,7 +21,7 @@ const ROSTER_WIDTH = 480;
 const MAX_ZOOM = 17;
 const MAP_PADDING = { top: 64, right: 64, bottom: 0, left: 64 };
 
-/** Follows everyone until the user moves it. */
+/** Fits all markers until the user moves the camera. */
 function LargeResponderMap({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
   const { markers, waterSources, target } = useResponderMarkers(alarm);
@@ -29,7 +29,7 @@ function LargeResponderMap({ alarm }: { alarm: Alarm }) {
   const [resetCount, setResetCount] = useState(0);
   const fittedTarget = { ...target, maxZoom: MAX_ZOOM };
 
-  function followEveryone() {
+  function resumeFitting() {
     setFrozenTarget(null);
     setResetCount(resetCount + 1);
   }
@@ -48,7 +48,7 @@ function LargeResponderMap({ alarm }: { alarm: Alarm }) {
           <FloatingButton
             icon={faExpand}
             label={t('portal.showEveryone')}
-            onPress={followEveryone}
+            onPress={resumeFitting}
           />
         </View>
       )}

@@ -11,7 +11,7 @@ import { BoardItemList } from './BoardItemList';
 
 const VIEWS = ['notices', 'calendar'] as const;
 
-export function BoardScreen() {
+export function BoardScreen({ showsViewSwitch = true }: { showsViewSwitch?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isCommander } = useActiveMembership();
@@ -26,13 +26,15 @@ export function BoardScreen() {
 
   return (
     <Screen scroll={false} header={<PageTitle title={t('board.title')} actions={addButton} />}>
-      <SegmentedControl
-        label={t('board.view')}
-        options={VIEWS.map((value) => ({ value, label: t(`board.views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-      {view === 'notices' ? <BoardItemList /> : <BoardCalendar />}
+      {showsViewSwitch && (
+        <SegmentedControl
+          label={t('board.view')}
+          options={VIEWS.map((value) => ({ value, label: t(`board.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+      {showsViewSwitch && view === 'calendar' ? <BoardCalendar /> : <BoardItemList />}
     </Screen>
   );
 }
