@@ -37,6 +37,10 @@ export default defineConfig({
     createVariant('pl-dark', 'pl-PL', { colorScheme: 'dark' }),
     createVariant('en-light', 'en-GB', { colorScheme: 'light' }),
     createVariant('en-dark', 'en-GB', { colorScheme: 'dark' }),
-    createVariant('pl-narrow', 'pl-PL', { viewport: { width: 320, height: 640 } }),
+    {
+      ...createVariant('pl-narrow', 'pl-PL', { viewport: { width: 320, height: 640 } }),
+      // These files set their own viewports.
+      testIgnore: ['portal*.shots.ts'],
+    },
   ],
 });

@@ -1,114 +1,100 @@
-import type { WebSocketRoute } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { callApi, createBrigade, getDemoBrigade, signInAs, type TestUser } from '../support/api';
-import { createDisplayLink, test, TV_VIEWPORT } from '../support/portal';
-import { captureScreen, translate } from '../support/screenshots';
-import { LONG_INCIDENT } from './longNames';
-import { getSampleBrigade } from './sampleAlarms';
+import { createBrigade, getDemoBrigade, signInAs } from '../support/api';
+import { expect, test } from '../support/portal';
+import {
+  captureAfterPress,
+  captureScreen,
+  forceError,
+  forceLoading,
+  forceOffline,
+  translate,
+} from '../support/screenshots';
+import { LONG_BRIGADE_NAME } from './longNames';
 
-const PATHS = [
-  'map',
-  'unit',
-  'unit/crew',
-  'unit/vehicles',
-  'incidents',
-  'incidents/statistics',
-  'board',
-  'menu',
+/** The tab bar, the rail of icons, the sidebar, and a table beside its detail. */
+const LAYOUTS = [
+  { width: 360, height: 740, paths: ['map', 'unit', 'incidents', 'board'] },
+  { width: 1024, height: 768, paths: ['map', 'unit', 'unit/crew'] },
+  { width: 1280, height: 800, paths: ['map', 'unit', 'unit/crew', 'incidents', 'board', 'menu'] },
+  { width: 2560, height: 1440, paths: ['map', 'unit/crew', 'incidents/statistics'] },
 ];
-const VIEWPORTS = [
-  { width: 360, height: 740 },
-  { width: 1280, height: 800 },
-  { width: 2560, height: 1440 },
-];
+const DETAIL_PATHS = ['unit/vehicles', 'unit/details/edit', 'board/edit', 'menu/account'];
+const EXPIRY_MATRIX_GLOB = '/brigades/*/expiry-matrix';
 
-function createAlarm(commander: TestUser, brigadeId: string, values: object) {
-  return callApi<{ id: string }>(commander, 'POST', `/brigades/${brigadeId}/alarms`, values);
+async function capturePath(page: Page, path: string, suffix: string | number) {
+  await page.goto(`/app/${path}`);
+  await page.getByRole('heading').or(page.getByRole('searchbox')).first().waitFor();
+  await expect(page.getByRole('progressbar', { name: translate('ui.loading') })).toHaveCount(0);
+  await captureScreen(page, `${path.replaceAll('/', '-')}-${suffix}`);
 }
 
-test.skip(({ viewport }) => viewport?.width === 320, 'These tests set their own widths.');
-
-for (const viewport of VIEWPORTS) {
-  test(`portal, ${viewport.width} wide`, async ({ openPortal }) => {
+for (const { paths, ...viewport } of LAYOUTS) {
+  test(`${viewport.width} wide`, async ({ openPortal }) => {
     const page = await openPortal({ user: await signInAs('admin'), viewport });
-    for (const path of PATHS) {
-      await page.goto(`/app/${path}`);
-      await captureScreen(page, `${path.replace('/', '-')}-${viewport.width}`);
-    }
+    for (const path of paths) await capturePath(page, path, viewport.width);
   });
 }
 
-test('sign-in', async ({ openPortal }) => {
+test('details beside their lists', async ({ openPortal }) => {
+  const page = await openPortal({ user: await signInAs('admin'), path: '/app/unit/crew' });
+  await captureAfterPress(page, 'Jan Zieliński', 'member');
+  await captureAfterPress(page, translate('unit.qualifications.add'), 'qualification-form');
+
+  await page.goto('/app/incidents');
+  await page.getByRole('table').getByRole('button').nth(1).click();
+  await captureScreen(page, 'incident');
+
+  await page.goto('/app/board');
+  await page.getByRole('button', { name: 'Zebranie sprawozdawcze' }).first().click();
+  await captureScreen(page, 'board-item');
+
+  for (const path of DETAIL_PATHS) await capturePath(page, path, 'pane');
+  await page.goto(`/app/brigades/${(await getDemoBrigade()).id}`);
+  await page.getByRole('heading').first().waitFor();
+  await captureScreen(page, 'brigade-panel');
+});
+
+test('dialogs', async ({ openPortal }) => {
+  const page = await openPortal({ user: await signInAs('admin'), path: '/app/incidents' });
+  await captureAfterPress(page, translate('incidents.filter.title'), 'filter-dialog');
+  await page.keyboard.press('Escape');
+  await captureAfterPress(page, translate('ui.more'), 'menu-dialog');
+  await page.keyboard.press('Escape');
+  await page.getByRole('link', { name: translate('alarm.form.newTitle') }).click();
+  await captureScreen(page, 'new-alarm-dialog');
+});
+
+test('a visitor', async ({ openPortal }) => {
   const page = await openPortal({ path: '/app/unit' });
   await captureScreen(page, 'signed-out');
-  await page.goto('/app/sign-in');
+  await page.getByRole('link', { name: translate('common.gate.signIn') }).click();
   await captureScreen(page, 'sign-in');
 });
 
-test('an alarm at the desk and on the display', async ({ openPortal }) => {
-  const commander = await signInAs('commander');
-  const { id: brigadeId, incidentPlace } = await getSampleBrigade();
-  const { url } = await createDisplayLink(commander, brigadeId);
-  const display = await openPortal({ path: url, viewport: TV_VIEWPORT });
-  await display.getByText(translate('portal.display.noAlarm')).waitFor();
-  await captureScreen(display, 'display-idle');
-
-  const { label: address, lat, lng } = incidentPlace;
-  const { id } = await createAlarm(commander, brigadeId, {
-    type: 'Pożar budynku',
-    address,
-    lat,
-    lng,
+test('states of the expiry tables', async ({ openPortal }) => {
+  const { commander } = await createBrigade({ name: LONG_BRIGADE_NAME });
+  const page = await openPortal({
+    user: commander,
+    path: '/app/unit',
+    prepare: (page) => forceLoading(page, EXPIRY_MATRIX_GLOB),
   });
-  await callApi(commander, 'PUT', `/alarms/${id}/response`, { choice: '5' });
-  await callApi(null, 'POST', `/dev/alarms/${id}/simulate-crew`);
-  await display.getByRole('listitem').nth(4).waitFor();
-  await captureScreen(display, 'display-alarm');
-  const desk = await openPortal({ user: commander, path: `/app/alarms/${id}/live` });
-  await desk.getByText(address).first().waitFor();
-  await captureScreen(desk, 'live-alarm');
-  await callApi(commander, 'POST', `/alarms/${id}/close`);
-  // The history's screenshots expect one missing report in the demo brigade.
-  const form = await callApi<{ values: object }>(commander, 'GET', `/alarms/${id}/report-form`);
-  await callApi(commander, 'PUT', `/alarms/${id}/report`, form.values);
-});
+  await page.getByText(translate('portal.expiries.title')).waitFor();
+  await captureScreen(page, 'expiries-loading');
 
-test('a display with several alarms, disconnected and revoked', async ({ openPortal }) => {
-  const { lat, lng } = await getDemoBrigade();
-  const { brigade, commander } = await createBrigade({ lat: lat + 0.01, lng });
-  const link = await createDisplayLink(commander, brigade.id);
-  let isReachable = true;
-  let socket: WebSocketRoute | undefined;
-  const display = await openPortal({
-    path: link.url,
-    viewport: TV_VIEWPORT,
-    prepare: (page) =>
-      page.routeWebSocket('**/ws/display', (route) => {
-        socket = route;
-        return isReachable ? route.connectToServer() : route.close();
-      }),
-  });
-  const captureDisconnected = async (screenshotName: string) => {
-    const banner = display.getByText(translate('portal.display.disconnectedHint'));
-    isReachable = false;
-    await socket?.close();
-    await banner.waitFor();
-    await captureScreen(display, screenshotName);
-    isReachable = true;
-    await banner.waitFor({ state: 'hidden' });
-  };
-  await display.getByText(translate('portal.display.noAlarm')).waitFor();
-  await captureDisconnected('display-idle-disconnected');
+  await forceOffline(page);
+  await page.getByText(translate('ui.offline.message')).waitFor();
+  await captureScreen(page, 'expiries-offline');
 
-  await createAlarm(commander, brigade.id, { type: 'Pożar traw' });
-  await display.getByRole('heading', { name: 'Pożar traw' }).waitFor();
-  await captureScreen(display, 'display-alarm-without-address');
-  await createAlarm(commander, brigade.id, { ...LONG_INCIDENT, lat, lng });
-  await display.getByRole('heading', { name: LONG_INCIDENT.type }).waitFor();
-  await captureScreen(display, 'display-several-alarms');
-  await captureDisconnected('display-alarm-disconnected');
+  await page.context().setOffline(false);
+  await forceError(page, EXPIRY_MATRIX_GLOB);
+  await page.reload();
+  const retryButton = page.getByRole('button', { name: translate('ui.retry') });
+  await retryButton.waitFor();
+  await captureScreen(page, 'expiries-error');
 
-  await callApi(commander, 'DELETE', `/brigades/${brigade.id}/display-links/${link.id}`);
-  await display.getByText(translate('portal.display.refusedTitle')).waitFor();
-  await captureScreen(display, 'display-revoked');
+  await page.unrouteAll();
+  await captureAfterPress(page, translate('ui.retry'), 'expiries-empty');
+  await captureAfterPress(page, translate('portal.expiries.showAll'), 'crew-without-records');
+  await capturePath(page, 'incidents', 'empty');
 });
