@@ -29,7 +29,13 @@ test('history', async ({ openApp }) => {
 
 test('incident', async ({ openApp }) => {
   const page = await openApp({ path, user: await signInAs('commander') });
-  await page.getByRole('button', { name: /·/ }).nth(1).click();
+  // The newest rows may be alarms that other screenshots raised.
+  await page
+    .getByRole('button', { name: /·/ })
+    .filter({ hasNotText: translate('incidents.reportMissing') })
+    .filter({ hasNotText: translate('incidents.test') })
+    .nth(1)
+    .click();
   await captureScreen(page, 'incident');
   await page.getByText(translate('incidents.details.responses')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'incident-timeline');

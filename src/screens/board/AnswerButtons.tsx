@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Stack } from '@/components/ui';
 import { useAnswerBoardItem } from '@/hooks/useBoard';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ApiSchema } from '@/models/api';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
@@ -10,6 +11,7 @@ import { ANSWERS } from './boardAnswers';
 
 export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { haptics } = useDeviceServices();
   const { mutate, isPending, variables } = useAnswerBoardItem();
   const isSavingThisItem = isPending && variables.itemId === item.id;
@@ -29,6 +31,7 @@ export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
           <Button
             key={answer}
             fill
+            disabled={!isOnline}
             label={t(`${labelKey}.${answer}`)}
             selected={answer === selectedAnswer}
             variant={answer === selectedAnswer ? 'primary' : 'tonal'}

@@ -20,6 +20,15 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
   const { control } = form;
   const saveMutation = useSaveBoardItem(item?.id);
 
+  function validateDeadline(values: FormValues) {
+    if (!values.deadline) return !values.mandatory || t('board.form.deadlineRequired');
+    if (!values.eventAt) return true;
+    return (
+      Date.parse(values.deadline) <= Date.parse(values.eventAt) ||
+      t('board.form.deadlineAfterEvent')
+    );
+  }
+
   return (
     <FormScreen
       title={t(item ? 'board.form.editTitle' : 'board.form.newTitle')}
@@ -59,10 +68,7 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
         name="deadline"
         label={t('board.deadline')}
         hint={t('board.form.deadlineHint')}
-        rules={{
-          validate: (value, values) =>
-            Boolean(value) || !values.mandatory || t('board.form.deadlineRequired'),
-        }}
+        rules={{ validate: (_deadline, values) => validateDeadline(values) }}
         clearable
       />
     </FormScreen>

@@ -2,7 +2,7 @@ import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardLi
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/PagedList';
-import { EmptyState, QueryView, useRefreshControl } from '@/components/ui';
+import { EmptyState, OfflineEditNotice, QueryView, useRefreshControl } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItems } from '@/hooks/useBoard';
 import { useAppNavigation } from '@/navigation/types';
@@ -31,12 +31,15 @@ export function BoardItemList() {
   return (
     <QueryView query={query}>
       {() => (
-        <PagedList
-          query={query}
-          refreshControl={refreshControl}
-          renderItem={({ item }) => <BoardItemCard item={item} />}
-          ListEmptyComponent={emptyState}
-        />
+        <>
+          <OfflineEditNotice />
+          <PagedList
+            query={query}
+            refreshControl={refreshControl}
+            renderItem={({ item }) => <BoardItemCard item={item} />}
+            ListEmptyComponent={emptyState}
+          />
+        </>
       )}
     </QueryView>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BackHeader, QueryView, Screen, Stack } from '@/components/ui';
+import { AppText, BackHeader, OfflineEditNotice, QueryView, Screen, Stack } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItem } from '@/hooks/useBoard';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -46,6 +46,7 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
             {expectsAnswer(item) && (
               <>
                 <BoardItemDates item={item} />
+                <OfflineEditNotice />
                 <AnswerButtons item={item} />
                 <AnswerGroups members={item.members} isEvent={item.eventAt !== null} />
               </>

@@ -1,7 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { BRIGADE_ID, createMe } from '../../../test/accountFixtures';
 import { failWith } from '../../../test/fakeApi';
+import { pressButton, typeText } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { BoardItemFormScreen } from './BoardItemFormScreen';
 import { BoardItemScreen } from './BoardItemScreen';
@@ -36,6 +38,8 @@ async function renderFormWithTitle(routes = {}) {
   await userEvent.paste(await screen.findByLabelText('Title'), 'Drill');
 }
 
+afterEach(() => act(() => onlineManager.setOnline(true)));
+
 test('says when nothing is posted', async () => {
   await renderBoard([]);
   expect(await screen.findByText('Nothing posted')).toBeOnTheScreen();
@@ -48,6 +52,14 @@ test('leaves an answer unselected when its save fails', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Yes' }));
   await screen.findByRole('button', { name: 'Dismiss' });
   expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
+});
+
+test('disables answering offline', async () => {
+  await renderBoard([ITEM]);
+  await screen.findByText('Annual meeting');
+  await act(() => onlineManager.setOnline(false));
+  expect(screen.getByText('Offline – changes need a connection')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Yes' })).toBeDisabled();
 });
 
 test('asks for no answer to an item without an event or a deadline', async () => {
@@ -67,6 +79,14 @@ test('asks for the deadline of a mandatory item', async () => {
   await userEvent.press(screen.getByRole('switch', { name: /Mandatory/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Post' }));
   expect(await screen.findByText('A mandatory notice needs a deadline.')).toBeOnTheScreen();
+});
+
+test('rejects a deadline after the event', async () => {
+  await renderFormWithTitle();
+  await typeText('Event time', '2099-01-15T16:00Z');
+  await typeText('Answer deadline', '2099-01-20T16:00Z');
+  await pressButton('Post');
+  expect(await screen.findByText('The deadline cannot be after the event.')).toBeOnTheScreen();
 });
 
 test('keeps the form after a failed save', async () => {

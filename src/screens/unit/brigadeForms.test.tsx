@@ -102,6 +102,24 @@ test('the mark form shows a taken label beside the field and in a toast', async 
   await waitFor(() => expect(screen.getAllByText(/label already exists/)).toHaveLength(2));
 });
 
+test('the mark form saves each comma-separated qualification as a requirement', async () => {
+  const saveRoute = `POST ${BRIGADE_PATH}/marks`;
+  const { api } = await renderUnitScreen(MarkFormScreen, 'commander', {
+    routes: {
+      [`GET ${BRIGADE_PATH}/marks`]: { items: [] },
+      [`GET ${BRIGADE_PATH}/qualification-types`]: { items: [] },
+      [saveRoute]: {},
+    },
+  });
+  await typeText('Label', 'PS');
+  await typeText('Other required qualifications (optional)', 'Pilarz, Sternik, ');
+  await pressButton('Save');
+  await screen.findByText('Previous screen');
+  expect(api.getRequests(saveRoute)[0]?.body).toMatchObject({
+    requiredQualTypes: ['Pilarz', 'Sternik'],
+  });
+});
+
 describe('the details forms', () => {
   const SAVE_ROUTE = `PATCH ${BRIGADE_PATH}`;
   const routes = {
@@ -126,6 +144,14 @@ describe('the details forms', () => {
     await pressButton('Save');
     await screen.findByText('Previous screen');
     expect(api.getRequests(SAVE_ROUTE)[0]?.body).toEqual({ foundedYear: 1926, email: null });
+  });
+
+  test('accept a phone number copied from contacts', async () => {
+    const { api } = await renderUnitScreen(BrigadeDetailsFormScreen, 'admin', { routes });
+    await typeText('Phone', '\u202a+48\u00a0600\u00a0100\u00a0200\u202c');
+    await pressButton('Save');
+    await screen.findByText('Previous screen');
+    expect(api.getRequests(SAVE_ROUTE)[0]?.body).toEqual({ phone: '+48 600 100 200' });
   });
 
   test('move the station to the tapped position', async () => {

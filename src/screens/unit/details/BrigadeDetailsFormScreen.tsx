@@ -13,13 +13,17 @@ import { updateBrigade } from '@/services/brigadeDetailsService';
 import { IntegerField } from '../form/IntegerField';
 import { UnitFormScreen } from '../form/UnitFormScreen';
 import {
+  normalizePhone,
   RESCUE_SYSTEM_CHOICES,
   toChanges,
   toFormValues,
   type DetailsValues,
 } from './detailsValues';
 
-const PHONE_PATTERN = /^\s*\+?[\d ()-]{3,}$/;
+const PHONE_PATTERN = /^\+?[\d ()-]{3,}$/;
+
+const isValidPhone = (text: string) => PHONE_PATTERN.test(normalizePhone(text));
+const isValidEmail = (text: string) => EMAIL_PATTERN.test(text);
 
 function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) {
   const { t } = useTranslation();
@@ -33,9 +37,13 @@ function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) 
     label: t(`unit.details.${name as keyof DetailsValues}`),
   });
   // A register's value may not match the pattern, and must not block edits of other fields.
-  const requirePattern = (name: 'phone' | 'email', pattern: RegExp, message: string) => ({
+  const createContactRules = (
+    name: 'phone' | 'email',
+    isValid: (text: string) => boolean,
+    message: string,
+  ) => ({
     validate: (text: string) =>
-      text.trim() === '' || text === initialValues[name] || pattern.test(text) || message,
+      text.trim() === '' || text === initialValues[name] || isValid(text) || message,
   });
 
   return (
@@ -63,13 +71,13 @@ function BrigadeDetailsForm({ brigade }: { brigade: ApiSchema<'BrigadeCard'> }) 
       <TextField
         {...bindField('phone')}
         hint={t('unit.details.contactHint')}
-        rules={requirePattern('phone', PHONE_PATTERN, t('unit.details.invalidPhone'))}
+        rules={createContactRules('phone', isValidPhone, t('unit.details.invalidPhone'))}
         inputMode="tel"
         maxLength={30}
       />
       <TextField
         {...bindField('email')}
-        rules={requirePattern('email', EMAIL_PATTERN, t('unit.details.invalidEmail'))}
+        rules={createContactRules('email', isValidEmail, t('unit.details.invalidEmail'))}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -28,6 +28,14 @@ export function toFormValues(brigade: ApiSchema<'BrigadeCard'>) {
 
 export type DetailsValues = ReturnType<typeof toFormValues>;
 
+/** Removes the direction marks and no-break spaces that a copied phone number often contains. */
+export function normalizePhone(text: string): string {
+  return text
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 const toText = (text: string) => text.trim() || null;
 const toNumber = (text: string) => (text === '' ? null : Number(text));
 
@@ -42,7 +50,7 @@ export function toChanges(values: DetailsValues, initialValues: DetailsValues): 
     address: toText(values.address),
     gmina: toText(values.gmina),
     county: toText(values.county),
-    phone: toText(values.phone),
+    phone: toText(normalizePhone(values.phone)),
     email: toText(values.email),
   };
   const fields = Object.keys(changes) as (keyof DetailsValues)[];

@@ -30,7 +30,7 @@ export function IntegerField<Values extends FieldValues>({
       maxLength={String(max).length}
       rules={{
         required,
-        pattern: { value: /^\d+$/, message },
+        pattern: { value: /^\s*\d+\s*$/, message },
         min: { value: min, message },
         max: { value: max, message },
       }}

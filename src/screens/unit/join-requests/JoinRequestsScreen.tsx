@@ -13,12 +13,7 @@ export function JoinRequestsScreen() {
   const query = useJoinRequests(brigadeId);
 
   return (
-    <Screen
-      header={<BackHeader title={t('auth.requests.title')} />}
-      offlineBanner={false}
-      onRefresh={query.refetch}
-    >
-      <OfflineEditNotice />
+    <Screen header={<BackHeader title={t('auth.requests.title')} />} onRefresh={query.refetch}>
       <QueryView
         query={query}
         isEmpty={(requests) => requests.length === 0}
@@ -30,11 +25,14 @@ export function JoinRequestsScreen() {
           />
         }
       >
-        {(requests) =>
-          requests.map((request) => (
-            <JoinRequestCard key={request.membershipId} brigadeId={brigadeId} request={request} />
-          ))
-        }
+        {(requests) => (
+          <>
+            <OfflineEditNotice />
+            {requests.map((request) => (
+              <JoinRequestCard key={request.membershipId} brigadeId={brigadeId} request={request} />
+            ))}
+          </>
+        )}
       </QueryView>
     </Screen>
   );

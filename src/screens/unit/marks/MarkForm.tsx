@@ -13,6 +13,13 @@ import { UnitFormScreen } from '../form/UnitFormScreen';
 import { ColorPicker } from './ColorPicker';
 import { MarkPreview } from './MarkPreview';
 
+function splitNames(text: string): string[] {
+  return text
+    .split(/[,;]/)
+    .map((name) => name.trim())
+    .filter(Boolean);
+}
+
 interface MarkFormProps {
   title: string;
   types: QualificationType[];
@@ -29,7 +36,7 @@ export function MarkForm({ title, types, mark }: MarkFormProps) {
       name: mark?.name ?? '',
       color: mark?.color ?? MARK_COLORS[0],
       requiredQualTypes: mark?.requiredQualTypes ?? [],
-      customType: '',
+      customTypes: '',
     },
   });
   const { control } = form;
@@ -40,10 +47,10 @@ export function MarkForm({ title, types, mark }: MarkFormProps) {
     <UnitFormScreen
       title={title}
       form={form}
-      save={({ customType, requiredQualTypes, ...fields }) =>
+      save={({ customTypes, requiredQualTypes, ...fields }) =>
         saveMark(brigadeId, mark?.id, {
           ...fields,
-          requiredQualTypes: [...requiredQualTypes, customType.trim()].filter(Boolean),
+          requiredQualTypes: [...requiredQualTypes, ...splitNames(customTypes)],
         })
       }
       errorFields={{ MARK_LABEL_TAKEN: 'label' }}
@@ -83,8 +90,9 @@ export function MarkForm({ title, types, mark }: MarkFormProps) {
       />
       <TextField
         control={control}
-        name="customType"
+        name="customTypes"
         label={t('unit.marks.customRequirement')}
+        hint={t('unit.marks.customRequirementHint')}
         placeholder={t('unit.qualifications.customTypePlaceholder')}
         maxLength={60}
       />
