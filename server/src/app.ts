@@ -2,7 +2,7 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { AppDependencies } from './dependencies.ts';
 import { getErrorCode, OperatorError } from './lib/errors.ts';
 import { createLogger } from './lib/logger.ts';
-import { answerWriterPlugin } from './modules/alarms/answer-writer.ts';
+import { responseWriterPlugin } from './modules/alarms/response-writer.ts';
 import { positionWriterPlugin } from './modules/alarms/position-writer.ts';
 import { resendSchedulerPlugin } from './modules/alarms/resend-scheduler.ts';
 import { modules } from './modules/index.ts';
@@ -64,7 +64,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await app.register(routerPlugin);
   await app.register(pushSenderPlugin);
   await app.register(resendSchedulerPlugin);
-  await app.register(answerWriterPlugin);
+  await app.register(responseWriterPlugin);
   await app.register(positionWriterPlugin);
   await app.register(alarmFeedsPlugin);
   await app.register(socketServerPlugin);
@@ -74,7 +74,12 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   return app;
 }
 
-async function listen(server: FastifyInstance, host: string, port: number, settingName: string) {
+async function startListening(
+  server: FastifyInstance,
+  host: string,
+  port: number,
+  settingName: string,
+) {
   try {
     return await server.listen({ host, port });
   } catch (error) {
@@ -93,8 +98,8 @@ export async function startApp(app: App) {
     await app.events.start();
     await app.jobs.start();
     if (app.metricsServer)
-      await listen(app.metricsServer, METRICS_HOST, METRICS_PORT, 'METRICS_PORT');
-    return await listen(app, HOST, PORT, 'PORT');
+      await startListening(app.metricsServer, METRICS_HOST, METRICS_PORT, 'METRICS_PORT');
+    return await startListening(app, HOST, PORT, 'PORT');
   } catch (error) {
     await app.close();
     throw error;

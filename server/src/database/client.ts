@@ -26,7 +26,7 @@ export function getPoolTimeouts(timeoutMs = 15_000): pg.PoolConfig {
 
 /**
  * Drizzle does not return a connection to the pool when `begin` fails, so each database restart
- * would shrink the pool for good. This function acquires and releases the connection itself.
+ * would shrink the pool permanently. This function acquires and releases the connection itself.
  * A transaction object holds only its connection, so each connection keeps its first one, and
  * with it the statements that `defineStatement` has built.
  */

@@ -65,8 +65,8 @@ describe('answers', () => {
   it('are saved although one that arrives with them cannot be stored', async () => {
     const answer = { alarmId: alarm.id, choice: '5', receivedAt: server.clock.now() } as const;
     const results = await Promise.allSettled([
-      server.app.writeAnswer({ ...answer, userId: randomUUID() }),
-      server.app.writeAnswer({ ...answer, userId: member.id }),
+      server.app.writeResponse({ ...answer, userId: randomUUID() }),
+      server.app.writeResponse({ ...answer, userId: member.id }),
     ]);
     expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
   });

@@ -10,11 +10,11 @@ import { storeNotifications } from '../notifications/notify.ts';
 import { cancelPushes, enqueuePushes, type NewPush } from '../push/push-queue.ts';
 import { type DeliveryChange, saveDeliveries } from './deliveries.ts';
 import { type AlarmRow, responses } from './tables.ts';
-import { getAlarmTitle, getInboxTitle, getPushMessage, getStandDownTitle } from './texts.ts';
+import { getAlarmTitle, getInboxTitle, getPushMessage, getAlarmClosedTitle } from './texts.ts';
 
 /** After this time the crew has left, and a siren would only wake someone for nothing. */
 export const ALARM_PUSH_EXPIRY_MINUTES = 10;
-const STAND_DOWN_EXPIRY_MINUTES = 60;
+const CLOSED_PUSH_EXPIRY_MINUTES = 60;
 
 type Recipient = Awaited<ReturnType<typeof listRecipients>>[number];
 
@@ -43,7 +43,7 @@ function listRecipients(executor: Executor, { id: alarmId, brigadeId }: AlarmRow
 
 const getUserIds = (recipients: Recipient[]) => recipients.map((recipient) => recipient.userId);
 
-function isAwaited({ choice, unavailableUntil }: Recipient, now: Date) {
+function needsAlarmPush({ choice, unavailableUntil }: Recipient, now: Date) {
   return choice === null && (unavailableUntil === null || unavailableUntil <= now);
 }
 
@@ -54,7 +54,7 @@ function buildPushes(
   expiresAt: Date,
 ) {
   const { id: alarmId, brigadeId, createdAt } = alarm;
-  const title = kind === 'alarm' ? getAlarmTitle(alarm) : getStandDownTitle(alarm);
+  const title = kind === 'alarm' ? getAlarmTitle(alarm) : getAlarmClosedTitle(alarm);
   return recipients.map(({ userId, language, brigadeName }): NewPush => ({
     userId,
     tag: alarmId,
@@ -66,25 +66,30 @@ function buildPushes(
 }
 
 function buildDelivery(alarm: AlarmRow, recipient: Recipient, now: Date): DeliveryChange {
-  const status = isAwaited(recipient, now) ? 'pending' : 'unavailable';
+  const status = needsAlarmPush(recipient, now) ? 'pending' : 'unavailable';
   return { brigadeId: alarm.brigadeId, alarmId: alarm.id, userId: recipient.userId, status };
 }
 
-async function enqueueSirens(executor: Executor, alarm: AlarmRow, awaited: Recipient[], now: Date) {
+async function enqueueAlarmPushes(
+  executor: Executor,
+  alarm: AlarmRow,
+  recipients: Recipient[],
+  now: Date,
+) {
   const expiresAt = addMinutes(now, ALARM_PUSH_EXPIRY_MINUTES);
-  await enqueuePushes(executor, buildPushes(alarm, 'alarm', awaited, expiresAt), now);
+  await enqueuePushes(executor, buildPushes(alarm, 'alarm', recipients, expiresAt), now);
 }
 
 /** Unavailable members get the entry in their notification list, but no push. */
 export async function sendAlarmPush(transaction: Executor, alarm: AlarmRow) {
   const now = alarm.createdAt;
-  const recipients = await listRecipients(transaction, alarm);
-  const awaited = recipients.filter((recipient) => isAwaited(recipient, now));
-  const changes = recipients.map((recipient) => buildDelivery(alarm, recipient, now));
+  const members = await listRecipients(transaction, alarm);
+  const recipients = members.filter((recipient) => needsAlarmPush(recipient, now));
+  const changes = members.map((recipient) => buildDelivery(alarm, recipient, now));
   await saveDeliveries(transaction, changes);
-  await enqueueSirens(transaction, alarm, awaited, now);
+  await enqueueAlarmPushes(transaction, alarm, recipients, now);
   await storeNotifications(transaction, {
-    userIds: getUserIds(recipients),
+    userIds: getUserIds(members),
     brigadeId: alarm.brigadeId,
     kind: 'alarm',
     refId: alarm.id,
@@ -92,19 +97,19 @@ export async function sendAlarmPush(transaction: Executor, alarm: AlarmRow) {
   });
 }
 
-/** Sends the alarm's current text to the available members who have not answered. */
+/** Sends the current text to the available members without a response. Returns their count. */
 export async function resendAlarmPush(transaction: Executor, alarm: AlarmRow, now: Date) {
-  const recipients = await listRecipients(transaction, alarm);
-  const awaited = recipients.filter((recipient) => isAwaited(recipient, now));
-  const changes = awaited.map((recipient) => buildDelivery(alarm, recipient, now));
+  const members = await listRecipients(transaction, alarm);
+  const recipients = members.filter((recipient) => needsAlarmPush(recipient, now));
+  const changes = recipients.map((recipient) => buildDelivery(alarm, recipient, now));
   await saveDeliveries(transaction, changes);
-  await cancelPushes(transaction, alarm.id, getUserIds(awaited));
-  await enqueueSirens(transaction, alarm, awaited, now);
-  return awaited.length;
+  await cancelPushes(transaction, alarm.id, getUserIds(recipients));
+  await enqueueAlarmPushes(transaction, alarm, recipients, now);
+  return recipients.length;
 }
 
 /** Also goes to members without an answer while the alarm is recent: they may be on their way. */
-export async function sendStandDownPush(
+export async function sendAlarmClosedPush(
   transaction: Executor,
   alarm: AlarmRow,
   closedBy: string,
@@ -114,8 +119,8 @@ export async function sendStandDownPush(
   const isRecent = now < addMinutes(alarm.lastAlertedAt, ALARM_PUSH_EXPIRY_MINUTES);
   const recipients = members
     .filter((member) => member.userId !== closedBy && member.choice !== 'no')
-    .filter((member) => member.choice !== null || (isRecent && isAwaited(member, now)));
-  const expiresAt = addMinutes(now, STAND_DOWN_EXPIRY_MINUTES);
+    .filter((member) => member.choice !== null || (isRecent && needsAlarmPush(member, now)));
+  const expiresAt = addMinutes(now, CLOSED_PUSH_EXPIRY_MINUTES);
   await cancelPushes(transaction, alarm.id, getUserIds(members));
   await enqueuePushes(transaction, buildPushes(alarm, 'alarmClosed', recipients, expiresAt), now);
   await storeNotifications(transaction, {
@@ -123,6 +128,6 @@ export async function sendStandDownPush(
     brigadeId: alarm.brigadeId,
     kind: 'alarmClosed',
     refId: alarm.id,
-    title: getStandDownTitle(alarm),
+    title: getAlarmClosedTitle(alarm),
   });
 }

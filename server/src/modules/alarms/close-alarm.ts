@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { sendStandDownPush } from './alarm-pushes.ts';
+import { sendAlarmClosedPush } from './alarm-pushes.ts';
 import { addTimelineEntry, lockAlarm, updateAlarm } from './repository.ts';
 import { endSharing } from './sharing.ts';
 import { responses } from './tables.ts';
@@ -14,6 +14,6 @@ export function closeAlarm(app: FastifyInstance, alarmId: string, actorId: strin
     await updateAlarm(transaction, alarmId, { status: 'closed', closedAt: now });
     await endSharing(transaction, eq(responses.alarmId, alarmId));
     await addTimelineEntry(transaction, { alarmId, kind: 'closed', actorId, createdAt: now });
-    await sendStandDownPush(transaction, alarm, actorId, now);
+    await sendAlarmClosedPush(transaction, alarm, actorId, now);
   });
 }

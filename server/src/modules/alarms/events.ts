@@ -11,7 +11,7 @@ export function getParticipantId({ alarmId, userId }: Omit<ParticipantKey, 'brig
   return `${alarmId}/${userId}`;
 }
 
-/** 50 keys fit into one event. */
+/** Keeps an event below the payload limit of `NOTIFY`. */
 const KEYS_PER_EVENT = 50;
 
 /** An alarm of the brigade was created, edited, assigned or closed. */

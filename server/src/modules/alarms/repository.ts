@@ -23,7 +23,7 @@ const lockStatement = defineStatement('lock_alarms', (executor) =>
     .for('no key update'),
 );
 
-/** Every change of an alarm or of its answers holds this lock. */
+/** Every change of an alarm or of its responses holds this lock. */
 export function lockAlarms(transaction: Executor, alarmIds: string[]) {
   return lockStatement(transaction).execute({ alarmIds });
 }

@@ -4,7 +4,7 @@ import { requireRow } from '../../database/client.ts';
 import { alarmParamsSchema, listSchema } from '../../lib/schemas.ts';
 import { nearbyHydrantSchema } from '../map-features/schemas.ts';
 import { getAlarmDetail, listActiveAlarms } from './alarm-detail.ts';
-import { registerBackgroundTasks } from './background-tasks.ts';
+import { registerAlarmListeners } from './listeners.ts';
 import { commanderRoutes } from './commander-routes.ts';
 import { listIncidentHydrants } from './hydrants.ts';
 import { responderRoutes } from './responder-routes.ts';
@@ -12,7 +12,7 @@ import { alarmDetailSchema } from './schemas.ts';
 import { alarms } from './tables.ts';
 
 export const alarmRoutes: FastifyPluginAsyncZod = async (app) => {
-  registerBackgroundTasks(app);
+  registerAlarmListeners(app);
   await app.register(commanderRoutes);
   await app.register(responderRoutes);
 

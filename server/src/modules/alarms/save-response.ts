@@ -2,17 +2,26 @@ import type { FastifyInstance } from 'fastify';
 import { NotFoundError } from '../../lib/errors.ts';
 import type { Session } from '../auth/sessions.ts';
 import { findActiveMembership } from '../memberships/active-membership.ts';
-import type { Answer } from './apply-answer.ts';
+import type { ResponseSubmission } from './apply-submission.ts';
 import { toAlarmResponse } from './response-view.ts';
 import type { NewResponse } from './schemas.ts';
 import type { ResponseChoice } from './tables.ts';
 
 /** Returns the response that stands, which is the stored one if that is newer. */
-async function saveAnswer(app: FastifyInstance, answer: Omit<Answer, 'receivedAt'>) {
+async function saveResponse(
+  app: FastifyInstance,
+  submission: Omit<ResponseSubmission, 'receivedAt'>,
+) {
   const receivedAt = app.clock.now();
   // The writer compares these ids with those that PostgreSQL returns.
-  const ids = { alarmId: answer.alarmId.toLowerCase(), userId: answer.userId.toLowerCase() };
-  return toAlarmResponse(await app.writeAnswer({ ...answer, ...ids, receivedAt }), receivedAt);
+  const ids = {
+    alarmId: submission.alarmId.toLowerCase(),
+    userId: submission.userId.toLowerCase(),
+  };
+  return toAlarmResponse(
+    await app.writeResponse({ ...submission, ...ids, receivedAt }),
+    receivedAt,
+  );
 }
 
 /** The caller has verified the session's membership. */
@@ -22,7 +31,7 @@ export function saveOwnResponse(
   alarmId: string,
   response: NewResponse,
 ) {
-  return saveAnswer(app, { ...response, alarmId, userId: session.userId, sessionId: session.id });
+  return saveResponse(app, { ...response, alarmId, userId: session.userId, sessionId: session.id });
 }
 
 export async function saveResponseForMember(
@@ -32,5 +41,5 @@ export async function saveResponseForMember(
 ) {
   const membership = await findActiveMembership(app.database, response.userId, { alarmId });
   if (!membership) throw new NotFoundError('Active membership');
-  return saveAnswer(app, { ...response, alarmId });
+  return saveResponse(app, { ...response, alarmId });
 }

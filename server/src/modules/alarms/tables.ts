@@ -136,7 +136,7 @@ export const deliveries = pgTable(
   (table) => [primaryKey({ columns: [table.alarmId, table.userId] })],
 );
 
-/** Commands during an alarm. The times of answers and arrivals are in `responses`. */
+/** Commands during an alarm. The times of responses and arrivals are in `responses`. */
 export const timelineEntries = pgTable(
   'alarm_timeline_entries',
   {

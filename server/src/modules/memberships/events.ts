@@ -1,6 +1,6 @@
 import { defineEvent } from '../../plugins/events.ts';
 
-/** Published whenever the status or the roles of a membership change. */
+/** Published whenever a membership's status, roles or availability change. */
 export const membershipChangedEvent = defineEvent<{ userId: string; brigadeId: string }>(
   'membership.changed',
 );

@@ -14,8 +14,8 @@ export interface NewNotification {
   title: LocalizedText;
 }
 
-/** 150 UUIDs fit into one event. */
-const EVENT_USER_COUNT = 150;
+/** Keeps an event below the payload limit of `NOTIFY`. */
+const USER_IDS_PER_EVENT = 150;
 
 export const notificationCreatedEvent = defineEvent<{ userIds: string[] }>('notification.created');
 
@@ -36,9 +36,9 @@ export async function storeNotifications(executor: Executor, notification: NewNo
     .insert(notifications)
     .values(recipients.map((user) => ({ ...fields, userId: user.id, title: title[user.language] })))
     .returning({ id: notifications.id });
-  for (let offset = 0; offset < userIds.length; offset += EVENT_USER_COUNT) {
+  for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_EVENT) {
     await notificationCreatedEvent.publish(executor, {
-      userIds: userIds.slice(offset, offset + EVENT_USER_COUNT),
+      userIds: userIds.slice(offset, offset + USER_IDS_PER_EVENT),
     });
   }
   return rows.map((row) => row.id);

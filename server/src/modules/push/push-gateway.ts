@@ -7,7 +7,7 @@ export interface PushContent {
   title: string;
   message: string;
   data: PushData;
-  /** The push is discarded if it cannot reach the phone until then. */
+  /** The push is discarded if it has not reached the phone by then. */
   expiresAt: Date;
 }
 

@@ -21,7 +21,7 @@ class PushSender {
   private readonly resultListeners: ResultListener[] = [];
   private readonly startDueJobs = coalesceRuns(() => this.claimAndStartBatches());
 
-  /** A pool of its own, so that a siren never queues behind answers and positions. */
+  /** A pool of its own, so that an alarm push never queues behind responses and positions. */
   private readonly database;
 
   constructor(private readonly app: FastifyInstance) {

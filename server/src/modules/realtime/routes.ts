@@ -1,6 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { Connection } from './connection.ts';
+import { MemberConnection } from './member-connection.ts';
 import { StreamRegistry } from './stream-registry.ts';
 
 export const realtimeRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -14,6 +14,6 @@ export const realtimeRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: 'ownCredential' },
       schema: { querystring: z.object({ alarm: z.uuid().toLowerCase().optional() }) },
     },
-    (socket, request) => void new Connection(app, registry, socket, request.query.alarm),
+    (socket, request) => void new MemberConnection(app, registry, socket, request.query.alarm),
   );
 };

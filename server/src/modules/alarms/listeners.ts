@@ -28,7 +28,7 @@ async function withdrawFormerMember(app: FastifyInstance, userId: string, brigad
   });
 }
 
-export function registerBackgroundTasks(app: FastifyInstance) {
+export function registerAlarmListeners(app: FastifyInstance) {
   app.pushSender.onResults(recordPushResults);
   app.jobs.schedule(endInvalidSharingJob, '* * * * *', () => endInvalidSharing(app));
   app.events.subscribe(sessionRevokedEvent, ({ sessionId }) =>

@@ -5,7 +5,7 @@ import type { Database, Executor } from '../../database/client.ts';
 import { defineStatement, selectJsonRows, toJsonRows } from '../../database/prepared.ts';
 import { createBatcher } from '../../lib/batcher.ts';
 import { cancelTaggedPushes } from '../push/push-queue.ts';
-import { type Answer, applyAnswer } from './apply-answer.ts';
+import { type ResponseSubmission, applySubmission } from './apply-submission.ts';
 import { dropAssignment } from './assignment.ts';
 import { getParticipantId, publishParticipantChanges } from './events.ts';
 import { AlarmClosedError, lockAlarm, lockAlarms } from './repository.ts';
@@ -38,35 +38,35 @@ const upsertStatement = defineStatement('upsert_responses', (executor) => {
     .onConflictDoUpdate({ target: [alarmId, userId], set: Object.fromEntries(newValues) });
 });
 
-async function lockResponses(transaction: Executor, answers: readonly Answer[]) {
+async function lockResponses(transaction: Executor, submissions: readonly ResponseSubmission[]) {
   const rows = await lockStatement(transaction).execute({
-    alarmIds: answers.map((answer) => answer.alarmId),
-    userIds: answers.map((answer) => answer.userId),
+    alarmIds: submissions.map((submission) => submission.alarmId),
+    userIds: submissions.map((submission) => submission.userId),
   });
   return new Map(rows.map((row) => [getParticipantId(row), row]));
 }
 
-/** Returns, for each answer, the row that stands after it. */
-async function writeAnswers(transaction: Executor, answers: readonly Answer[]) {
+/** Returns, for each submission, the row that stands after it. */
+async function writeSubmissions(transaction: Executor, submissions: readonly ResponseSubmission[]) {
   const alarms = await lockAlarms(
     transaction,
-    answers.map((answer) => answer.alarmId),
+    submissions.map((submission) => submission.alarmId),
   );
-  const storedRows = await lockResponses(transaction, answers);
+  const storedRows = await lockResponses(transaction, submissions);
   const newRows = new Map<string, ResponseRow & { brigadeId: string }>();
   const results = [];
-  for (const answer of answers) {
-    const alarm = alarms.find(({ id }) => id === answer.alarmId);
+  for (const submission of submissions) {
+    const alarm = alarms.find(({ id }) => id === submission.alarmId);
     if (alarm?.status !== 'active') {
       results.push(new AlarmClosedError());
       continue;
     }
-    const key = getParticipantId(answer);
-    const row = applyAnswer(alarm, newRows.get(key) ?? storedRows.get(key), answer);
+    const key = getParticipantId(submission);
+    const row = applySubmission(alarm, newRows.get(key) ?? storedRows.get(key), submission);
     if (row.choice === 'no' && [alarm.driverId, alarm.commanderId].includes(row.userId)) {
-      // Read again, because an earlier answer of this batch may have changed the assignment.
+      // Read again, because an earlier submission of this batch may have changed the assignment.
       const currentAlarm = await lockAlarm(transaction, alarm.id);
-      await dropAssignment(transaction, currentAlarm, row.userId, answer.receivedAt);
+      await dropAssignment(transaction, currentAlarm, row.userId, submission.receivedAt);
     }
     newRows.set(key, { ...row, brigadeId: alarm.brigadeId });
     results.push(row);
@@ -82,29 +82,32 @@ async function writeAnswers(transaction: Executor, answers: readonly Answer[]) {
   return results;
 }
 
-/** A failed batch is repeated answer by answer, so that one bad answer cannot refuse the others. */
-async function commitAnswers(
+/** A failed batch is repeated one by one, so that one bad submission cannot fail the others. */
+async function commitSubmissions(
   database: Database,
-  answers: readonly Answer[],
+  submissions: readonly ResponseSubmission[],
 ): Promise<(ResponseRow | Error)[]> {
   try {
-    return await database.transaction((transaction) => writeAnswers(transaction, answers));
+    return await database.transaction((transaction) => writeSubmissions(transaction, submissions));
   } catch (error) {
-    if (answers.length === 1) return [error as Error];
-    return (await Promise.all(answers.map((answer) => commitAnswers(database, [answer])))).flat();
+    if (submissions.length === 1) return [error as Error];
+    return (
+      await Promise.all(submissions.map((submission) => commitSubmissions(database, [submission])))
+    ).flat();
   }
 }
 
 declare module 'fastify' {
   interface FastifyInstance {
-    /** Resolves after the commit. Under load, the answers of many requests share a transaction. */
-    writeAnswer(answer: Answer): Promise<ResponseRow>;
+    /** Resolves after the commit. Under load, the submissions of many requests share a transaction. */
+    writeResponse(submission: ResponseSubmission): Promise<ResponseRow>;
   }
 }
 
-export const answerWriterPlugin = fastifyPlugin(async (app) => {
-  const writeAnswer = createBatcher<Answer, ResponseRow>(MIN_BATCH_INTERVAL_MS, (answers) =>
-    commitAnswers(app.database, answers),
+export const responseWriterPlugin = fastifyPlugin(async (app) => {
+  const writeResponse = createBatcher<ResponseSubmission, ResponseRow>(
+    MIN_BATCH_INTERVAL_MS,
+    (submissions) => commitSubmissions(app.database, submissions),
   );
-  app.decorate('writeAnswer', writeAnswer);
+  app.decorate('writeResponse', writeResponse);
 });

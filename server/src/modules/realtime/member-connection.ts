@@ -11,7 +11,7 @@ import { CLOSE_CODES, isOpen } from './socket-server.ts';
 import type { StreamRegistry } from './stream-registry.ts';
 
 /** The incoming side of a socket. Handles its messages in order. */
-export class Connection {
+export class MemberConnection {
   private stream?: MemberStream;
   private queue = Promise.resolve();
   private readonly reader;
