@@ -1,7 +1,7 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 
 /** Each kind of key has a table of its own, so that a key of one kind never opens another. */
 export function defineAccessKeyTable(tableName: string) {
@@ -9,15 +9,11 @@ export function defineAccessKeyTable(tableName: string) {
     tableName,
     {
       id: idColumn(),
-      brigadeId: uuid()
-        .notNull()
-        .references(() => brigades.id),
+      brigadeId: brigadeIdColumn(),
       name: text().notNull(),
       keyHash: text().notNull().unique(),
       /** The key acts on this user's behalf, and only while they are a commander. */
-      createdBy: uuid()
-        .notNull()
-        .references(() => users.id),
+      createdBy: userIdColumn(),
       createdAt: createdAtColumn(),
       lastUsedAt: timestampColumn(),
     },

@@ -5,6 +5,7 @@ import { defineStatement } from '../../database/prepared.ts';
 import { users } from '../accounts/tables.ts';
 import { brigades } from '../brigades/tables.ts';
 import { isActiveMembership } from '../memberships/active-membership.ts';
+import { getCurrentUnavailability } from '../memberships/availability.ts';
 import { memberships } from '../memberships/tables.ts';
 import { storeNotifications } from '../notifications/notify.ts';
 import { cancelPushes, enqueuePushes, type NewPush } from '../push/push-queue.ts';
@@ -44,7 +45,7 @@ function listRecipients(executor: Executor, { id: alarmId, brigadeId }: AlarmRow
 const getUserIds = (recipients: Recipient[]) => recipients.map((recipient) => recipient.userId);
 
 function needsAlarmPush({ choice, unavailableUntil }: Recipient, now: Date) {
-  return choice === null && (unavailableUntil === null || unavailableUntil <= now);
+  return choice === null && getCurrentUnavailability(unavailableUntil, now) === null;
 }
 
 function buildPushes(

@@ -1,8 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { defineStatement } from '../../database/prepared.ts';
+import { compareDisplayNames } from '../accounts/display-names.ts';
 import { users } from '../accounts/tables.ts';
 import { listCrewCapabilities } from '../crew/capabilities.ts';
+import { getCurrentUnavailability } from '../memberships/availability.ts';
 import { memberships } from '../memberships/tables.ts';
 import type { AlarmMember } from './schemas.ts';
 
@@ -10,8 +12,6 @@ export interface RosterEntry {
   isActive: boolean;
   member: Omit<AlarmMember, 'delivery'>;
 }
-
-const nameCollator = new Intl.Collator('pl');
 
 const rosterStatement = defineStatement('list_roster', (executor) => {
   const { id: userId, displayName, avatarUrl } = users;
@@ -30,7 +30,7 @@ export async function loadRoster(executor: Executor, brigadeId: string, now: Dat
     listCrewCapabilities(executor, brigadeId, now),
   ]);
   return rows
-    .sort((left, right) => nameCollator.compare(left.displayName, right.displayName))
+    .sort(compareDisplayNames)
     .map(({ status, unavailableUntil, ...user }): RosterEntry => {
       const capabilities = capabilitiesByUserId.get(user.userId);
       const member = {
@@ -38,7 +38,7 @@ export async function loadRoster(executor: Executor, brigadeId: string, now: Dat
         marks: capabilities?.marks ?? [],
         isQualifiedDriver: capabilities?.isQualifiedDriver ?? false,
         isQualifiedCommander: capabilities?.canCommand ?? false,
-        unavailableUntil: unavailableUntil && unavailableUntil > now ? unavailableUntil : null,
+        unavailableUntil: getCurrentUnavailability(unavailableUntil, now),
       };
       return { isActive: status === 'active', member };
     });

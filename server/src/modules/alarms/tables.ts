@@ -11,8 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { userIdColumn, users } from '../accounts/tables.ts';
+import { brigadeIdColumn } from '../brigades/tables.ts';
 
 /** `C` is shown as "Ć" (ćwiczenia). */
 export const INCIDENT_CLASSES = ['P', 'MZ', 'AF', 'C', 'PZR'] as const;
@@ -41,15 +41,13 @@ const alarmIdColumn = () =>
   uuid()
     .notNull()
     .references(() => alarms.id, { onDelete: 'cascade' });
-const userIdColumn = () => uuid().references(() => users.id);
+const optionalUserIdColumn = () => uuid().references(() => users.id);
 
 export const alarms = pgTable(
   'alarms',
   {
     id: idColumn(),
-    brigadeId: uuid()
-      .notNull()
-      .references(() => brigades.id),
+    brigadeId: brigadeIdColumn(),
     type: text().notNull(),
     /** The class as dispatched. The report holds the class as determined afterwards. */
     incidentClass: text({ enum: INCIDENT_CLASSES }).notNull(),
@@ -68,14 +66,14 @@ export const alarms = pgTable(
     contentHash: text(),
     /** A hash of the Idempotency-Key header, the caller and the request body. */
     idempotencyHash: text(),
-    createdBy: userIdColumn().notNull(),
+    createdBy: userIdColumn(),
     createdAt: createdAtColumn(),
     lastAlertedAt: createdAtColumn(),
     /** When the next automatic resend is due. Null after the last one. */
     nextResendAt: timestampColumn(),
     closedAt: timestampColumn(),
-    driverId: userIdColumn(),
-    commanderId: userIdColumn(),
+    driverId: optionalUserIdColumn(),
+    commanderId: optionalUserIdColumn(),
   },
   (table) => [
     index().on(table.brigadeId, table.createdAt),
@@ -92,7 +90,7 @@ export const responses = pgTable(
   'responses',
   {
     alarmId: alarmIdColumn(),
-    userId: userIdColumn().notNull(),
+    userId: userIdColumn(),
     choice: text({ enum: RESPONSE_CHOICES }).notNull(),
     firstRespondedAt: createdAtColumn(),
     /** When the current choice was tapped, on the server's clock. */
@@ -101,7 +99,7 @@ export const responses = pgTable(
     deviceRespondedAt: timestampColumn(),
     responseSessionId: uuid(),
     /** The commander who recorded the choice on the member's behalf. */
-    recordedBy: userIdColumn(),
+    recordedBy: optionalUserIdColumn(),
     /** Positions are accepted until this instant. Null while the member does not share. */
     sharingEndsAt: timestampColumn(),
     /** The session that answered or sent the last position. Its sign-out ends the sharing. */
@@ -130,7 +128,7 @@ export const deliveries = pgTable(
   'alarm_deliveries',
   {
     alarmId: alarmIdColumn(),
-    userId: userIdColumn().notNull(),
+    userId: userIdColumn(),
     status: text({ enum: DELIVERY_STATUSES }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.alarmId, table.userId] })],
@@ -144,9 +142,9 @@ export const timelineEntries = pgTable(
     alarmId: alarmIdColumn(),
     kind: text({ enum: TIMELINE_ENTRY_KINDS }).notNull(),
     /** Null when the server or an intake request made the change. */
-    actorId: userIdColumn(),
+    actorId: optionalUserIdColumn(),
     /** The member who was assigned or unassigned. */
-    userId: userIdColumn(),
+    userId: optionalUserIdColumn(),
     createdAt: createdAtColumn(),
   },
   (table) => [index().on(table.alarmId)],

@@ -5,6 +5,7 @@ import { getRequestLanguage } from '../../lib/language.ts';
 import { emailSchema, noContentSchema } from '../../lib/schemas.ts';
 import { findOrCreateUser } from '../accounts/users.ts';
 import { deleteExpiredSignInData, deleteExpiredSignInDataJob } from './cleanup.ts';
+import { codeSchema, sessionTokenSchema } from './schemas.ts';
 import { createSession, revokeSession } from './sessions.ts';
 import {
   enforceSharedRateLimit,
@@ -15,13 +16,6 @@ import { consumeSignInCode, issueSignInCode } from './sign-in-codes.ts';
 import { buildSignInMail } from './sign-in-mail.ts';
 
 const CODES_PER_EMAIL = { name: 'sign-in-email', maxRequestCount: 5, windowMinutes: 15 };
-
-const codeSchema = z
-  .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/);
-
-export const sessionTokenSchema = z.object({ token: z.string() }).meta({ id: 'SessionToken' });
 
 export const authRoutes: FastifyPluginAsyncZod = async (app) => {
   let wasLastMailSent = true;

@@ -1,10 +1,10 @@
-import { createHmac } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
 import { addMinutes, differenceInSeconds } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { createKeyedHash } from '../../lib/tokens.ts';
 import { rateLimitCounters } from './tables.ts';
 
 /** High, because a mobile carrier puts many users behind one IP address. */
@@ -18,9 +18,7 @@ export interface RateLimit {
 
 /** Keyed, because IP and e-mail addresses are easy to enumerate from a plain hash. */
 function getCounterKey(app: FastifyInstance, limit: RateLimit, subject: string) {
-  return createHmac('sha256', app.config.AUTH_SECRET)
-    .update(`${limit.name}:${subject}`)
-    .digest('hex');
+  return createKeyedHash(app.config.AUTH_SECRET, `${limit.name}:${subject}`);
 }
 
 /** Counts one request in PostgreSQL, so that the limit holds across instances. */

@@ -1,9 +1,10 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { addMinutes, differenceInSeconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { createKeyedHash } from '../../lib/tokens.ts';
 import { signInCodes } from './tables.ts';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -12,7 +13,7 @@ const LOCKOUT_MINUTES = 15;
 
 /** Keyed, because a million possible codes are trivial to enumerate from a plain hash. */
 function hashCode(app: FastifyInstance, email: string, code: string) {
-  return createHmac('sha256', app.config.AUTH_SECRET).update(`${email}:${code}`).digest('hex');
+  return createKeyedHash(app.config.AUTH_SECRET, `${email}:${code}`);
 }
 
 function createLockoutError(lockedUntil: Date, now: Date) {

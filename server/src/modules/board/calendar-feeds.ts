@@ -1,7 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { NotFoundError } from '../../lib/errors.ts';
+import { createKeyedHash } from '../../lib/tokens.ts';
 import { users } from '../accounts/tables.ts';
 import { brigades } from '../brigades/tables.ts';
 import { isActiveMembership } from '../memberships/active-membership.ts';
@@ -31,9 +32,7 @@ export type CalendarFeed = NonNullable<Awaited<ReturnType<typeof findFeed>>>;
 
 /** The signature covers `joinedAt`, so that joining again does not restore an old link. */
 function signFeed(app: FastifyInstance, feed: CalendarFeed) {
-  return createHmac('sha256', app.config.AUTH_SECRET)
-    .update(`calendar:${feed.id}:${feed.joinedAt?.getTime()}`)
-    .digest('hex');
+  return createKeyedHash(app.config.AUTH_SECRET, `calendar:${feed.id}:${feed.joinedAt?.getTime()}`);
 }
 
 export async function findFeedUrl(app: FastifyInstance, membershipId: string) {

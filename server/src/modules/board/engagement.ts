@@ -1,8 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { requireRow } from '../../database/client.ts';
-import { isActiveMembership } from '../memberships/active-membership.ts';
-import { memberships } from '../memberships/tables.ts';
+import { requireMember } from '../crew/members.ts';
 import { boardAnswers, boardItems } from './tables.ts';
 
 interface MandatoryItem {
@@ -24,17 +22,7 @@ export function calculateEngagement(items: MandatoryItem[], joinedAt: Date, now:
 }
 
 export async function getEngagement(app: FastifyInstance, brigadeId: string, membershipId: string) {
-  const rows = await app.database
-    .select({ userId: memberships.userId, joinedAt: memberships.joinedAt })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.id, membershipId),
-        eq(memberships.brigadeId, brigadeId),
-        isActiveMembership,
-      ),
-    );
-  const member = requireRow(rows, 'Member');
+  const member = await requireMember(app.database, { brigadeId, membershipId });
   const items = await app.database
     .select({ deadline: boardItems.deadline, firstAnsweredAt: boardAnswers.firstAnsweredAt })
     .from(boardItems)

@@ -4,6 +4,7 @@ import { requireRow } from '../../database/client.ts';
 import { compareDisplayNames } from '../accounts/display-names.ts';
 import { photos } from '../brigade-details/tables.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
+import { getCurrentUnavailability } from '../memberships/availability.ts';
 import { getRingStatuses } from '../push/devices.ts';
 import { type CapabilityData, getCapabilities, loadCapabilityData } from './capabilities.ts';
 import { type ExpiryStatus, getExpiryStatus } from './expiry.ts';
@@ -35,8 +36,7 @@ async function loadCrew(app: FastifyInstance, viewer: ActiveMembership, membersh
   const members = rows.map((row) => ({
     ...row,
     ...getCapabilities(row, data),
-    unavailableUntil:
-      row.unavailableUntil && row.unavailableUntil > now ? row.unavailableUntil : null,
+    unavailableUntil: getCurrentUnavailability(row.unavailableUntil, now),
     qualificationStatus: getWorstQualificationStatus(row.userId, data),
     medicalStatus: canReadPrivateRecords(viewer, row.userId)
       ? (medicalStatuses.get(row.userId) ?? ('missing' as const))

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ApiError, NotFoundError } from '../../lib/errors.ts';
 import { getRequestLanguage } from '../../lib/language.ts';
 import { ADDRESS_LIMIT } from '../../plugins/rate-limit.ts';
-import { sessionTokenSchema } from '../auth/routes.ts';
+import { sessionTokenSchema } from '../auth/schemas.ts';
 import { createSession } from '../auth/sessions.ts';
 import { enforceSignInIpLimit } from '../auth/shared-rate-limit.ts';
 import { resolveIdentity } from './identities.ts';

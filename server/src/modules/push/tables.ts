@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { userIdColumn } from '../accounts/tables.ts';
 import { sessions } from '../auth/tables.ts';
 import { PLATFORMS, type PushData } from './schemas.ts';
 
@@ -14,9 +14,7 @@ export const devices = pgTable(
       .notNull()
       .unique()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userIdColumn(),
     token: text().notNull().unique(),
     platform: text({ enum: PLATFORMS }).notNull(),
     canRing: boolean().notNull().default(true),
@@ -31,9 +29,7 @@ export const pushJobs = pgTable(
   'push_jobs',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userIdColumn(),
     /** Restricts the push to one of the user's devices. */
     deviceId: uuid(),
     /** A user has at most one queued push with a given tag. */

@@ -5,14 +5,13 @@ import { alarmChangedEvent, participantsChangedEvent } from '../alarms/events.ts
 import type { AlarmDetail } from '../alarms/schemas.ts';
 import { membershipChangedEvent } from '../memberships/events.ts';
 import { BrigadeFeed, type FeedListener } from './brigade-feed.ts';
-import { createParticipantLoader } from './participant-loader.ts';
 
 const TICK_INTERVAL_MS = 1000;
 
 export interface FeedSubscription {
   /** Await this before `listAlarms`, and ignore the events that arrive until then. */
   waitUntilLoaded(): Promise<void>;
-  /** The active alarms. Every later event applies to this snapshot. */
+  /** The active alarms, newest first. Every later event applies to this snapshot. */
   listAlarms(): AlarmDetail[];
   unsubscribe(): void;
 }
@@ -20,16 +19,12 @@ export interface FeedSubscription {
 /** Keeps a feed for each brigade that has a listener on this instance. */
 class AlarmFeeds {
   private readonly feeds = new Map<string, BrigadeFeed>();
-  private readonly loadParticipant;
   private tickTimer?: NodeJS.Timeout;
 
-  constructor(private readonly app: FastifyInstance) {
-    this.loadParticipant = createParticipantLoader(app.database);
-  }
+  constructor(private readonly app: FastifyInstance) {}
 
   subscribe(brigadeId: string, listener: FeedListener): FeedSubscription {
-    const feed =
-      this.feeds.get(brigadeId) ?? new BrigadeFeed(this.app, brigadeId, this.loadParticipant);
+    const feed = this.feeds.get(brigadeId) ?? new BrigadeFeed(this.app, brigadeId);
     this.feeds.set(brigadeId, feed);
     feed.listeners.add(listener);
     return {

@@ -6,11 +6,15 @@ import type { ParticipantKey } from '../alarms/events.ts';
 import { getNextChangeTime } from '../alarms/response-view.ts';
 import type { AlarmDetail } from '../alarms/schemas.ts';
 import { getAlarmEvents } from './alarm-events.ts';
-import { applyParticipants, type ParticipantLoader } from './participant-loader.ts';
+import { applyParticipants, loadParticipant } from './participants.ts';
 import type { AlarmEvent } from './schemas.ts';
 
 /** Picks up what publishes no event: names, marks, qualifications and the minimum crew. */
 const RELOAD_INTERVAL_MS = 60_000;
+
+export function compareNewestFirst(left: AlarmDetail, right: AlarmDetail) {
+  return right.createdAt.getTime() - left.createdAt.getTime();
+}
 
 /** `json` is `event`, serialized once for all listeners. */
 export type FeedListener = (event: AlarmEvent, json: string) => void;
@@ -37,11 +41,10 @@ export class BrigadeFeed {
   constructor(
     private readonly app: FastifyInstance,
     private readonly brigadeId: string,
-    private readonly loadParticipant: ParticipantLoader,
   ) {}
 
   listAlarms() {
-    return [...this.cachedAlarms.values()].map((cached) => cached.detail);
+    return [...this.cachedAlarms.values()].map((cached) => cached.detail).sort(compareNewestFirst);
   }
 
   reload() {
@@ -94,7 +97,9 @@ export class BrigadeFeed {
   }
 
   private async loadParticipants(keys: ParticipantKey[]) {
-    const participants = await Promise.all(keys.map((key) => this.loadParticipant(key)));
+    const participants = await Promise.all(
+      keys.map((key) => loadParticipant(this.app.database, key)),
+    );
     for (const [alarmId, { state }] of this.cachedAlarms) {
       const changes = participants.filter((participant) => participant.alarmId === alarmId);
       if (changes.length > 0) this.emitChanges(applyParticipants(state, changes));

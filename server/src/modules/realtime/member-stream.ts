@@ -6,6 +6,7 @@ import { sessions } from '../auth/tables.ts';
 import { isActiveMembership, selectAlarmBrigadeId } from '../memberships/active-membership.ts';
 import { memberships } from '../memberships/tables.ts';
 import type { FeedSubscription } from './alarm-feeds.ts';
+import { compareNewestFirst } from './brigade-feed.ts';
 import type { ServerMessage } from './schemas.ts';
 import { CLOSE_CODES, isOpen, sendJson } from './socket-server.ts';
 
@@ -54,7 +55,7 @@ export class MemberStream {
     const alarms = this.subscriptions
       .flatMap((subscription) => subscription.listAlarms())
       .filter((alarm) => this.isInScope(alarm.id))
-      .sort((left, right) => right.createdAt.getTime() - left.createdAt.getTime());
+      .sort(compareNewestFirst);
     this.send({ type: 'ready', alarms });
     this.isSynchronized = true;
   }

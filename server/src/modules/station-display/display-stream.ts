@@ -45,7 +45,6 @@ export class DisplayStream {
     if (!this.isLoaded) return;
     const alarms = this.subscription
       .listAlarms()
-      .sort((left, right) => right.createdAt.getTime() - left.createdAt.getTime())
       .map((alarm) => toDisplayAlarm(alarm, this.approachCache.getApproach(alarm)));
     if (alarms.length === 0) this.approachCache.clear();
 

@@ -1,8 +1,8 @@
 import { and, eq, gte } from 'drizzle-orm';
-import { type Executor, requireRow } from '../../database/client.ts';
+import type { Executor } from '../../database/client.ts';
 import { loadRoster } from '../alarms/roster.ts';
 import { boardItems } from '../board/tables.ts';
-import { brigades } from '../brigades/tables.ts';
+import { getBrigadeName } from '../brigade-details/brigade-name.ts';
 import type { DisplayOverview } from './schemas.ts';
 
 const MAX_EVENT_COUNT = 3;
@@ -13,10 +13,6 @@ export async function loadOverview(
   brigadeId: string,
   now: Date,
 ): Promise<DisplayOverview> {
-  const brigadeRows = await executor
-    .select({ name: brigades.name })
-    .from(brigades)
-    .where(eq(brigades.id, brigadeId));
   const events = await executor
     .select({ id: boardItems.id, title: boardItems.title, eventAt: boardItems.eventAt })
     .from(boardItems)
@@ -26,7 +22,7 @@ export async function loadOverview(
   const roster = await loadRoster(executor, brigadeId, now);
   const members = roster.filter(({ isActive }) => isActive).map(({ member }) => member);
   return {
-    brigadeName: requireRow(brigadeRows, 'Brigade').name,
+    brigadeName: await getBrigadeName(executor, brigadeId),
     serverTime: now,
     memberCount: members.length,
     availableCrew: members.filter(({ unavailableUntil }) => unavailableUntil === null),

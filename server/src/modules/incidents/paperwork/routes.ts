@@ -1,12 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns';
-import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { type Executor, requireRow } from '../../../database/client.ts';
 import { NotFoundError } from '../../../lib/errors.ts';
 import { alarmParamsSchema, brigadeParamsSchema } from '../../../lib/schemas.ts';
 import { getWarsawDate } from '../../../lib/time.ts';
-import { brigades } from '../../brigades/tables.ts';
+import { getBrigadeName } from '../../brigade-details/brigade-name.ts';
 import { getIncident } from '../incident.ts';
 import { payRateFieldsSchema, payRatesSchema, periodSchema } from '../schemas.ts';
 import { renderDocument } from './document-process.ts';
@@ -21,14 +19,6 @@ const statementPeriodSchema = periodSchema.refine(
   ({ from, to }) => differenceInCalendarDays(to, from) < MAX_STATEMENT_DAYS,
   { path: ['to'], message: `must be within ${MAX_STATEMENT_DAYS} days of from` },
 );
-
-async function getBrigadeName(executor: Executor, brigadeId: string) {
-  const rows = await executor
-    .select({ name: brigades.name })
-    .from(brigades)
-    .where(eq(brigades.id, brigadeId));
-  return requireRow(rows, 'Brigade').name;
-}
 
 function sendFile(reply: FastifyReply, type: string, fileName: string, content: Buffer) {
   return reply

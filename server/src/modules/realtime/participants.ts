@@ -1,6 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../database/client.ts';
-import { createBatcher } from '../../lib/batcher.ts';
+import { defineBatchedLookup, defineStatement } from '../../database/prepared.ts';
 import { type AlarmState, keepMemberResponses } from '../alarms/alarm-state.ts';
 import type { ParticipantKey } from '../alarms/events.ts';
 import { deliveries, type DeliveryStatus, type ResponseRow, responses } from '../alarms/tables.ts';
@@ -10,11 +9,13 @@ interface Participant extends ParticipantKey {
   delivery: DeliveryStatus | null;
 }
 
-export type ParticipantLoader = (key: ParticipantKey) => Promise<Participant>;
+function matchRequestedKey(table: typeof responses | typeof deliveries) {
+  return and(eq(table.alarmId, sql`requested.alarm_id`), eq(table.userId, sql`requested.user_id`));
+}
 
-/** Reads the changed rows of all brigades that concurrent events name with one query. */
-export function createParticipantLoader(database: Database): ParticipantLoader {
-  const query = database
+/** Returns one row for each requested key, in their order. */
+const participantsStatement = defineStatement('load_alarm_participants', (executor) =>
+  executor
     .select({ response: responses, delivery: deliveries.status })
     .from(
       sql`unnest(${sql.placeholder('alarmIds')}::uuid[], ${sql.placeholder('userIds')}::uuid[])
@@ -22,22 +23,19 @@ export function createParticipantLoader(database: Database): ParticipantLoader {
     )
     .leftJoin(responses, matchRequestedKey(responses))
     .leftJoin(deliveries, matchRequestedKey(deliveries))
-    .orderBy(sql`requested.ordinal`)
-    .prepare('load_alarm_participants');
+    .orderBy(sql`requested.ordinal`),
+);
 
-  async function loadParticipants(keys: readonly ParticipantKey[]) {
-    const rows = await query.execute({
+/** The feeds of all brigades share one query for the rows that concurrent events name. */
+export const loadParticipant = defineBatchedLookup<ParticipantKey, Participant>(
+  async (executor, keys) => {
+    const rows = await participantsStatement(executor).execute({
       alarmIds: keys.map((key) => key.alarmId),
       userIds: keys.map((key) => key.userId),
     });
     return keys.map((key, index) => ({ ...key, response: null, delivery: null, ...rows[index] }));
-  }
-  return createBatcher(0, loadParticipants);
-}
-
-function matchRequestedKey(table: typeof responses | typeof deliveries) {
-  return and(eq(table.alarmId, sql`requested.alarm_id`), eq(table.userId, sql`requested.user_id`));
-}
+  },
+);
 
 export function applyParticipants(state: AlarmState, participants: Participant[]): AlarmState {
   const participantsByUserId = new Map(participants.map((row) => [row.userId, row]));
