@@ -26,10 +26,8 @@ export async function loadCapabilityData(executor: Executor, brigadeId: string, 
   const qualificationRows = await qualificationsStatement(executor).execute({ brigadeId });
   const qualificationsByUserId = new Map<string, typeof qualificationRows>();
   for (const row of qualificationRows) {
-    qualificationsByUserId.set(row.userId, [
-      ...(qualificationsByUserId.get(row.userId) ?? []),
-      row,
-    ]);
+    const userRows = qualificationsByUserId.get(row.userId) ?? [];
+    qualificationsByUserId.set(row.userId, [...userRows, row]);
   }
   // Any vehicle may be the one that leaves, so licence B suffices only if it covers all of them.
   const hasOnlyLightVehicles =
@@ -42,12 +40,11 @@ export type CapabilityData = Awaited<ReturnType<typeof loadCapabilityData>>;
 
 export function getCapabilities(member: Member, data: CapabilityData) {
   const ownQualifications = data.qualificationsByUserId.get(member.userId) ?? [];
-  const qualificationTypes = ownQualifications
+  const validTypes = ownQualifications
     .filter(({ validUntil }) => isValidOn(validUntil, data.today))
     .map(({ type }) => type);
-  const hasAnyType = (types: string[]) => types.some((type) => qualificationTypes.includes(type));
+  const hasAnyType = (types: string[]) => types.some((type) => validTypes.includes(type));
   return {
-    qualificationTypes,
     marks: data.marks
       .filter((mark) => member.markIds.includes(mark.id))
       .map((mark) => evaluateMark(mark, ownQualifications, data.today)),
@@ -56,9 +53,7 @@ export function getCapabilities(member: Member, data: CapabilityData) {
   };
 }
 
-export interface CrewCapabilities {
-  /** The types that are valid today. */
-  qualificationTypes: string[];
+interface CrewCapabilities {
   /** The assigned marks that apply today. */
   marks: { id: string; label: string; color: string }[];
   isQualifiedDriver: boolean;

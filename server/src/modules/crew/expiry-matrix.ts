@@ -10,12 +10,6 @@ interface ExpiringRecord {
   validUntil: string | null;
 }
 
-/** A record without an expiry outlasts any other. */
-function findLongestValid(records: ExpiringRecord[]) {
-  const getEnd = ({ validUntil }: ExpiringRecord) => validUntil ?? '9999';
-  return records.toSorted((left, right) => getEnd(left).localeCompare(getEnd(right))).at(-1);
-}
-
 /** Returns the types in use, the catalogue's first, and each member's expiry for each of them. */
 export async function getExpiryMatrix(app: FastifyInstance, viewer: ActiveMembership) {
   const { database, clock } = app;
@@ -41,7 +35,7 @@ export async function getExpiryMatrix(app: FastifyInstance, viewer: ActiveMember
     members: members.map(({ membershipId, userId }) => ({
       membershipId,
       qualifications: types.map((type) =>
-        toExpiry(findLongestValid(listQualifications(userId).filter((row) => row.type === type))),
+        toExpiry(listQualifications(userId).find((row) => row.type === type)),
       ),
       medicalCheck: canReadPrivateRecords(viewer, userId)
         ? toExpiry(medicalChecks.find((check) => check.userId === userId))

@@ -53,7 +53,6 @@ async function suggestValues(app: FastifyInstance, incident: Incident): Promise<
     type: incident.type,
     incidentClass: incident.incidentClass,
     address: incident.address,
-
     departedAt: startOfMinute(min([crewReadyAt, endedAt])),
     endedAt: startOfMinute(endedAt),
     vehicleIds: await suggestVehicleIds(app.database, incident.brigadeId),

@@ -1,6 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { brigadeParamsSchema, listSchema, noContentSchema } from '../../lib/schemas.ts';
-
 import { membershipParamsSchema } from '../memberships/schemas.ts';
 import { assignMarks, createMark, deleteMark, listMarks, updateMark } from './marks.ts';
 import {
