@@ -52,7 +52,7 @@ describe('creating an alarm', () => {
     expect((await unit.postAlarm({ type: 'Wypadek' }, headers)).statusCode).toBe(201);
   });
 
-  it('rings for a real alarm during a labelled test alarm', async () => {
+  it('sends the push of a real alarm during a labelled test alarm', async () => {
     await unit.startAlarm({ type: 'Łączność', isTest: true });
     await unit.startAlarm();
     const titles = (await listPushes(server, unit.member)).map((push) => push.title);
@@ -93,10 +93,14 @@ describe('reading alarms', () => {
 });
 
 describe('editing an alarm', () => {
-  it('changes the given fields without a push', async () => {
+  it('changes the given fields', async () => {
     const alarm = await unit.startAlarm();
     const response = await alarm.edit({ type: 'Wypadek' });
     expect(response.json()).toMatchObject({ ...FIRE, type: 'Wypadek', incidentClass: 'MZ' });
+  });
+
+  it('sends no push', async () => {
+    await (await unit.startAlarm()).edit({ type: 'Wypadek' });
     expect(await listPushes(server, unit.member)).toHaveLength(1);
   });
 
@@ -137,15 +141,19 @@ describe('assigning', () => {
     expect(response.json()).toMatchObject({ driverId: null, commanderId: unit.member.id });
   });
 
-  it('drops the badge and warns the commander when the driver is not coming', async () => {
+  it('drops the role of a driver who is not coming', async () => {
     const alarm = await startAlarmWithDriver();
     await alarm.respond(unit.member, 'no');
-    const inbox = (await server.request(unit.commander, 'GET', '/notifications')).json();
     expect((await alarm.getDetail()).driverId).toBeNull();
+  });
+
+  it('warns the commander when the driver is not coming', async () => {
+    await (await startAlarmWithDriver()).respond(unit.member, 'no');
+    const inbox = (await server.request(unit.commander, 'GET', '/notifications')).json();
     expect(inbox.items[0]).toMatchObject({ title: 'Brak kierowcy: Piotr Nowak nie jedzie' });
   });
 
-  it('drops the badge and the response of a removed member', async () => {
+  it('drops the role and the response of a removed member', async () => {
     const alarm = await startAlarmWithDriver();
     await unit.removeMember(unit.member);
     await vi.waitFor(async () => {

@@ -87,7 +87,7 @@ async function runAlarmWithFailures() {
   return [member.token, commander.token, unit.memberDeviceToken, key, feedUrl.split('/').at(-2)];
 }
 
-it('a story full of failures leaves no token, code, address or coordinate in the log', async () => {
+it('failing requests leave no token, code, address or coordinate in the log', async () => {
   const { code, token } = await signInWithFailures();
   await browseMapWithFailures({ token });
   const tokens = await runAlarmWithFailures();

@@ -92,13 +92,22 @@ describe('the mail server', () => {
     expect(await listDegraded(server)).toContain('mail');
   });
 
+  it('is healthy again after the next accepted mail', async () => {
+    isRefusing = true;
+    await requestCode('ewa@zastep.test');
+    isRefusing = false;
+
+    await requestCode('ewa@zastep.test');
+
+    expect(await listDegraded(server)).not.toContain('mail');
+  });
+
   it('does not use up the limit of an address with its failures', async () => {
     isRefusing = true;
     for (let count = 0; count < 5; count++) await requestCode('jan@zastep.test');
     isRefusing = false;
 
     expect((await requestCode('jan@zastep.test')).statusCode).toBe(204);
-    expect(await listDegraded(server)).not.toContain('mail');
   });
 });
 

@@ -99,12 +99,12 @@ describe('an intake message', () => {
     expect(alarm.address).toBe('Pożar');
   });
 
-  it('rings without a body', async () => {
+  it('sends a push without a body', async () => {
     await postMessage();
     expect((await listPushes(server, unit.member))[0]?.message).toBe('OSP Testowo · Brak adresu');
   });
 
-  it('rings despite invalid coordinates, NUL and excess text', async () => {
+  it('sends a push despite invalid coordinates, NUL and excess text', async () => {
     await postMessage({ text: `\0${'x'.repeat(5000)}`, lat: 'north', lng: 999 });
     expect(await countPushes()).toBe(1);
   });
@@ -124,13 +124,13 @@ describe('a repeated message', () => {
     expect(alarm).toMatchObject({ address: 'Polna 1', description: 'Osoba w środku' });
   });
 
-  it('does not ring for a closed alarm', async () => {
+  it('sends no push for a closed alarm', async () => {
     await (await receiveAlarm({ externalId: 'a' })).close();
     expect((await postMessage({ externalId: 'a', text: TEXT })).json().outcome).toBe('closed');
     expect(await countPushes()).toBe(1);
   });
 
-  it('rings when a test alarm had the same externalId', async () => {
+  it('sends a push when a test alarm had the same externalId', async () => {
     await postMessage({ externalId: 'a', isTest: true });
     await postMessage({ externalId: 'a', text: TEXT });
     expect(await countPushes()).toBe(2);
@@ -141,14 +141,14 @@ describe('a repeated message', () => {
     expect(await countPushes()).toBe(1);
   });
 
-  it('rings when identical text arrives after two minutes', async () => {
+  it('sends a push when identical text arrives after two minutes', async () => {
     await postMessage(TEXT, 'text/plain');
     server.clock.advanceMinutes(2);
     await postMessage(TEXT, 'text/plain');
     expect(await countPushes()).toBe(2);
   });
 
-  it('rings when the text differs', async () => {
+  it('sends a push when the text differs', async () => {
     await postMessage(TEXT, 'text/plain');
     await postMessage(`${TEXT}.`, 'text/plain');
     expect(await countPushes()).toBe(2);

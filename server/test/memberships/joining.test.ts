@@ -64,11 +64,15 @@ describe('join request', () => {
     ]);
   });
 
-  it('notifies the admins only', async () => {
+  it('notifies the admins', async () => {
     await submitRequest();
     expect(await listNotifications(staff.admin)).toMatchObject([
       { kind: 'joinRequested', title: 'Ola Kruk prosi o dołączenie' },
     ]);
+  });
+
+  it('does not notify a commander', async () => {
+    await submitRequest();
     expect(await listNotifications(staff.commander)).toEqual([]);
   });
 

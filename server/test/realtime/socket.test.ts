@@ -91,11 +91,16 @@ describe('events', () => {
     expect(client.messages).toEqual([{ type: 'ready', alarms: [await alarm.getDetail()] }]);
   });
 
-  it('announce a new alarm and its notification', async () => {
+  it('announce a new alarm', async () => {
     const client = await connectToBrigades(unit.member);
     const newAlarm = await unit.startAlarm();
     expect((await client.waitForMessage('alarm.created')).alarm.id).toBe(newAlarm.id);
-    await client.waitForMessage('notification.created');
+  });
+
+  it('announce a new notification', async () => {
+    const client = await connectToBrigades(unit.member);
+    await unit.startAlarm();
+    expect(await client.waitForMessage('notification.created')).toBeDefined();
   });
 
   it('carry one row and the summary for an answer', async () => {
