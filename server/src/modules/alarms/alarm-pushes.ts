@@ -17,9 +17,9 @@ import { getAlarmTitle, getInboxTitle, getPushMessage, getAlarmClosedTitle } fro
 export const ALARM_PUSH_EXPIRY_MINUTES = 10;
 const CLOSED_PUSH_EXPIRY_MINUTES = 60;
 
-type Recipient = Awaited<ReturnType<typeof listRecipients>>[number];
+type Member = Awaited<ReturnType<typeof listMembers>>[number];
 
-const recipientsStatement = defineStatement('list_alarm_recipients', (executor) =>
+const membersStatement = defineStatement('list_alarm_members', (executor) =>
   executor
     .select({
       userId: memberships.userId,
@@ -38,20 +38,20 @@ const recipientsStatement = defineStatement('list_alarm_recipients', (executor) 
     .where(and(eq(memberships.brigadeId, sql.placeholder('brigadeId')), isActiveMembership)),
 );
 
-function listRecipients(executor: Executor, { id: alarmId, brigadeId }: AlarmRow) {
-  return recipientsStatement(executor).execute({ alarmId, brigadeId });
+function listMembers(executor: Executor, { id: alarmId, brigadeId }: AlarmRow) {
+  return membersStatement(executor).execute({ alarmId, brigadeId });
 }
 
-const getUserIds = (recipients: Recipient[]) => recipients.map((recipient) => recipient.userId);
+const getUserIds = (members: Member[]) => members.map((member) => member.userId);
 
-function needsAlarmPush({ choice, unavailableUntil }: Recipient, now: Date) {
+function needsAlarmPush({ choice, unavailableUntil }: Member, now: Date) {
   return choice === null && getCurrentUnavailability(unavailableUntil, now) === null;
 }
 
 function buildPushes(
   alarm: AlarmRow,
   kind: 'alarm' | 'alarmClosed',
-  recipients: Recipient[],
+  recipients: Member[],
   expiresAt: Date,
 ) {
   const { id: alarmId, brigadeId, createdAt } = alarm;
@@ -66,15 +66,15 @@ function buildPushes(
   }));
 }
 
-function buildDelivery(alarm: AlarmRow, recipient: Recipient, now: Date): DeliveryChange {
-  const status = needsAlarmPush(recipient, now) ? 'pending' : 'unavailable';
-  return { brigadeId: alarm.brigadeId, alarmId: alarm.id, userId: recipient.userId, status };
+function buildDelivery(alarm: AlarmRow, member: Member, now: Date): DeliveryChange {
+  const status = needsAlarmPush(member, now) ? 'pending' : 'unavailable';
+  return { brigadeId: alarm.brigadeId, alarmId: alarm.id, userId: member.userId, status };
 }
 
 async function enqueueAlarmPushes(
   executor: Executor,
   alarm: AlarmRow,
-  recipients: Recipient[],
+  recipients: Member[],
   now: Date,
 ) {
   const expiresAt = addMinutes(now, ALARM_PUSH_EXPIRY_MINUTES);
@@ -84,9 +84,9 @@ async function enqueueAlarmPushes(
 /** Unavailable members get the entry in their notification list, but no push. */
 export async function sendAlarmPush(transaction: Executor, alarm: AlarmRow) {
   const now = alarm.createdAt;
-  const members = await listRecipients(transaction, alarm);
-  const recipients = members.filter((recipient) => needsAlarmPush(recipient, now));
-  const changes = members.map((recipient) => buildDelivery(alarm, recipient, now));
+  const members = await listMembers(transaction, alarm);
+  const recipients = members.filter((member) => needsAlarmPush(member, now));
+  const changes = members.map((member) => buildDelivery(alarm, member, now));
   await saveDeliveries(transaction, changes);
   await enqueueAlarmPushes(transaction, alarm, recipients, now);
   await storeNotifications(transaction, {
@@ -100,23 +100,23 @@ export async function sendAlarmPush(transaction: Executor, alarm: AlarmRow) {
 
 /** Sends the current text to the available members without a response. Returns their count. */
 export async function resendAlarmPush(transaction: Executor, alarm: AlarmRow, now: Date) {
-  const members = await listRecipients(transaction, alarm);
-  const recipients = members.filter((recipient) => needsAlarmPush(recipient, now));
-  const changes = recipients.map((recipient) => buildDelivery(alarm, recipient, now));
+  const members = await listMembers(transaction, alarm);
+  const recipients = members.filter((member) => needsAlarmPush(member, now));
+  const changes = recipients.map((member) => buildDelivery(alarm, member, now));
   await saveDeliveries(transaction, changes);
   await cancelPushes(transaction, alarm.id, getUserIds(recipients));
   await enqueueAlarmPushes(transaction, alarm, recipients, now);
   return recipients.length;
 }
 
-/** Also goes to members without an answer while the alarm is recent: they may be on their way. */
+/** Also goes to members without a response while the alarm is recent: they may be on their way. */
 export async function sendAlarmClosedPush(
   transaction: Executor,
   alarm: AlarmRow,
   closedBy: string,
   now: Date,
 ) {
-  const members = await listRecipients(transaction, alarm);
+  const members = await listMembers(transaction, alarm);
   const isRecent = now < addMinutes(alarm.lastAlertedAt, ALARM_PUSH_EXPIRY_MINUTES);
   const recipients = members
     .filter((member) => member.userId !== closedBy && member.choice !== 'no')
