@@ -19,9 +19,10 @@ async function runDocumentProcess(request: DocumentRequest) {
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     timeout: RENDER_TIMEOUT_MS,
   });
+  if (!child.stdout) throw new Error('The document process has no stdout.');
   child.send(request);
   const [content, [exitCode, signal]] = await Promise.all([
-    buffer(child.stdout!),
+    buffer(child.stdout),
     once(child, 'close'),
   ]);
   if (exitCode !== 0) throw new Error(`The document process ended with ${signal ?? exitCode}.`);
