@@ -25,6 +25,7 @@ describe('an automatic resend', () => {
   async function runResendsAfter(minutes: number) {
     server.clock.advanceMinutes(minutes);
     await server.app.runDueResends();
+    await server.waitForJobs();
   }
 
   it('follows 1 and 3 minutes after the alarm', async () => {
