@@ -8,12 +8,7 @@ import { type Importer, runImport } from '../modules/imports/run-import.ts';
 import { isUrl } from '../modules/imports/source.ts';
 import { importOsm, type OsmImportOptions } from '../modules/osm/import-osm.ts';
 import type { TextOptions } from '../modules/registers/files/text.ts';
-import {
-  type AddressImportOptions,
-  importAddresses,
-} from '../modules/registers/import-addresses.ts';
-import { importBrigades } from '../modules/registers/import-brigades.ts';
-import { importKsrg } from '../modules/registers/import-ksrg.ts';
+import type { AddressImportOptions } from '../modules/registers/import-addresses.ts';
 import { prerenderTiles } from '../modules/tiles/prerender-tiles.ts';
 
 /** npm runs scripts in the package's directory and passes the caller's as INIT_CWD. */
@@ -50,6 +45,8 @@ program
     }, source),
   );
 
+// These commands load their importers on use, so that `osm` starts without the file parsers.
+
 const encodingOption = new Option(
   '--encoding <name>',
   'text encoding, such as windows-1250',
@@ -62,6 +59,7 @@ program
   .addOption(encodingOption)
   .action((source: string, options: AddressImportOptions) =>
     importSource(async (context) => {
+      const { importAddresses } = await import('../modules/registers/import-addresses.ts');
       await importAddresses(context, options);
       await prerenderTiles(context);
     }, source),
@@ -72,7 +70,10 @@ program
   .description('Fire stations (GeoJSON with OSM tags, CSV or XLSX)')
   .addOption(encodingOption)
   .action((source: string, options: TextOptions) =>
-    importSource((context) => importBrigades(context, options), source),
+    importSource(async (context) => {
+      const { importBrigades } = await import('../modules/registers/import-brigades.ts');
+      await importBrigades(context, options);
+    }, source),
   );
 
 program
@@ -80,7 +81,10 @@ program
   .description('The list of OSP units in the national rescue system (PDF, CSV or XLSX)')
   .addOption(encodingOption)
   .action((source: string, options: TextOptions) =>
-    importSource((context) => importKsrg(context, options), source),
+    importSource(async (context) => {
+      const { importKsrg } = await import('../modules/registers/import-ksrg.ts');
+      await importKsrg(context, options);
+    }, source),
   );
 
 await runCommand(() => program.parseAsync());
