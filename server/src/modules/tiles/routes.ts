@@ -5,7 +5,7 @@ import { mapDataImportedEvent } from '../geodata/data-versions.ts';
 import { getImageType } from './orthophoto/image-type.ts';
 import { OrthophotoProxy } from './orthophoto/orthophoto-proxy.ts';
 import { orthophotoStatusSchema, tileParamsSchema } from './schemas.ts';
-import { TileStore } from './tile-store.ts';
+import { isEmptyVersion, TileStore } from './tile-store.ts';
 
 const TILE_CACHE_CONTROL = 'public, max-age=86400';
 const ORTHOPHOTO_CACHE_CONTROL = 'public, max-age=3600';
@@ -54,8 +54,11 @@ export const tileRoutes: FastifyPluginAsyncZod = async (app) => {
           })
           .send(image);
       }
-      const etag = `W/"${await tiles.version.get()}"`;
-      reply.headers({ etag, 'cache-control': TILE_CACHE_CONTROL });
+      const version = await tiles.version.get();
+      const etag = `W/"${version}"`;
+      // Otherwise a browser would show the empty map for a day after the first import.
+      const cacheControl = isEmptyVersion(version) ? 'no-cache' : TILE_CACHE_CONTROL;
+      reply.headers({ etag, 'cache-control': cacheControl });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();
       const image = await tiles.getTile(layer, tile, () => request.socket.destroyed);
       return reply.type('image/png').send(image);

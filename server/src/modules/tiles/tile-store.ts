@@ -17,7 +17,11 @@ import { TileCache } from './tile-cache.ts';
 import { transparentTile } from './transparent-tile.ts';
 
 const DEFAULT_CACHE_MEGABYTES = 2048;
+const EMPTY_DATA_VERSION = 'empty';
 const IMAGE_OPTIONS = { scale: 2, format: 'png8:m=h' };
+
+/** Whether `version` is that of the tiles before the first import. */
+export const isEmptyVersion = (version: string) => version.startsWith(EMPTY_DATA_VERSION);
 
 interface PendingRender {
   imagesByPath: Promise<Map<string, Buffer>>;
@@ -41,7 +45,7 @@ export class TileStore {
       onError: onCacheError,
     });
     this.version = createCachedValue(async () => {
-      const dataVersion = (await getDataVersion(database, 'map')) ?? 'empty';
+      const dataVersion = (await getDataVersion(database, 'map')) ?? EMPTY_DATA_VERSION;
       return `${dataVersion}-${computeStyleVersion()}`;
     });
   }
