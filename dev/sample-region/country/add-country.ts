@@ -134,8 +134,9 @@ export function addCountry(extract: ExtractBuilder, towns: Town[]) {
   const nearbyPoints = towns
     .map(({ point }) => point)
     .filter((point) => isInEllipse(GMINA, point, LOCAL_ROAD_RANGE_METERS));
-  for (const pair of listNeighbourPairs(nearbyPoints))
+  for (const pair of listNeighbourPairs(nearbyPoints)) {
     addLine(pair, 0.06, { highway: 'secondary' });
+  }
   for (const { path, tags } of Object.values(MAIN_ROADS)) {
     const exit = getItem(parsePoints(path), -1);
     addLine([exit, findNearestPoint(nearbyPoints, [3 * exit[0], 3 * exit[1]])], 0.04, tags);

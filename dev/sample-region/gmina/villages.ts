@@ -120,8 +120,9 @@ export function addVillages(site: Site, roads: Road[]) {
       }
     });
   }
-  for (const { pose, side } of houses)
+  for (const { pose, side } of houses) {
     if (random.getBoolean(0.65)) addOutbuilding(site, pose, side);
+  }
   for (const { poses } of sections) {
     for (const { point } of poses) obstacles.addCircle(point, PLOT_DEPTH_METERS);
   }

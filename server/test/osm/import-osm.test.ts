@@ -41,7 +41,7 @@ describe('an imported extract', () => {
     ]);
   });
 
-  it('gives a post the number of the road beside it, and ignores railway posts', async () => {
+  it('has only the road post, with the number of the road beside it', async () => {
     expect(
       await selectRows(
         `select road_ref, distance_kilometers from map_features where kind = 'kmPost'`,
@@ -91,10 +91,10 @@ describe('an imported extract', () => {
     expect(await selectRows('select name from brigades')).toEqual([{ name: 'OSP Turbia' }]);
   });
 
-  it('reports what it skipped and why', () => {
-    expect(summary.format()).toContain('1 skipped: the post states no distance');
-    expect(summary.format()).toContain('1 skipped: the outline is open or leaves the extract');
-  });
+  it.each(['the post states no distance', 'the outline is open or leaves the extract'])(
+    'reports an object skipped because %s',
+    (reason) => expect(summary.format()).toContain(`1 skipped: ${reason}`),
+  );
 });
 
 describe('an invalid file', () => {
@@ -121,8 +121,9 @@ describe('an invalid file', () => {
 
   it('is refused when cut between two blocks', async () => {
     const file = new OsmFileWriter(getPath('cut.osm.pbf'));
-    for (let id = 1; id <= ELEMENTS_PER_BLOCK; id++)
+    for (let id = 1; id <= ELEMENTS_PER_BLOCK; id++) {
       file.add({ type: 'node', id, lat: 52, lon: 19 });
+    }
     file.flush();
     await expectRefusal(getPath('cut.osm.pbf'), 'seems truncated');
   });

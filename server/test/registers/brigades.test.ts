@@ -194,6 +194,11 @@ describe('tables', () => {
       'name,lat,lng\nOlszyna,50.6,22.01\n',
       /do not name a fire brigade/,
     ],
+    [
+      'GeoJSON with quoted coordinates',
+      buildGeoJson([{}]).replace('50.6', '"50.6"'),
+      /coordinates: expected arrays of unquoted numbers/,
+    ],
     ['GeoJSON of something else', buildGeoJson([{ amenity: 'school' }]), /no usable station/],
   ])('refuses %s and changes nothing', async (_, content, message) => {
     await expect(importTable(content)).rejects.toThrow(message);

@@ -10,6 +10,7 @@ import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 
+const requestTile = (tilePath: string) => server.request(null, 'GET', `/tiles/labels/${tilePath}`);
 const getHealth = async () => (await server.request(null, 'GET', '/health')).json();
 
 describe('render pool', () => {
@@ -111,7 +112,7 @@ describe('tile store', () => {
   });
 
   test('a second instance reads a tile from disk without rendering', async () => {
-    const renderedImage = (await server.request(null, 'GET', '/tiles/labels/6/35/21')).rawPayload;
+    const renderedImage = (await requestTile('6/35/21')).rawPayload;
     const store = createStore();
 
     const image = await store.getTile('labels', { z: 6, x: 35, y: 21 });
@@ -122,6 +123,10 @@ describe('tile store', () => {
 });
 
 describe('server', () => {
+  test('a tile from before the first import must be revalidated', async () => {
+    expect((await requestTile('6/35/21')).headers['cache-control']).toBe('no-cache');
+  });
+
   test('the render of an aborted request is cancelled', async () => {
     const render = vi.spyOn(RenderPool.prototype, 'render');
     onTestFinished(() => render.mockRestore());
@@ -139,32 +144,52 @@ describe('server', () => {
     await vi.waitFor(() => expect(isCancelled?.()).toBe(true), 10_000);
   });
 
-  test('tiles are served and health is degraded while the cache cannot be written', async () => {
-    const cacheDirectory = path.join(server.app.config.DATA_DIRECTORY, 'tiles');
-    await rm(cacheDirectory, { recursive: true, force: true });
-    await writeFile(cacheDirectory, 'A file in this position makes every write fail.');
-    onTestFinished(() => rm(cacheDirectory));
+  describe('while the cache cannot be written', () => {
+    const getCacheDirectory = () => path.join(server.app.config.DATA_DIRECTORY, 'tiles');
+    let statusCode: number;
 
-    const response = await server.request(null, 'GET', '/tiles/labels/7/71/42');
+    beforeAll(async () => {
+      await rm(getCacheDirectory(), { recursive: true, force: true });
+      await writeFile(getCacheDirectory(), 'A file at this path makes every write fail.');
+      ({ statusCode } = await requestTile('7/71/42'));
+    });
+    afterAll(() => rm(getCacheDirectory()));
 
-    expect(response.statusCode).toBe(200);
-    expect((await getHealth()).degraded).toContain('tileCache');
+    test('a tile is served', () => {
+      expect(statusCode).toBe(200);
+    });
+
+    test('health is degraded', async () => {
+      expect((await getHealth()).degraded).toContain('tileCache');
+    });
   });
 
-  test('a failed render has no body, degrades health and is not cached', async () => {
-    await server.database.execute(sql`alter table osm_roads rename to renamed_roads`);
-    const failedResponse = await server.request(null, 'GET', '/tiles/labels/14/9000/5400');
-    const health = await getHealth();
-    await server.database.execute(sql`alter table renamed_roads rename to osm_roads`);
+  describe('after a failed render', () => {
+    const TILE_PATH = '14/9000/5400';
+    let failedResponse: Awaited<ReturnType<typeof requestTile>>;
+    let health: { degraded: string[] };
 
-    const response = await server.request(null, 'GET', '/tiles/labels/14/9000/5400');
-
-    expect(failedResponse).toMatchObject({
-      statusCode: 503,
-      body: '',
-      headers: { 'cache-control': 'no-store' },
+    beforeAll(async () => {
+      await server.database.execute(sql`alter table osm_roads rename to renamed_roads`);
+      failedResponse = await requestTile(TILE_PATH);
+      health = await getHealth();
+      await server.database.execute(sql`alter table renamed_roads rename to osm_roads`);
     });
-    expect(health.degraded).toContain('tiles');
-    expect(response.statusCode).toBe(200);
+
+    test('the response has no body and may not be stored', () => {
+      expect(failedResponse).toMatchObject({
+        statusCode: 503,
+        body: '',
+        headers: { 'cache-control': 'no-store' },
+      });
+    });
+
+    test('health is degraded', () => {
+      expect(health.degraded).toContain('tiles');
+    });
+
+    test('the next request renders the tile', async () => {
+      expect((await requestTile(TILE_PATH)).statusCode).toBe(200);
+    });
   });
 });

@@ -45,6 +45,7 @@ async function startOutage() {
 beforeEach(async () => {
   respond = sendImage;
   column += 1;
+  // The clock is reset after each test, so only a growing offset passes the last retry time.
   server.clock.advanceMinutes(column);
   await requestTile();
   column += 1;
@@ -108,10 +109,15 @@ test.each<[string, Responder]>([
   expect(response.rawPayload).toEqual(JPEG);
 });
 
-test('the status and the health check report an outage', async () => {
+test('the status reports an outage', async () => {
   await startOutage();
 
   expect(await getStatus()).toEqual({ isAvailable: false });
+});
+
+test('the health check reports an outage', async () => {
+  await startOutage();
+
   expect((await server.request(null, 'GET', '/health')).json().degraded).toContain('orthophoto');
 });
 

@@ -9,6 +9,14 @@ export interface Progress {
 
 export const silentProgress: Progress = { startStage() {}, advance() {}, finish() {} };
 
+/** Yields `chunks` unchanged, and advances `progress` by the length of each. */
+export async function* trackBytes(chunks: AsyncIterable<Uint8Array>, progress: Progress) {
+  for await (const chunk of chunks) {
+    progress.advance(chunk.length);
+    yield chunk;
+  }
+}
+
 const LOG_INTERVAL_MS = 30_000;
 
 /** Draws one bar for each stage. Without a terminal it writes a line every 30 seconds. */

@@ -1,9 +1,11 @@
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
 import type { StorageConfig } from '../../config.ts';
 import { createDatabase, type Database } from '../../database/client.ts';
 import { checkDatabase } from '../../database/preflight.ts';
 import { OperatorError } from '../../lib/errors.ts';
 import { type Progress, silentProgress } from './progress.ts';
-import { resolveSource, withWorkDirectory } from './source.ts';
+import { resolveSource } from './source.ts';
 import { ImportSummary } from './summary.ts';
 
 const MAX_CONNECTION_COUNT = 16;
@@ -32,6 +34,21 @@ async function withImportLock<Result>(database: Database, run: () => Promise<Res
     return await run().finally(() => client.query('select pg_advisory_unlock_all()'));
   } finally {
     client.release();
+  }
+}
+
+/** Also removes what an interrupted import left in the directory. */
+async function withWorkDirectory<Result>(
+  dataDirectory: string,
+  run: (workDirectory: string) => Promise<Result>,
+) {
+  const workDirectory = path.join(dataDirectory, 'import');
+  await rm(workDirectory, { recursive: true, force: true });
+  await mkdir(workDirectory, { recursive: true });
+  try {
+    return await run(workDirectory);
+  } finally {
+    await rm(workDirectory, { recursive: true, force: true });
   }
 }
 

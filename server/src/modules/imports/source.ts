@@ -1,9 +1,9 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { getRootCause, OperatorError } from '../../lib/errors.ts';
-import type { Progress } from './progress.ts';
+import { type Progress, trackBytes } from './progress.ts';
 
 export const isUrl = (source: string) => /^https?:\/\//i.test(source);
 
@@ -11,16 +11,7 @@ async function downloadFile(url: string, filePath: string, progress: Progress) {
   const response = await fetch(url);
   if (!response.ok || !response.body) throw new Error(`HTTP status ${response.status}`);
   progress.startStage('Downloading', Number(response.headers.get('content-length')) || undefined);
-  await pipeline(
-    response.body,
-    async function* countBytes(chunks) {
-      for await (const chunk of chunks) {
-        progress.advance(chunk.length);
-        yield chunk;
-      }
-    },
-    createWriteStream(filePath),
-  );
+  await pipeline(trackBytes(response.body, progress), createWriteStream(filePath));
 }
 
 /** Returns the path of a local file. A URL is downloaded into `workDirectory` first. */
@@ -36,20 +27,5 @@ export async function resolveSource(source: string, workDirectory: string, progr
     return filePath;
   } catch (error) {
     throw new OperatorError(`The download of ${source} failed (${String(getRootCause(error))}).`);
-  }
-}
-
-/** Also removes what an interrupted import left in the directory. */
-export async function withWorkDirectory<Result>(
-  dataDirectory: string,
-  run: (workDirectory: string) => Promise<Result>,
-) {
-  const workDirectory = path.join(dataDirectory, 'import');
-  await rm(workDirectory, { recursive: true, force: true });
-  await mkdir(workDirectory, { recursive: true });
-  try {
-    return await run(workDirectory);
-  } finally {
-    await rm(workDirectory, { recursive: true, force: true });
   }
 }

@@ -1,9 +1,9 @@
 import { and, inArray, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { type BoundingBox, isInBoundingBox } from '../../lib/bounding-box.ts';
+import { buildBoxAround, buildPoint } from '../../lib/geometry.ts';
 import type { Position } from '../../lib/schemas.ts';
 import { mapFeatures } from '../geodata/tables.ts';
-import { buildBoxAround, buildPoint } from '../../lib/geometry.ts';
 import { hydrantTypeSchema, type MapFeature, type NearbyHydrant } from './schemas.ts';
 
 export const MAX_FEATURE_COUNT = 5000;

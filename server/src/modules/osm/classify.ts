@@ -1,12 +1,20 @@
-import type {
-  AREA_CLASSES,
-  LOCALITY_KINDS,
-  ROAD_CLASSES,
-  WATERWAY_CLASSES,
+import {
+  ADMIN_LEVELS,
+  type AREA_CLASSES,
+  type LOCALITY_KINDS,
+  type ROAD_CLASSES,
+  type WATERWAY_CLASSES,
 } from '../geodata/classes.ts';
-import { ADMIN_LEVELS } from '../geodata/classes.ts';
 import type { Tags } from './elements.ts';
-import { createClassLookup, isTagSet } from './tag-values.ts';
+import { isTagSet } from './tag-values.ts';
+
+/** Inverts lists of OSM values by class into a lookup of the class by value. */
+function createClassLookup<Class extends string>(valuesByClass: Record<Class, string[]>) {
+  const classes = Object.keys(valuesByClass) as Class[];
+  return new Map<string | undefined, Class>(
+    classes.flatMap((name) => valuesByClass[name].map((value) => [value, name] as const)),
+  );
+}
 
 const ROADS = createClassLookup<(typeof ROAD_CLASSES)[number]>({
   motorway: ['motorway', 'motorway_link'],
@@ -69,6 +77,11 @@ export const isBuilding = (tags: Tags) => isTagSet(tags.building);
 
 export function getRoadClass(tags: Tags) {
   return tags.area === 'yes' ? undefined : ROADS.get(tags.highway);
+}
+
+export function isOneWay(tags: Tags) {
+  if (tags.oneway) return ['yes', 'true', '1', '-1'].includes(tags.oneway);
+  return tags.junction === 'roundabout' || tags.highway === 'motorway';
 }
 
 export function getRailwayClass(tags: Tags) {

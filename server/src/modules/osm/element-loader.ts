@@ -1,4 +1,5 @@
 import { OperatorError } from '../../lib/errors.ts';
+import { type Point, projectPosition } from '../geodata/web-mercator.ts';
 import type { RoadFileWriter } from '../routing/road-file-writer.ts';
 import { isImportedArea, isImportedLine } from './classify.ts';
 import {
@@ -10,7 +11,6 @@ import {
   type OsmWay,
 } from './elements.ts';
 import type { FeatureWriter } from './feature-writer.ts';
-import { type Point, projectNode } from './geometry.ts';
 import { assemblePolygons, isRing } from './multipolygon.ts';
 import type { NodeStore } from './node-store.ts';
 
@@ -90,7 +90,7 @@ export class ElementLoader {
     else this.features.skipIncompleteArea(relation.tags);
   }
 
-  /** A hole that lies outside the extract is left out; the area around it is still of use. */
+  /** Omits member ways that the extract lacks, so that an area survives the loss of a hole. */
   private resolvePolygons({ members }: OsmRelation) {
     const outerLines: Point[][] = [];
     const innerLines: Point[][] = [];
@@ -113,8 +113,12 @@ export class ElementLoader {
     const lines = [line];
     for (const id of nodeIds) {
       const node = this.nodes.get(id);
-      if (node) line.push(projectNode(node));
-      else lines.push((line = []));
+      if (node) {
+        line.push(projectPosition(node.lat, node.lon));
+      } else {
+        line = [];
+        lines.push(line);
+      }
     }
     return lines.filter((points) => points.length >= 2);
   }

@@ -1,5 +1,6 @@
+import type { Point } from '../geodata/web-mercator.ts';
 import type { ByteWriter } from './byte-writer.ts';
-import type { Point, Polygon } from './geometry.ts';
+import type { Polygon } from './geometry.ts';
 
 // Extended well-known binary, the binary input format of PostGIS.
 

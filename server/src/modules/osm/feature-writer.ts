@@ -1,16 +1,19 @@
 import type pg from 'pg';
 import type { Position } from '../../lib/schemas.ts';
 import * as tables from '../geodata/tables.ts';
+import type { Point } from '../geodata/web-mercator.ts';
 import type { ImportSummary } from '../imports/summary.ts';
 import * as classify from './classify.ts';
 import { formatOsmId, type OsmElement, type Tags } from './elements.ts';
-import { getArea, getCenter, type Point, type Polygon } from './geometry.ts';
+import { getArea, getCenter, type Polygon } from './geometry.ts';
 import { TableWriter } from './table-writer.ts';
 import * as values from './tag-values.ts';
 
-function isOneWay(tags: Tags) {
-  if (tags.oneway) return ['yes', 'true', '1', '-1'].includes(tags.oneway);
-  return tags.junction === 'roundabout' || tags.highway === 'motorway';
+const MAP_FEATURE_SUBJECT = 'hydrants, suction points and posts';
+
+function getAreaSubject(tags: Tags) {
+  if (classify.getAdminLevel(tags)) return 'boundaries';
+  return classify.isBuilding(tags) ? 'buildings' : 'areas';
 }
 
 /** Turns tagged geometries into rows of the geodata tables. */
@@ -33,7 +36,7 @@ export class FeatureWriter {
       localities: new TableWriter(tables.osmLocalities, pool),
       addresses: new TableWriter(tables.osmAddresses, pool),
       stations: new TableWriter(tables.osmStations, pool),
-      'hydrants, suction points and posts': new TableWriter(tables.mapFeatures, pool),
+      [MAP_FEATURE_SUBJECT]: new TableWriter(tables.mapFeatures, pool),
     };
   }
 
@@ -78,7 +81,7 @@ export class FeatureWriter {
         ref,
         network,
         isLink: Boolean(tags.highway?.endsWith('_link')),
-        isOneWay: isOneWay(tags),
+        isOneWay: classify.isOneWay(tags),
         isBridge,
         isTunnel,
         layer: values.parseLayer(tags.layer),
@@ -101,8 +104,9 @@ export class FeatureWriter {
     const geom = { polygons };
     if (classify.isBuilding(tags)) this.writers.buildings.add({ geom });
     const areaClass = classify.getAreaClass(tags);
-    if (areaClass)
+    if (areaClass) {
       this.writers.areas.add({ class: areaClass, name, area: getArea(polygons), geom });
+    }
     const adminLevel = classify.getAdminLevel(tags);
     if (adminLevel && name) {
       this.writers.boundaries.add({ adminLevel, name, terc: tags['teryt:terc'], geom });
@@ -111,19 +115,17 @@ export class FeatureWriter {
   }
 
   skipIncompleteArea(tags: Tags) {
-    const subject = classify.isBuilding(tags) ? 'buildings' : 'areas';
     this.summary
-      .getCounts(classify.getAdminLevel(tags) ? 'boundaries' : subject)
+      .getCounts(getAreaSubject(tags))
       .skipped.add('the outline is open or leaves the extract');
   }
 
   private addMapFeature(element: OsmElement, tags: Tags, position: Position) {
     const kind = classify.getMapFeatureKind(tags);
     if (!kind) return;
-    const subject = 'hydrants, suction points and posts';
     const feature = { id: formatOsmId(element), kind, ...position } as const;
     if (kind !== 'kmPost') {
-      this.writers[subject].add({
+      this.writers[MAP_FEATURE_SUBJECT].add({
         ...feature,
         hydrantType: tags['fire_hydrant:type'],
         hydrantPosition: tags['fire_hydrant:position'],
@@ -133,10 +135,12 @@ export class FeatureWriter {
     }
     const distanceKilometers = values.parseKilometers(tags.distance ?? tags.pk);
     if (distanceKilometers === undefined) {
-      this.summary.getCounts(subject).skipped.add('the post states no distance', feature.id);
+      this.summary
+        .getCounts(MAP_FEATURE_SUBJECT)
+        .skipped.add('the post states no distance', feature.id);
       return;
     }
     const roadRef = values.parseRoadRefs(tags).ref;
-    this.writers[subject].add({ ...feature, roadRef, distanceKilometers });
+    this.writers[MAP_FEATURE_SUBJECT].add({ ...feature, roadRef, distanceKilometers });
   }
 }

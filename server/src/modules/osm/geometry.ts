@@ -1,14 +1,5 @@
-import type { Position } from '../../lib/schemas.ts';
-import { type OsmNode, UNITS_PER_DEGREE } from './elements.ts';
-
-const EARTH_RADIUS_METERS = 6_378_137;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** In EPSG:3857. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import { type Point, unprojectPoint } from '../geodata/web-mercator.ts';
+import { UNITS_PER_DEGREE } from './elements.ts';
 
 /** The last point equals the first. */
 export type Ring = Point[];
@@ -16,24 +7,6 @@ export type Ring = Point[];
 export interface Polygon {
   outerRing: Ring;
   innerRings: Ring[];
-}
-
-export function projectNode({ lat, lon }: OsmNode): Point {
-  return {
-    x: EARTH_RADIUS_METERS * lon * RADIANS_PER_DEGREE,
-    y: EARTH_RADIUS_METERS * Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)),
-  };
-}
-
-function toDegrees(radians: number) {
-  return Math.round((radians / RADIANS_PER_DEGREE) * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
-}
-
-function unprojectPoint({ x, y }: Point): Position {
-  return {
-    lat: toDegrees(Math.atan(Math.sinh(y / EARTH_RADIUS_METERS))),
-    lng: toDegrees(x / EARTH_RADIUS_METERS),
-  };
 }
 
 /** Sums a fan of triangles from the first point, which keeps the terms small and precise. */
@@ -66,12 +39,15 @@ export function getArea(polygons: Polygon[]) {
   return area;
 }
 
+const roundDegrees = (degrees: number) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+
 /** Returns the centroid of the largest outer ring. `polygons` must not be empty. */
 export function getCenter(polygons: Polygon[]) {
   const largest = polygons
     .map((polygon) => measureRing(polygon.outerRing))
     .reduce((left, right) => (right.area > left.area ? right : left));
-  return unprojectPoint(largest.centroid);
+  const { lat, lng } = unprojectPoint(largest.centroid);
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 export function containsPoint(ring: Ring, { x, y }: Point) {

@@ -1,4 +1,5 @@
-import { containsPoint, getRingArea, type Point, type Polygon, type Ring } from './geometry.ts';
+import type { Point } from '../geodata/web-mercator.ts';
+import { containsPoint, getRingArea, type Polygon, type Ring } from './geometry.ts';
 
 function isSamePoint(left?: Point, right?: Point) {
   return left?.x === right?.x && left?.y === right?.y;

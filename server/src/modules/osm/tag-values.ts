@@ -10,14 +10,6 @@ const NETWORK_PATTERNS = {
   county: /^\d{4}[A-Z]?$/,
 };
 
-/** Inverts lists of OSM values by class into a lookup of the class by value. */
-export function createClassLookup<Class extends string>(valuesByClass: Record<Class, string[]>) {
-  const classes = Object.keys(valuesByClass) as Class[];
-  return new Map<string | undefined, Class>(
-    classes.flatMap((name) => valuesByClass[name].map((value) => [value, name] as const)),
-  );
-}
-
 export const isTagSet = (value?: string) => value !== undefined && value !== 'no';
 
 /** Returns the numbers of county and higher roads, the highest network first. */

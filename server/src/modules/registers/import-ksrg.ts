@@ -47,10 +47,13 @@ function collectListings(matches: ListingMatch[], counts: RowCounts) {
   for (const { listing, candidates, failure } of matches) {
     const [station] = candidates;
     const description = `${listing.location}: ${listing.name}, ${listing.gmina}`;
-    if (failure) counts.unmatched.add(failure, description);
-    else if (station && !listingsByBrigadeId.has(station.id))
+    if (failure) {
+      counts.unmatched.add(failure, description);
+    } else if (station && !listingsByBrigadeId.has(station.id)) {
       listingsByBrigadeId.set(station.id, listing);
-    else counts.skipped.add('repeats an earlier row', description);
+    } else {
+      counts.skipped.add('repeats an earlier row', description);
+    }
   }
   return listingsByBrigadeId;
 }

@@ -40,9 +40,8 @@ export async function buildGraph(roadFilePath: string, workDirectory: string, si
     throw new OperatorError(`The graph build failed with ${reason}:\n${lastLines.join('\n')}`);
   }
   // On an empty graph, every position would be reported as outside the routing area.
-  if (
-    (await readdir(graphDirectory, { recursive: true })).every((name) => !name.endsWith('.gph'))
-  ) {
+  const filePaths = await readdir(graphDirectory, { recursive: true });
+  if (!filePaths.some((filePath) => filePath.endsWith('.gph'))) {
     throw new OperatorError(`The graph build wrote no tiles:\n${lastLines.join('\n')}`);
   }
   return graphDirectory;

@@ -12,10 +12,11 @@ const ROAD_KEY_PATTERN =
 const ACCESS_KEY_PATTERN = /^(access|vehicle|motor_vehicle|motorcar)$/;
 const CAR_BANS = ['no', 'forestry', 'agricultural', 'emergency'];
 const MINOR_CLASSES = ['unclassified', 'residential', 'service'];
+const JUNCTION_NODES = ['traffic_signals', 'mini_roundabout', 'motorway_junction'];
 const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'chain'];
 const OPENABLE_BOLLARDS = ['removable', 'foldable', 'rising'];
 
-/** In km/h. Valhalla's own speed on tracks is a walking pace. */
+/** In km/h. Valhalla's own speed on tracks is that of a pedestrian. */
 const TRACK_SPEEDS: Tags = { grade1: '40', grade2: '30', grade3: '20', grade4: '15', grade5: '10' };
 const DEFAULT_TRACK_SPEED = '20';
 const WALKWAY_SPEED = '10';
@@ -67,10 +68,7 @@ export function getRoutingWayTags(tags: Tags): Tags | undefined {
 /** Returns the tags of a node that affects routing: a barrier, a signal or a junction. */
 export function getRoutingNodeTags(tags: Tags): Tags | undefined {
   const { barrier, highway } = tags;
-  if (!barrier) {
-    const isRelevant = ['traffic_signals', 'mini_roundabout', 'motorway_junction'];
-    return isRelevant.includes(highway ?? '') ? tags : undefined;
-  }
+  if (!barrier) return JUNCTION_NODES.includes(highway ?? '') ? tags : undefined;
   if (tags.emergency === 'no') return { barrier, access: 'no' };
   if (GATES.includes(barrier)) return { barrier, ...createAccessTags(hasCarBan(tags)) };
   if (isEmergencyRoute(tags) || OPENABLE_BOLLARDS.includes(tags.bollard ?? '')) {

@@ -71,10 +71,13 @@ function getExitDirection(entry: OsrmStep, exit: OsrmStep) {
 function convertStep(step: OsrmStep, nextStep?: OsrmStep): RouteStep {
   const type = getStepType(step);
   // Valhalla describes the entry into a roundabout; a driver needs the road that leaves it.
-  const exit = nextStep && type === 'roundabout' && getStepType(nextStep) === 'exitRoundabout';
-  const road = exit ? nextStep : step;
-  const modifier = exit
-    ? getExitDirection(step, nextStep)
+  const exitStep =
+    type === 'roundabout' && nextStep && getStepType(nextStep) === 'exitRoundabout'
+      ? nextStep
+      : undefined;
+  const road = exitStep ?? step;
+  const modifier = exitStep
+    ? getExitDirection(step, exitStep)
     : MODIFIERS[step.maneuver.modifier ?? ''];
   return {
     type,

@@ -11,7 +11,7 @@ import type { RouteRequest } from './valhalla-query.ts';
 
 /** Routes on the graph of the latest import. Requests reject with a RoutingError. */
 class Router {
-  private process?: RoutingProcess;
+  private routingProcess?: RoutingProcess;
   private isClosed = false;
 
   constructor(
@@ -23,7 +23,7 @@ class Router {
     return JSON.parse(await this.getRouteJson(request));
   }
 
-  /** Returns a serialised `Route`, which can be sent without visiting its hundreds of points. */
+  /** Returns a serialised `Route`, which the handler sends without parsing and validating its points. */
   async getRouteJson(request: RouteRequest) {
     return (await this.requireProcess()).call('getRouteJson', request);
   }
@@ -37,22 +37,24 @@ class Router {
     const version = await getDataVersion(this.database, 'routingGraph');
     const graphDirectory = version && getGraphDirectory(this.dataDirectory, version);
     if (this.isClosed || !graphDirectory || !existsSync(graphDirectory)) return undefined;
-    if (!this.process?.isRunning || this.process.graphDirectory !== graphDirectory) {
-      this.process?.stopWhenIdle();
-      this.process = new RoutingProcess(graphDirectory);
+    if (!this.routingProcess?.isRunning || this.routingProcess.graphDirectory !== graphDirectory) {
+      this.routingProcess?.stopWhenIdle();
+      this.routingProcess = new RoutingProcess(graphDirectory);
     }
-    return this.process;
+    return this.routingProcess;
   }
 
   close() {
     this.isClosed = true;
-    this.process?.stop();
+    this.routingProcess?.stop();
   }
 
   private async requireProcess() {
-    const process = this.process?.isRunning ? this.process : await this.loadGraph();
-    if (!process) throw new RoutingError('ROUTING_UNAVAILABLE');
-    return process;
+    const routingProcess = this.routingProcess?.isRunning
+      ? this.routingProcess
+      : await this.loadGraph();
+    if (!routingProcess) throw new RoutingError('ROUTING_UNAVAILABLE');
+    return routingProcess;
   }
 }
 

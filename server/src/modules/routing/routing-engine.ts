@@ -16,8 +16,8 @@ import {
 const OUTSIDE_AREA_CODES = ['154', '171'];
 const NO_PATH_CODES = ['170', '442', '443'];
 
-/** When a nearest road is cut off, by a weak bridge for example, a farther one will do. */
-const RADII_ATTEMPTS: SnapRadii[] = [
+/** Tried in order. A wider radius helps when a weight limit, for example, isolates the nearest road. */
+const SNAP_RADII_ATTEMPTS: SnapRadii[] = [
   { origin: 0, destination: 0 },
   { origin: 0, destination: 200 },
   { origin: 200, destination: 0 },
@@ -26,7 +26,7 @@ const RADII_ATTEMPTS: SnapRadii[] = [
 
 /** Leaves time to speak the instruction and to brake. */
 const MIN_U_TURN_LEAD_METERS = 100;
-const U_TURN_SECONDS = 45;
+const U_TURN_PENALTY_SECONDS = 45;
 
 /** Loads the native library, so only the routing process imports this module. */
 export class RoutingEngine {
@@ -53,19 +53,20 @@ export class RoutingEngine {
     return convertOsrmResponse(response as OsrmResponse);
   }
 
-  /** From a heading, Valhalla prefers any detour to a U-turn. Returns null if that is no slower. */
+  /** From a heading, Valhalla prefers any detour to a U-turn. Returns null unless a U-turn is faster. */
   private async findUTurnRoute(request: RouteRequest, forwardRoute: Route) {
     const turningPoint = forwardRoute.geometry.find(
       (point) => getDistanceMeters(request.from, point) >= MIN_U_TURN_LEAD_METERS,
     );
     if (!turningPoint) return null;
     const route = await this.findRoute({ ...request, turningPoint }).catch(() => null);
-    const isFaster = route && route.durationSeconds + U_TURN_SECONDS < forwardRoute.durationSeconds;
+    const isFaster =
+      route && route.durationSeconds + U_TURN_PENALTY_SECONDS < forwardRoute.durationSeconds;
     return isFaster ? route : null;
   }
 
   private async findPath(createQuery: (radii: SnapRadii) => object): Promise<unknown> {
-    for (const radii of RADII_ATTEMPTS) {
+    for (const radii of SNAP_RADII_ATTEMPTS) {
       try {
         return await this.actor.route(createQuery(radii));
       } catch (error) {

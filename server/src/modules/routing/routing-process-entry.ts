@@ -1,29 +1,11 @@
-import { RoutingError, type RoutingErrorCode } from './errors.ts';
+// The entry point of the routing process. Its argument is the graph's directory.
+import { RoutingError } from './errors.ts';
+import type { RoutingCall, RoutingReply } from './messages.ts';
 import { RoutingEngine } from './routing-engine.ts';
-import type { RouteRequest } from './valhalla-query.ts';
-
-export interface RoutingResults {
-  getRouteJson: string;
-  getDurationSeconds: number;
-}
-
-export interface RoutingCall {
-  id: number;
-  method: keyof RoutingResults;
-  request: RouteRequest;
-}
-
-export interface RoutingReply {
-  id: number;
-  result?: RoutingResults[keyof RoutingResults];
-  errorCode?: RoutingErrorCode;
-  /** Set for an unexpected error. */
-  errorMessage?: string;
-}
 
 const engine = new RoutingEngine(process.argv[2] ?? '');
 
-async function answerCall({ id, method, request }: RoutingCall): Promise<RoutingReply> {
+async function handleCall({ id, method, request }: RoutingCall): Promise<RoutingReply> {
   try {
     return { id, result: await engine[method](request) };
   } catch (error) {
@@ -32,7 +14,7 @@ async function answerCall({ id, method, request }: RoutingCall): Promise<Routing
   }
 }
 
-process.on('message', async (call: RoutingCall) => process.send?.(await answerCall(call)));
+process.on('message', async (call: RoutingCall) => process.send?.(await handleCall(call)));
 process.on('disconnect', () => process.exit());
 // A terminal or a service manager signals the whole group, and the server drains its requests first.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

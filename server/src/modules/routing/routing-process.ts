@@ -1,14 +1,14 @@
 import type { ChildProcess } from 'node:child_process';
 import { forkModule } from '../../lib/fork-module.ts';
 import { RoutingError } from './errors.ts';
-import type { RoutingCall, RoutingReply, RoutingResults } from './routing-process-entry.ts';
+import type { RoutingCall, RoutingReply, RoutingResults } from './messages.ts';
 import type { RouteRequest } from './valhalla-query.ts';
 
 const CALL_TIMEOUT_MS = 30_000;
 /** Each thread keeps a tile cache of its own. */
 const THREAD_COUNT = 2;
 
-function forkEntry(graphDirectory: string) {
+function forkRoutingProcess(graphDirectory: string) {
   return forkModule(new URL('routing-process-entry', import.meta.url), [graphDirectory], {
     // JSON, the default, would escape and parse a route's text once more.
     serialization: 'advanced',
@@ -28,7 +28,7 @@ export class RoutingProcess {
   private isDraining = false;
 
   constructor(readonly graphDirectory: string) {
-    this.child = forkEntry(graphDirectory);
+    this.child = forkRoutingProcess(graphDirectory);
     this.child.on('message', (reply: RoutingReply) => this.pendingCalls.get(reply.id)?.(reply));
     this.child.on('error', () => this.stop());
     this.child.on('exit', () => this.stop());
@@ -58,7 +58,8 @@ export class RoutingProcess {
   stop() {
     this.isRunning = false;
     this.child.kill('SIGKILL');
-    for (const [id, resolve] of this.pendingCalls)
+    for (const [id, resolve] of this.pendingCalls) {
       resolve({ id, errorCode: 'ROUTING_UNAVAILABLE' });
+    }
   }
 }

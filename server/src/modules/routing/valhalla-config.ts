@@ -4,7 +4,7 @@ const MAX_ROUTE_METERS = 1_000_000;
 /** A position farther than this from every road is outside the imported area. */
 const MAX_SNAP_METERS = 3000;
 
-const costingLimits = {
+const COSTING_LIMITS = {
   max_distance: MAX_ROUTE_METERS,
   max_locations: 3,
   max_matrix_distance: 0,
@@ -14,11 +14,11 @@ const costingLimits = {
 /** Valhalla refuses to start without these settings of services that we never call. */
 const UNUSED_SERVICE_LIMITS = {
   pedestrian: {
-    ...costingLimits,
+    ...COSTING_LIMITS,
     min_multimodal_walking_distance: 0,
     max_multimodal_walking_distance: 0,
   },
-  isochrone: { ...costingLimits, max_contours: 0, max_time_contour: 0, max_distance_contour: 0 },
+  isochrone: { ...COSTING_LIMITS, max_contours: 0, max_time_contour: 0, max_distance_contour: 0 },
   trace: {
     max_distance: 0,
     max_gps_accuracy: 0,
@@ -70,8 +70,8 @@ export function createValhallaConfig(graphDirectory: string) {
     thor: { source_to_target_algorithm: 'select_optimal' },
     meili: UNUSED_MAP_MATCHING,
     service_limits: {
-      auto: costingLimits,
-      truck: costingLimits,
+      auto: COSTING_LIMITS,
+      truck: COSTING_LIMITS,
       max_radius: MAX_SNAP_METERS,
       max_reachability: 100,
       ...UNUSED_SERVICE_LIMITS,

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/client.ts';
+import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from '../../lib/geometry.ts';
 import type { Position } from '../../lib/schemas.ts';
 import { toCoordinatesResult } from './coordinates.ts';
-import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from '../../lib/geometry.ts';
 import { resolveAddresses } from './house-numbers.ts';
 import { withIndexScans } from './index-scans.ts';
 import { selectMentionedAddress, splitMessageTokens } from './mentions.ts';
@@ -11,9 +11,9 @@ import { expandAbbreviations } from './query/abbreviations.ts';
 import { listNominatives } from './query/inflection.ts';
 import { parseCoordinates } from './query/parse-coordinates.ts';
 import { parseRoadQuery } from './query/parse-road-position.ts';
-import { buildTextArray } from './ranking.ts';
 import { searchRoadPositions } from './road-positions.ts';
 import type { SearchResult } from './schemas.ts';
+import { buildTextArray } from './text-array.ts';
 
 const RADIUS_METERS = 30_000;
 /** An inflected form of a locality keeps at least this many of its first letters. */

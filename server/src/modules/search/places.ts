@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import type { Position } from '../../lib/schemas.ts';
 import { buildPoint } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 import type { SearchResult } from './schemas.ts';
 import type { searchPlaces } from './tables.ts';
 

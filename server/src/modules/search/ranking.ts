@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Position } from '../../lib/schemas.ts';
 import { buildDistanceMeters } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 import type { SearchResult } from './schemas.ts';
 
 /** Matches within this distance of the bias point are always ranked. */
@@ -30,9 +30,4 @@ export function buildProximityScore(near: Position | undefined) {
   if (!near) return sql`0`;
   return sql`${SCORES.atBiasPoint}::float8 * greatest(0,
     1 - ln(1 + ${buildDistanceMeters(near)} / 1000) / ${Math.log1p(PROXIMITY_RANGE_KILOMETERS)})`;
-}
-
-/** Drizzle expands a plain array into a list of parameters. */
-export function buildTextArray(values: string[]) {
-  return sql`${sql.param(values)}::text[]`;
 }

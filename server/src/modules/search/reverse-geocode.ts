@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/client.ts';
-import type { Position } from '../../lib/schemas.ts';
 import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 import { withIndexScans } from './index-scans.ts';
 import {
   findNearestLocality,

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import type { Position } from '../../lib/schemas.ts';
 import { buildBoxAround, buildDistanceMeters, getDistanceMeters } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 import { findNearestLocality } from './places.ts';
 import { formatRoadPosition, type RoadQuery } from './query/parse-road-position.ts';
 import {

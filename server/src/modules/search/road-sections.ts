@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import type { Position } from '../../lib/schemas.ts';
 import { buildPoint, getDistanceMeters } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 
 /** In units of EPSG:3857, which are about 0.6 m in Poland. */
 const MAX_POST_OFFSET = 100;

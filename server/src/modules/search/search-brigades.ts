@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { buildBoxAround } from '../../lib/geometry.ts';
 import type { Position } from '../../lib/schemas.ts';
 import type { brigades } from '../brigades/tables.ts';
-import { buildBoxAround } from '../../lib/geometry.ts';
 import { formatArea } from './places.ts';
 import { splitWords } from './query/words.ts';
 import { buildProximityScore, NEARBY_RADIUS_METERS, type ScoredResult, SCORES } from './ranking.ts';

@@ -1,18 +1,13 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import type { Position } from '../../lib/schemas.ts';
 import { buildBoxAround, getDistanceMeters } from '../../lib/geometry.ts';
+import type { Position } from '../../lib/schemas.ts';
 import { resolveAddresses } from './house-numbers.ts';
 import { type Place, PLACE_COLUMNS } from './places.ts';
 import { getHouseNumber } from './query/parse-address.ts';
-import {
-  buildProximityScore,
-  buildTextArray,
-  NEARBY_RADIUS_METERS,
-  type ScoredResult,
-  SCORES,
-} from './ranking.ts';
+import { buildProximityScore, NEARBY_RADIUS_METERS, type ScoredResult, SCORES } from './ranking.ts';
 import { buildPrefixCondition, type SpelledQuery } from './spelling.ts';
+import { buildTextArray } from './text-array.ts';
 
 const MAX_CANDIDATE_COUNT = 400;
 const MAX_RESULT_COUNT = 20;
@@ -30,8 +25,9 @@ function buildCandidates({ spellings }: SpelledQuery, near?: Position) {
     sql`(${matches} limit ${MAX_CANDIDATE_COUNT})`,
     sql`(select * from search_places where name_words = ${words} limit ${MAX_CANDIDATE_COUNT})`,
   ];
-  if (near)
+  if (near) {
     subsets.push(sql`(${matches} and extent && ${buildBoxAround(near, NEARBY_RADIUS_METERS)})`);
+  }
   return sql.join(subsets, sql` union all `);
 }
 

@@ -24,18 +24,18 @@ const OPTIONAL_WORDS = new Set([...TITLES, ...FIRST_NAMES, ...FILLER_WORDS]);
 
 const isRequested = ({ kinds }: SearchQuery, kind: SearchKind) => kinds?.includes(kind) ?? true;
 
-function keepSpelling(words: string[]) {
+function createTypedSpelling(words: string[]) {
   return { spellings: listTypedSpellings(words), isCorrected: false };
 }
 
 /** Yields the words as typed, then without the optional ones, then corrected. */
 async function* generateSpellings(executor: Executor, words: string[]) {
-  yield keepSpelling(words);
+  yield createTypedSpelling(words);
   const requiredWords = words
     .filter((word) => word.length > 1 && !OPTIONAL_WORDS.has(word))
     .map((word) => (VOLUNTEER_STATION_WORDS.includes(word) ? 'osp' : word));
   if (requiredWords.length === 0) return;
-  if (requiredWords.join() !== words.join()) yield keepSpelling(requiredWords);
+  if (requiredWords.join() !== words.join()) yield createTypedSpelling(requiredWords);
   const correctedSpellings = await correctSpelling(executor, expandAbbreviations(requiredWords));
   if (correctedSpellings) yield { spellings: correctedSpellings, isCorrected: true };
 }

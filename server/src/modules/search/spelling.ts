@@ -2,7 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { listNominatives } from './query/inflection.ts';
 import type { AddressQuery } from './query/parse-address.ts';
-import { buildTextArray } from './ranking.ts';
+import { buildTextArray } from './text-array.ts';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_CORRECTED_LENGTH = 4;

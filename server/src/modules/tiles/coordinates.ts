@@ -1,7 +1,8 @@
+import { WORLD_SIZE } from '../geodata/web-mercator.ts';
+
 export const MAX_ZOOM = 19;
 /** The side of a tile in points. Its image has `scale` times as many pixels. */
 export const TILE_POINTS = 256;
-const WORLD_SIZE = 40_075_016.686;
 export const METATILE_SIDE = 2;
 export const POLAND_BOUNDS = { minLng: 14, minLat: 48.9, maxLng: 24.2, maxLat: 55 };
 

@@ -53,7 +53,8 @@ export async function pruneTileDirectory(directory: string, maxBytes: number) {
     totalBytes -= file.diskBytes;
   }
   for (const version of emptiedVersions) {
-    if (version !== currentVersion)
+    if (version !== currentVersion) {
       await rm(path.join(directory, version), { recursive: true, force: true });
+    }
   }
 }

@@ -68,7 +68,7 @@ export class TileCache {
     }
   }
 
-  /** Renames a complete file into position, because other instances may share the directory. */
+  /** Writes atomically, through a rename, because other instances may share the directory. */
   private async writeToDisk(key: string, image: Buffer) {
     const filePath = this.getFilePath(key);
     const temporaryPath = `${filePath}.${randomUUID()}`;

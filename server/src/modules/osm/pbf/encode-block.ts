@@ -31,8 +31,9 @@ function encodeTags(tags: Tags | undefined, strings: StringTable) {
   const encodedTags = [];
   for (const key in tags) {
     const value = tags[key];
-    if (key && value)
+    if (key && value) {
       encodedTags.push({ key: strings.getIndex(key), value: strings.getIndex(value) });
+    }
   }
   return encodedTags;
 }

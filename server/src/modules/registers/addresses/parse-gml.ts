@@ -29,7 +29,7 @@ function readAttributes(feature: GmlFeature, { name, attributes }: SaxesTagPlain
 }
 
 /** Yields the features of each chunk. The file can be several gigabytes. */
-export async function* parseGml(chunks: AsyncIterable<Buffer>, options: TextOptions) {
+export async function* parseGml(chunks: AsyncIterable<Uint8Array>, options: TextOptions) {
   const decoder = createDecoder(options);
   const parser = new SaxesParser();
   const features: GmlFeature[] = [];
@@ -38,9 +38,9 @@ export async function* parseGml(chunks: AsyncIterable<Buffer>, options: TextOpti
 
   parser.on('opentag', (tag) => {
     const type = FEATURE_TYPES.get(getLocalName(tag.name));
-    if (type)
+    if (type) {
       feature = { type, gmlId: tag.attributes['gml:id'], texts: new Map(), links: new Map() };
-    else if (feature) readAttributes(feature, tag);
+    } else if (feature) readAttributes(feature, tag);
     text = '';
   });
   parser.on('text', (content) => (text += content));

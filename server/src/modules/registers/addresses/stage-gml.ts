@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
-import type { Progress } from '../../imports/progress.ts';
+import { type Progress, trackBytes } from '../../imports/progress.ts';
 import { getFileFormat } from '../files/file-format.ts';
 import { type TextOptions, toFileError } from '../files/text.ts';
 import { type InputFile, withZipFiles } from '../files/zip.ts';
@@ -23,18 +23,12 @@ interface StagingOptions extends TextOptions {
   progress: Progress;
 }
 
-async function* readChunks(file: InputFile, progress: Progress) {
-  for await (const chunk of await file.openStream()) {
-    progress.advance(chunk.length);
-    yield chunk;
-  }
-}
-
 async function* readBatches(files: InputFile[], options: StagingOptions) {
   const rows: StagedRow[] = [];
   for (const [fileIndex, file] of files.entries()) {
     try {
-      for await (const features of parseGml(readChunks(file, options.progress), options)) {
+      const chunks = trackBytes(await file.openStream(), options.progress);
+      for await (const features of parseGml(chunks, options)) {
         rows.push(...features.map((feature) => toStagedRow(feature, fileIndex, options.unitNames)));
         if (rows.length >= BATCH_SIZE) yield rows.splice(0);
       }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
-import { normalizeValue } from '../files/table.ts';
+import { normalizeValue } from '../files/normalize-value.ts';
 import { getGridPosition, type GmlFeature } from './parse-gml.ts';
 import { getAreaNames, type UnitNames } from './terc.ts';
 

@@ -4,10 +4,9 @@ import { OperatorError } from '../../../lib/errors.ts';
 import { parseCsvRows } from './csv.ts';
 import { getFileFormat } from './file-format.ts';
 import { parseHeader, type Row, type TableLayout } from './header.ts';
+import { normalizeValue } from './normalize-value.ts';
 import { readPdfRows } from './pdf.ts';
 import { readText, type TextOptions, toFileError } from './text.ts';
-
-const EMPTY_VALUE_PATTERN = /^(?:[-–—?]*|brak|b\.?d\.?|n\/?a|#n\/[ad]!?|null)$/i;
 
 export interface TableRecord<Field extends string> {
   location: string;
@@ -31,15 +30,6 @@ async function readSheets(filePath: string, layout: TableLayout<string>, options
   if (format === 'zip') return readXlsxSheets(filePath);
   if (format === 'pdf') return [await readPdfRows(filePath)];
   return [parseCsvRows(await readText(filePath, options), layout)];
-}
-
-export function normalizeValue(text: string) {
-  const value = text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-  return EMPTY_VALUE_PATTERN.test(value) ? undefined : value;
 }
 
 /** Ignores titles above the header, repeated headers and empty rows. */

@@ -1,9 +1,5 @@
-import { on } from 'node:events';
 import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
-
-const openZipFile = promisify<string, Options, ZipFile>(yauzl.open);
+import yauzl from 'yauzl';
 
 export interface InputFile {
   name: string;
@@ -17,18 +13,15 @@ export async function withZipFiles<Result>(
   namePattern: RegExp,
   read: (files: InputFile[]) => Promise<Result>,
 ) {
-  const zipFile = await openZipFile(filePath, { autoClose: false, lazyEntries: true });
+  const zipFile = await yauzl.openPromise(filePath, { autoClose: false });
   try {
     const files: InputFile[] = [];
-    const entryEvents = on(zipFile, 'entry');
-    for (let index = 0; index < zipFile.entryCount; index++) {
-      zipFile.readEntry();
-      const [entry]: [Entry] = (await entryEvents.next()).value;
+    for await (const entry of zipFile.eachEntry()) {
       if (!namePattern.test(entry.fileName) || entry.fileName.startsWith('__MACOSX/')) continue;
       files.push({
         name: entry.fileName,
         byteCount: entry.uncompressedSize,
-        openStream: () => promisify<Entry, Readable>(zipFile.openReadStream.bind(zipFile))(entry),
+        openStream: () => zipFile.openReadStreamPromise(entry),
       });
     }
     return await read(files);

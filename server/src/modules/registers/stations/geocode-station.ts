@@ -4,7 +4,7 @@ import { resolveAddresses } from '../../search/house-numbers.ts';
 import { type Place, PLACE_COLUMNS } from '../../search/places.ts';
 import { OPTIONAL_STREET_WORDS } from '../../search/query/optional-words.ts';
 import { splitWords } from '../../search/query/words.ts';
-import { buildTextArray } from '../../search/ranking.ts';
+import { buildTextArray } from '../../search/text-array.ts';
 import { isCompatibleCounty, isSameGmina } from '../area-names.ts';
 import { parseStationName } from './station-name.ts';
 import type { StationRecord } from './station.ts';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { OperatorError } from '../../../lib/errors.ts';
 import { positionSchema } from '../../../lib/schemas.ts';
 import type { RowCounts } from '../../imports/summary.ts';
-import { normalizeValue } from '../files/table.ts';
+import { normalizeValue } from '../files/normalize-value.ts';
 import { readText, type TextOptions, toFileError } from '../files/text.ts';
 import type { SourceStation } from './source-station.ts';
 import { parseService } from './station-name.ts';
@@ -11,7 +11,10 @@ import { parseService } from './station-name.ts';
 type Coordinates = number[] | Coordinates[];
 
 const coordinatesSchema: z.ZodType<Coordinates> = z.lazy(() =>
-  z.union([z.array(z.number()).min(2), z.array(coordinatesSchema)]),
+  z.union(
+    [z.array(z.number()).min(2), z.array(coordinatesSchema)],
+    'expected arrays of unquoted numbers',
+  ),
 );
 const propertiesSchema = z.record(z.string(), z.unknown());
 const featureSchema = z.object({

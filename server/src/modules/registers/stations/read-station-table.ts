@@ -88,10 +88,12 @@ const isStation = (values: Values) => values.name && parseService(getFullName(va
 function findProblem(values: Values) {
   const { lat, lng, coordinates, inRescueSystem } = values;
   if (!isStation(values)) return 'the row does not name a fire brigade';
-  if ((lat ?? lng ?? coordinates) && !parsePosition(values))
+  if ((lat ?? lng ?? coordinates) && !parsePosition(values)) {
     return 'the coordinates are not degrees in Poland';
-  if (inRescueSystem && !parseRescueSystemTag(inRescueSystem))
+  }
+  if (inRescueSystem && !parseRescueSystemTag(inRescueSystem)) {
     return 'the KSRG column is neither "tak" nor "nie"';
+  }
   return undefined;
 }
 
@@ -116,8 +118,9 @@ export async function readTableStations(
   }
   return records.flatMap(({ location, values }) => {
     const problem = findProblem(values);
-    if (!problem)
+    if (!problem) {
       return { location, id: values.id, tags: toTags(values), position: parsePosition(values) };
+    }
     counts.skipped.add(problem, `${location}: ${values.name ?? 'no name'}`);
     return [];
   });

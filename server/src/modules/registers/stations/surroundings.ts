@@ -1,11 +1,10 @@
-import { createRequire } from 'node:module';
 import { sql } from 'drizzle-orm';
 import { feature } from 'topojson-client';
 import type { Executor } from '../../../database/client.ts';
 import type { Position } from '../../../lib/schemas.ts';
 import { ADMIN_LEVELS } from '../../geodata/classes.ts';
+import { loadWorldAtlas, POLAND_ISO_CODE } from '../../geodata/world-atlas.ts';
 
-const POLAND_ISO_NUMBER = '616';
 /** About 5 km: a station can be named after a village whose centre is this far away. */
 const LOCALITY_RANGE_DEGREES = 0.07;
 
@@ -24,11 +23,10 @@ export type Surroundings = {
 };
 
 function loadOutlineGeoJson() {
-  const topology = createRequire(import.meta.url)('world-atlas/countries-10m.json');
-  const poland = topology.objects.countries.geometries.find(
-    ({ id }: { id: string }) => id === POLAND_ISO_NUMBER,
-  );
-  return JSON.stringify(feature(topology, poland as GeoJSON.MultiPolygon & { arcs: [] }).geometry);
+  const atlas = loadWorldAtlas();
+  const poland = atlas.objects.countries.geometries.find(({ id }) => id === POLAND_ISO_CODE);
+  if (poland?.type !== 'Polygon') throw new Error('world-atlas has no polygon for Poland.');
+  return JSON.stringify(feature(atlas, poland).geometry);
 }
 
 function buildBoundaryName(adminLevel: number) {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { STREET_TYPES, TITLES } from '../query/optional-words.ts';
-import { buildTextArray } from '../ranking.ts';
+import { buildTextArray } from '../text-array.ts';
 
 const MAX_GAP_DEGREES = 0.002;
 

@@ -11,7 +11,14 @@ const TOLERANCE_POINTS = 0.4;
 const MIN_AREA_SQUARE_POINTS = 1;
 /** Shorter rivers would only add noise. */
 const MIN_RIVER_LENGTH_POINTS = 150;
-const AREA_CLASSES = ['water', 'wetland', 'forest', 'residential', 'commercial', 'industrial'];
+const LOW_ZOOM_AREA_CLASSES = [
+  'water',
+  'wetland',
+  'forest',
+  'residential',
+  'commercial',
+  'industrial',
+];
 
 const IMPORTED_LINES = sql`(
   select class, null as name, ref, geom from osm_roads where not is_link
@@ -19,6 +26,7 @@ const IMPORTED_LINES = sql`(
   union all select class, null, null, geom from osm_railways where class = 'main'
 )`;
 
+/** Derives the level of `zoom` from that of `sourceZoom`, or without one from the imported tables. */
 async function insertLevel(transaction: Executor, zoom: number, sourceZoom: number | undefined) {
   const unitsPerPoint = getUnitsPerPoint(zoom);
   const tolerance = unitsPerPoint * TOLERANCE_POINTS;
@@ -44,7 +52,7 @@ async function insertLevel(transaction: Executor, zoom: number, sourceZoom: numb
     insert into generalized_areas (zoom, class, name, area, geom)
     select ${zoom}, class, name, area, simplified
     from ${areas} as areas, ST_Simplify(geom, ${tolerance}) as simplified
-    where class in ${AREA_CLASSES} and area >= ${MIN_AREA_SQUARE_POINTS * unitsPerPoint ** 2}
+    where class in ${LOW_ZOOM_AREA_CLASSES} and area >= ${MIN_AREA_SQUARE_POINTS * unitsPerPoint ** 2}
       and not ST_IsEmpty(simplified)`);
 }
 

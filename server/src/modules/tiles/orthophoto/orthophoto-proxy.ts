@@ -68,7 +68,11 @@ export class OrthophotoProxy {
 
   /** During an outage one request in each retry interval reaches the source; the rest fail fast. */
   private async fetchFromSource(tile: TileCoordinates) {
-    const unavailableError = new ApiError(502, 'ORTHOPHOTO_UNAVAILABLE', 'The source has failed.');
+    const unavailableError = new ApiError(
+      502,
+      'ORTHOPHOTO_UNAVAILABLE',
+      'The orthophoto service has failed.',
+    );
     const currentTime = this.clock.now().getTime();
     if (!this.isAvailable && currentTime < this.nextRetryTime) throw unavailableError;
     this.nextRetryTime = currentTime + OUTAGE_RETRY_INTERVAL_MS;

@@ -36,7 +36,9 @@ export function createHttpOrthophotoSource(
       const body = await readBody(response);
       // WMTS reports a tile outside its coverage with the exception code TileOutOfRange.
       if ([204, 404].includes(response.status) || body.includes('TileOutOfRange')) return undefined;
-      if (!response.ok) throw new Error(`The orthophoto service answered ${response.status}.`);
+      if (!response.ok) {
+        throw new Error(`The orthophoto service returned status ${response.status}.`);
+      }
       return body;
     },
   };

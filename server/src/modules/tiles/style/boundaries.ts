@@ -2,7 +2,7 @@ import { ADMIN_LEVELS } from '../../geodata/classes.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
 import { getTolerance } from './queries.ts';
-import { interpolate, strokeLine, type ZoomStops } from './symbolizers.ts';
+import { interpolateStops, strokeLine, type ZoomStops } from './symbolizers.ts';
 
 /** Above this zoom the built-in borders are visibly inexact, and imported ones replace them. */
 const MAX_OUTLINE_ZOOM = 9;
@@ -27,13 +27,13 @@ export function buildBoundaryLayers(palette: Palette, zoom: number): StyleLayer[
       },
       rules: boundaries.map(({ level, widths }) => {
         const color = level === ADMIN_LEVELS.country ? palette.countryBorder : palette.regionBorder;
-        const symbolizers = [strokeLine(color, interpolate(zoom, widths))];
+        const symbolizers = [strokeLine(color, interpolateStops(zoom, widths))];
         return { filter: `[admin_level] = ${level}`, symbolizers };
       }),
     });
   }
   if (zoom <= MAX_OUTLINE_ZOOM) {
-    const symbolizers = [strokeLine(palette.countryBorder, interpolate(zoom, COUNTRY_WIDTHS))];
+    const symbolizers = [strokeLine(palette.countryBorder, interpolateStops(zoom, COUNTRY_WIDTHS))];
     layers.push({ source: { outline: 'borders' }, rules: [{ symbolizers }] });
   }
   return layers;

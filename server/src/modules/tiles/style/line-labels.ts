@@ -2,11 +2,13 @@ import type { StyleLayer } from '../rendering/map-style.ts';
 import type { LabelPalette } from './palettes.ts';
 import { selectAreas, selectLabelLines, selectLines } from './queries.ts';
 import { PAVED_ROADS, ROAD_RANK } from './road-classes.ts';
-import { FONTS, interpolate, printName } from './symbolizers.ts';
+import { FONTS, interpolateStops, printName } from './symbolizers.ts';
 
 const MIN_WATER_LABEL_ZOOM = 10;
 const MIN_STREAM_LABEL_ZOOM = 14;
 const MIN_TRACK_LABEL_ZOOM = 16;
+const MIN_ROAD_LENGTH_POINTS = 30;
+const MIN_WATERWAY_LENGTH_POINTS = 40;
 const MIN_LAKE_SQUARE_POINTS = 2500;
 
 const ALONG_LINE = {
@@ -45,10 +47,10 @@ export function buildRoadLabelLayers(palette: LabelPalette, zoom: number): Style
   if (classes.length === 0) return [];
   const roads = `select ${SHORT_STREET_NAME} as name, ${ROAD_RANK} as rank, geom
     from ${selectLines('osm_roads', classes, zoom)} where name is not null and not is_link`;
-  const size = interpolate(zoom, { 14: 10, 16: 11, 19: 14 });
+  const size = interpolateStops(zoom, { 14: 10, 16: 11, 19: 14 });
   return [
     {
-      source: { query: selectLabelLines(roads, zoom, 30) },
+      source: { query: selectLabelLines(roads, zoom, MIN_ROAD_LENGTH_POINTS) },
       rules: [{ symbolizers: [printName(palette.road, palette.halo, { ...ALONG_LINE, size })] }],
     },
   ];
@@ -64,7 +66,7 @@ export function buildWaterLabelLayers(palette: LabelPalette, zoom: number): Styl
     where class = 'water' and name is not null order by area desc`;
   const font = {
     'face-name': FONTS.italic,
-    size: interpolate(zoom, { 10: 10, 18: 13 }),
+    size: interpolateStops(zoom, { 10: 10, 18: 13 }),
     'halo-radius': 1,
   };
   const riverLabel = printName(palette.water, palette.halo, {
@@ -75,7 +77,7 @@ export function buildWaterLabelLayers(palette: LabelPalette, zoom: number): Styl
   const lakeLabel = printName(palette.water, palette.halo, { ...font, 'wrap-width': 50 });
   return [
     {
-      source: { query: selectLabelLines(waterways, zoom, 40) },
+      source: { query: selectLabelLines(waterways, zoom, MIN_WATERWAY_LENGTH_POINTS) },
       rules: [{ symbolizers: [riverLabel] }],
     },
     { source: { query: lakes }, rules: [{ symbolizers: [lakeLabel] }] },

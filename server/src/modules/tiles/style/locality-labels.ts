@@ -2,7 +2,7 @@ import type { StyleLayer } from '../rendering/map-style.ts';
 import { COUNTRY_QUERY, MISSING_CITY_QUERY } from './built-in-places.ts';
 import type { LabelPalette } from './palettes.ts';
 import { formatList, IS_LOCATION_IN_BOX } from './queries.ts';
-import { FONTS, interpolate, printName, type ZoomStops } from './symbolizers.ts';
+import { FONTS, interpolateStops, printName, type ZoomStops } from './symbolizers.ts';
 
 interface LocalityClass {
   kind: string;
@@ -30,7 +30,7 @@ const MIN_POPULATION_BY_ZOOM: Record<number, number> = {
 function buildCountryLayers(palette: LabelPalette, zoom: number): StyleLayer[] {
   if (zoom < 4 || zoom > 7) return [];
   const label = printName(palette.country, palette.halo, {
-    size: interpolate(zoom, { 4: 9, 7: 13 }),
+    size: interpolateStops(zoom, { 4: 9, 7: 13 }),
     'text-transform': 'uppercase',
     'character-spacing': 1.2,
     'halo-radius': 1,
@@ -56,7 +56,7 @@ export function buildLocalityLabelLayers(palette: LabelPalette, zoom: number): S
     symbolizers: [
       printName(isMajor ? palette.locality : palette.minor, palette.halo, {
         'face-name': kind === 'city' ? FONTS.semiBold : FONTS.medium,
-        size: interpolate(zoom, sizes),
+        size: interpolateStops(zoom, sizes),
         'wrap-width': 80,
         'wrap-before': true,
         'line-spacing': -1,

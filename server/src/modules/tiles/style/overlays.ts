@@ -1,12 +1,13 @@
 import { getUnitsPerPoint } from '../coordinates.ts';
 import type { StyleLayer, Symbolizer } from '../rendering/map-style.ts';
 import type { LabelPalette } from './palettes.ts';
-import { IS_LOCATION_IN_BOX, selectLabelLines, selectLines } from './queries.ts';
-import { listVisibleRoads } from './road-classes.ts';
-import { FONTS, getAssetPath, interpolate, printName } from './symbolizers.ts';
+import { IS_LOCATION_IN_BOX, selectLabelLines } from './queries.ts';
+import { selectVisibleRoads } from './roads.ts';
+import { FONTS, getAssetPath, interpolateStops, printName } from './symbolizers.ts';
 
 export const MIN_HOUSE_NUMBER_ZOOM = 17;
 export const MIN_ROAD_NUMBER_ZOOM = 7;
+const MIN_ROAD_LENGTH_POINTS = 40;
 /** In units of EPSG:3857. Equal numbers this close are one address that both sources have. */
 const DUPLICATE_ADDRESS_DISTANCE = 30;
 
@@ -27,7 +28,7 @@ export function buildHouseNumberLayer(palette: LabelPalette, zoom: number): Styl
     ) as addresses
     where ${IS_LOCATION_IN_BOX} order by priority, ST_Y(location), ST_X(location)`;
   const label = printName(palette.houseNumber, palette.halo, {
-    size: interpolate(zoom, { 17: 10, 19: 13 }),
+    size: interpolateStops(zoom, { 17: 10, 19: 13 }),
     'halo-radius': 1.2,
     'repeat-distance': Math.round(DUPLICATE_ADDRESS_DISTANCE / getUnitsPerPoint(zoom)),
     margin: 1,
@@ -59,15 +60,10 @@ export function buildRoadNumberLayer(zoom: number): StyleLayer {
   const rankCases = shields.map(
     ({ pattern }, index) => `when number ~ '${pattern}' then ${getRank(index)}`,
   );
-  const lines = selectLines(
-    'osm_roads',
-    listVisibleRoads(zoom).map(({ name }) => name),
-    zoom,
-  );
   const numberedRoads = `select number as name, case ${rankCases.join(' ')} else 0 end as rank, geom
-    from ${lines}, string_to_table(ref, ';') as number where not is_link`;
+    from ${selectVisibleRoads(zoom)}, string_to_table(ref, ';') as number where not is_link`;
   return {
-    source: { query: selectLabelLines(numberedRoads, zoom, 40) },
+    source: { query: selectLabelLines(numberedRoads, zoom, MIN_ROAD_LENGTH_POINTS) },
     rules: shields.map((shield, index) => ({
       filter: `[rank] = ${getRank(index)}`,
       symbolizers: [drawShield(shield)],

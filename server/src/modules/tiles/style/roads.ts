@@ -2,7 +2,7 @@ import type { Rule, StyleLayer, Symbolizer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
 import { getTolerance, selectLines } from './queries.ts';
 import { getRoadColors, listVisibleRoads, ROAD_RANK, type RoadClass } from './road-classes.ts';
-import { getAssetPath, interpolate, strokeDashedLine, strokeLine } from './symbolizers.ts';
+import { getAssetPath, interpolateStops, strokeDashedLine, strokeLine } from './symbolizers.ts';
 
 const LINK_WIDTH_RATIO = 0.6;
 const MIN_TRACK_ZOOM = 13;
@@ -13,7 +13,7 @@ const MIN_ARROW_ZOOM = 17;
 const MIN_ROUND_CAP_ZOOM = 13;
 const BUTT_CAP = { 'stroke-linecap': 'butt' };
 
-function selectVisibleRoads(zoom: number) {
+export function selectVisibleRoads(zoom: number) {
   return selectLines(
     'osm_roads',
     listVisibleRoads(zoom).map(({ name }) => name),
@@ -31,7 +31,7 @@ function selectRoadsByClass(zoom: number, condition: string) {
 /** One rule for each visible class, and a narrower one for its links. */
 function buildRoadRules(zoom: number, draw: (road: RoadClass, width: number) => Symbolizer[]) {
   return listVisibleRoads(zoom).flatMap((road): Rule[] => {
-    const width = interpolate(zoom, road.widths);
+    const width = interpolateStops(zoom, road.widths);
     const filter = `[class] = '${road.name}'`;
     return [
       { filter: `${filter} and [is_link]`, symbolizers: draw(road, width * LINK_WIDTH_RATIO) },
@@ -41,7 +41,7 @@ function buildRoadRules(zoom: number, draw: (road: RoadClass, width: number) => 
 }
 
 function getCasedWidth(width: number, zoom: number) {
-  return width + interpolate(zoom, { 8: 0.5, 13: 1.1, 18: 1.8 });
+  return width + interpolateStops(zoom, { 8: 0.5, 13: 1.1, 18: 1.8 });
 }
 
 function buildUnpavedLayers(palette: Palette, zoom: number): StyleLayer[] {
@@ -51,8 +51,8 @@ function buildUnpavedLayers(palette: Palette, zoom: number): StyleLayer[] {
     zoom >= MIN_PATH_ZOOM ? ['track', 'path'] : ['track'],
     zoom,
   );
-  const trackWidth = interpolate(zoom, { 13: 0.6, 15: 1.1, 19: 2.6 });
-  const pathWidth = interpolate(zoom, { 15: 0.5, 19: 1.4 });
+  const trackWidth = interpolateStops(zoom, { 13: 0.6, 15: 1.1, 19: 2.6 });
+  const pathWidth = interpolateStops(zoom, { 15: 0.5, 19: 1.4 });
   const bridge = strokeLine(palette.minorRoad, trackWidth * 3, BUTT_CAP);
   const bridgeCasing = strokeLine(palette.bridgeCasing, trackWidth * 3 + 1, BUTT_CAP);
   const track = strokeDashedLine(palette.track, trackWidth, [trackWidth * 4, trackWidth * 2]);

@@ -13,7 +13,7 @@ export const FONTS = {
 export type ZoomStops = Record<number, number>;
 
 /** Interpolates exponentially between the stops, and holds the first and the last value. */
-export function interpolate(zoom: number, stops: ZoomStops) {
+export function interpolateStops(zoom: number, stops: ZoomStops) {
   const entries = Object.entries(stops).map(([key, value]) => ({ zoom: Number(key), value }));
   const lower = entries.findLast((stop) => stop.zoom <= zoom);
   const upper = entries.find((stop) => stop.zoom > zoom);

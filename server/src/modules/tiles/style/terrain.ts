@@ -2,11 +2,12 @@ import type { AREA_CLASSES } from '../../geodata/classes.ts';
 import type { StyleLayer } from '../rendering/map-style.ts';
 import type { Palette } from './palettes.ts';
 import { getMetatileBox, selectAreas, selectLines } from './queries.ts';
-import { fillPolygon, interpolate, strokeLine, type ZoomStops } from './symbolizers.ts';
+import { fillPolygon, interpolateStops, strokeLine, type ZoomStops } from './symbolizers.ts';
 
 const MAX_FOREIGN_SHADING_ZOOM = 9;
 const MIN_COAST_ZOOM = 9;
 const MIN_BUILDING_ZOOM = 14;
+const MIN_BUILDING_OUTLINE_ZOOM = 16;
 
 /** Land cover fades at low zooms, where it would compete with roads and pins. */
 const LAND_COVER_OPACITIES = { 5: 0.45, 11: 1 };
@@ -65,7 +66,7 @@ export function buildLandLayers(palette: Palette, zoom: number): StyleLayer[] {
       filter: `[class] = '${landClass}'`,
       symbolizers: [
         fillPolygon(palette[colorName], {
-          'fill-opacity': interpolate(zoom, LAND_COVER_OPACITIES),
+          'fill-opacity': interpolateStops(zoom, LAND_COVER_OPACITIES),
         }),
       ],
     })),
@@ -92,7 +93,7 @@ export function buildWaterLayers(palette: Palette, zoom: number): StyleLayer[] {
     source: { query: `select class, geom from ${lines} where not is_tunnel` },
     rules: waterways.map((waterway) => ({
       filter: `[class] = '${waterway.class}'`,
-      symbolizers: [strokeLine(palette.water, interpolate(zoom, waterway.widths))],
+      symbolizers: [strokeLine(palette.water, interpolateStops(zoom, waterway.widths))],
     })),
   };
   return [waterLines, waterAreas];
@@ -101,8 +102,8 @@ export function buildWaterLayers(palette: Palette, zoom: number): StyleLayer[] {
 export function buildBuildingLayers(palette: Palette, zoom: number): StyleLayer[] {
   if (zoom < MIN_BUILDING_ZOOM) return [];
   const symbolizers = [fillPolygon(palette.building, { clip: false })];
-  if (zoom >= 16) {
-    const width = interpolate(zoom, { 16: 0.5, 19: 0.9 });
+  if (zoom >= MIN_BUILDING_OUTLINE_ZOOM) {
+    const width = interpolateStops(zoom, { 16: 0.5, 19: 0.9 });
     symbolizers.push(strokeLine(palette.buildingOutline, width, { 'stroke-linejoin': 'miter' }));
   }
   const query = `select geom from osm_buildings where geom && ${getMetatileBox(zoom, 1)}`;
