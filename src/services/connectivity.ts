@@ -9,7 +9,8 @@ export function startConnectivityTracking(): void {
   NetInfo.configure({
     // The default probe contacts a third party. Any answer of our server proves a connection.
     reachabilityUrl: resolveApiUrl('/health'),
-    reachabilityMethod: 'GET',
+    // NetInfo never reads a body, and Chromium keeps a request with an unread body pending.
+    reachabilityMethod: 'HEAD',
     reachabilityTest: () => Promise.resolve(true),
   });
   onlineManager.setEventListener((setOnline) =>
