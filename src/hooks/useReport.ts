@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiSchema } from '@/models/api';
 import { fetchReportForm, saveReport } from '@/services/incidentService';
+import {
+  deleteReportDraft,
+  getReportDraft,
+  saveReportDraft,
+} from '@/services/local/reportDraftStore';
 
 import { useActiveMembership } from './useActiveMembership';
 import { incidentKeys } from './useIncidents';
@@ -34,14 +39,18 @@ export function useSaveReport(alarmId?: string) {
   });
 }
 
-/** Drafts are kept in the query cache, which is persisted and which sign-out clears. */
 export function useReportDraft(alarmId?: string) {
   const { brigadeId } = useActiveMembership();
   const queryClient = useQueryClient();
-  const queryKey = ['report-drafts', alarmId ?? brigadeId];
+  const subjectId = alarmId ?? brigadeId;
+  // The first release kept drafts in the query cache.
+  const legacyKey = ['report-drafts', subjectId];
   return {
-    readDraft: () => queryClient.getQueryData<ReportValues>(queryKey),
-    writeDraft: (values: ReportValues) => queryClient.setQueryData(queryKey, values),
-    deleteDraft: () => queryClient.removeQueries({ queryKey }),
+    readDraft: () => getReportDraft(subjectId) ?? queryClient.getQueryData<ReportValues>(legacyKey),
+    writeDraft: (values: ReportValues) => saveReportDraft(subjectId, values),
+    deleteDraft() {
+      deleteReportDraft(subjectId);
+      queryClient.removeQueries({ queryKey: legacyKey });
+    },
   };
 }

@@ -17,3 +17,15 @@ test("stores an alarm without the responders' positions", async () => {
   expect(storedCache).toContain('responder-1');
   expect(storedCache).not.toMatch(/50\.98765|17\.54321/);
 });
+
+test('does not store unused data that is older than two weeks', async () => {
+  const queryClient = createQueryClient();
+  const updatedAt = Date.now() - 15 * 24 * 3_600_000;
+  queryClient.setQueryData(['incidents', 'detail', '1'], 'old incident', { updatedAt });
+  queryClient.setQueryData(['incidents', 'detail', '2'], 'recent incident');
+
+  await persistQueryClientSave({ queryClient, ...createPersistOptions('1.0.0') });
+
+  const storedCache = await AsyncStorage.getItem('zastep.queryCache');
+  expect(storedCache?.match(/\w+ incident/g)).toEqual(['recent incident']);
+});

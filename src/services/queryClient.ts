@@ -33,7 +33,10 @@ export function createQueryClient(): QueryClient {
 
 /** Data from before a failed refetch is kept too: it is what the app shows offline. */
 function shouldPersistQuery(query: Query): boolean {
-  return query.state.data !== undefined && query.meta?.persist !== false;
+  const { data, dataUpdatedAt } = query.state;
+  // Every launch restarts `gcTime`, and Android cannot read back a stored value above 2 MB.
+  const isExpired = !query.isActive() && Date.now() - dataUpdatedAt > CACHE_MAX_AGE_MS;
+  return data !== undefined && query.meta?.persist !== false && !isExpired;
 }
 
 /** A phone that is switched off would keep responders' positions after the alarm has closed. */

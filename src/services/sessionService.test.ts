@@ -1,3 +1,6 @@
+import type { ApiSchema } from '@/models/api';
+import { getReportDraft, saveReportDraft } from '@/services/local/reportDraftStore';
+
 import { ALARM_ID, createAlarm } from '../../test/alarmFixtures';
 import { failWith, installFakeApi, NETWORK_FAILURE } from '../../test/fakeApi';
 import { createFakeDeviceServices } from '../../test/fakeDeviceServices';
@@ -53,4 +56,13 @@ test('a new sign-in does not inherit a queued response', async () => {
   await signIn('second-token');
 
   expect(findQueuedResponse(ALARM_ID)).toBeUndefined();
+});
+
+test('signing out deletes the report drafts', async () => {
+  installFakeApi({ [SIGN_OUT_ROUTE]: null });
+  saveReportDraft(ALARM_ID, { description: 'One hose line' } as ApiSchema<'ReportValues'>);
+
+  await signOut();
+
+  expect(getReportDraft(ALARM_ID)).toBeUndefined();
 });

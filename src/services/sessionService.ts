@@ -1,6 +1,7 @@
 import type { ApiSchema } from '@/models/api';
 import { isRefusal } from '@/services/apiError';
 import { httpClient, publicHttpClient } from '@/services/httpClient';
+import { clearReportDrafts } from '@/services/local/reportDraftStore';
 import { clearResponseQueue } from '@/services/local/responseQueue';
 import {
   clearSession,
@@ -20,6 +21,7 @@ export async function signIn(token: string): Promise<void> {
   // A session whose token was lost never ended, so it may have left these behind.
   clearResponseQueue();
   revokeAllSharing();
+  clearReportDrafts();
   await startSession(token);
 }
 

@@ -1,6 +1,7 @@
 import type { SecureStorage } from '@/services/device/secureStorage';
 
 import { useFavoritesStore } from './favoritesStore';
+import { useReportDraftStore } from './reportDraftStore';
 import { useResponseQueue } from './responseQueue';
 import { useSavedAreaStore } from './savedAreaStore';
 import { restoreSession } from './sessionStore';
@@ -13,6 +14,7 @@ const PERSISTED_STORES = [
   useSharingStore,
   useFavoritesStore,
   useSavedAreaStore,
+  useReportDraftStore,
 ];
 
 let runningRestore: Promise<unknown> | undefined;
