@@ -19,7 +19,11 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/portal', '<rootDir>/test'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/clearPendingTimers.ts', '<rootDir>/test/resetAppState.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/clearPendingTimers.ts',
+      '<rootDir>/test/resetAppState.ts',
+      '<rootDir>/test/wrapUpdatesInAct.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
