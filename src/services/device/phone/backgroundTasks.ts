@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { isResponseChoice, parsePushData } from '@/models/alarm';
+import { findQueuedResponse } from '@/services/local/responseQueue';
 import { restoreLocalState } from '@/services/local/restoreLocalState';
 import { getSessionToken } from '@/services/local/sessionStore';
 import { useSharingStore } from '@/services/local/sharingStore';
@@ -18,6 +19,9 @@ import { phonePush } from './phonePush';
 import { phoneSecureStorage } from './phoneSecureStorage';
 
 const NOTIFICATION_TASK_NAME = 'zastep-notification';
+const RESPONSE_RETRY_INTERVAL_MS = 10_000;
+/** expo-task-manager keeps a task's timers running for 10 minutes. */
+const RESPONSE_RETRY_TIMEOUT_MS = 9 * 60_000;
 
 let lastReportedAt = 0;
 
@@ -43,6 +47,14 @@ function parseRawContent(content: object) {
   return typeof json === 'string' ? parsePushData(JSON.parse(json)) : undefined;
 }
 
+async function retryResponseUntilSent(alarmId: string): Promise<void> {
+  const deadline = Date.now() + RESPONSE_RETRY_TIMEOUT_MS;
+  while (findQueuedResponse(alarmId) && Date.now() < deadline) {
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_RETRY_INTERVAL_MS));
+    await flushResponseQueue();
+  }
+}
+
 /** Records the choice here, so that it reaches the server even if the app then fails to open. */
 async function handleButtonPress({
   actionIdentifier: choice,
@@ -53,22 +65,26 @@ async function handleButtonPress({
   recordResponse({ id: data.alarmId, createdAt: data.alarmCreatedAt }, choice);
   // Otherwise the app would apply the button again whenever it is next opened.
   if (!opensApp(choice)) Notifications.clearLastNotificationResponse();
-  await phonePush.dismissAlarm(data.alarmId);
+  await Promise.allSettled([
+    flushResponseQueue(),
+    phonePush.dismissAlarm(data.alarmId),
+    stopUpdatesWithoutGrants(),
+  ]);
+  if (!opensApp(choice)) await retryResponseUntilSent(data.alarmId);
+}
+
+async function handlePush(content: object): Promise<void> {
+  const data = parseRawContent(content);
+  if (data) await handlePushReceipt(data);
+  // Android may have ended the task that was retrying a response.
+  await flushResponseQueue();
+  await stopUpdatesWithoutGrants();
 }
 
 /** Android runs it for every push, and for a button pressed while the app is not in front. */
 async function runNotificationTask(payload: Notifications.NotificationTaskPayload): Promise<void> {
   await restoreLocalState(phoneSecureStorage);
-
-  if ('actionIdentifier' in payload) {
-    await handleButtonPress(payload);
-  } else {
-    const data = parseRawContent(payload.data);
-    if (data) await handlePushReceipt(data);
-  }
-  // Also after a push: in a closed app nothing else retries a "Not coming" chosen offline.
-  await flushResponseQueue();
-  await stopUpdatesWithoutGrants();
+  await ('actionIdentifier' in payload ? handleButtonPress(payload) : handlePush(payload.data));
 }
 
 /** Call at module scope of an entry point: the system may start the app without any screen. */

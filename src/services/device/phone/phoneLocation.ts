@@ -9,9 +9,20 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   distanceInterval: 0,
 };
 
+let hasRequestedPermission = false;
+
 export const phoneLocation: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" as denied, so each launch may ask once.
+    const canPrompt = status === 'denied' && canAskAgain && !hasRequestedPermission;
+    return canPrompt ? 'undetermined' : status;
+  },
+
+  async requestPermission() {
+    hasRequestedPermission = true;
+    return (await Location.requestForegroundPermissionsAsync()).status;
+  },
 
   async getCurrentPosition() {
     const position = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
