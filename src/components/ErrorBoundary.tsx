@@ -1,13 +1,19 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { Component, use, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
 
 function CrashScreen({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
+  // The crashed screen took its header with it, and an iPhone has no Back button of its own.
+  const navigation = use(NavigationContext);
+  const backButton = navigation?.canGoBack() && (
+    <Button variant="outline" label={t('ui.back')} onPress={navigation.goBack} />
+  );
   return (
-    <Screen>
+    <Screen footer={backButton}>
       <EmptyState
         icon={faTriangleExclamation}
         title={t('common.crash.title')}

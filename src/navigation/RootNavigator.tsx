@@ -3,13 +3,14 @@ import { authScreens } from './authScreens';
 import { brigadeScreens } from './brigadeScreens';
 import { guidanceScreens } from './guidanceScreens';
 import { NavigationRoot } from './NavigationRoot';
+import { createSourceRouter } from './sourceRouter';
 import { Stack, stackDefaults } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator() {
   return (
     <NavigationRoot>
-      <Stack.Navigator {...stackDefaults}>
+      <Stack.Navigator {...stackDefaults} UNSTABLE_router={createSourceRouter}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {alarmScreens}
         {authScreens}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
-import { createStyles, radii, spacing } from '@/constants/theme';
+import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
@@ -74,7 +74,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.divider,
   },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  tab: {
+    flex: 1,
+    minHeight: sizes.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   unreadDot: {
     position: 'absolute',
     top: -3,

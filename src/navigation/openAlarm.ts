@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
 
-import { dismissSheets } from '@/components/ui';
+import { dismissOverlays } from '@/components/ui';
 import type { AlarmReference } from '@/models/alarm';
 
 import { navigationRef } from './navigationRef';
@@ -20,8 +19,7 @@ export function openAlarm(routeName: 'Alarm' | 'LiveAlarm', alarm: AlarmReferenc
   const openRouteName = getOpenAlarmRouteName(alarm.id);
   if (openRouteName === routeName) return;
 
-  Keyboard.dismiss();
-  dismissSheets();
+  dismissOverlays();
   const createAction = openRouteName === 'Alarm' ? StackActions.replace : StackActions.push;
   navigationRef.dispatch(
     createAction(routeName, { alarmId: alarm.id, createdAt: alarm.createdAt }),

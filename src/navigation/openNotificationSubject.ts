@@ -1,3 +1,4 @@
+import { dismissOverlays } from '@/components/ui';
 import type { ApiSchema } from '@/models/api';
 
 import { navigationRef } from './navigationRef';
@@ -16,7 +17,7 @@ function openIncident({ brigadeId, refId }: NotificationSubject): void {
   });
 }
 
-function openAlarm(subject: NotificationSubject, screen: 'Alarm' | 'LiveAlarm'): void {
+function openAlarmOrIncident(subject: NotificationSubject, screen: 'Alarm' | 'LiveAlarm'): void {
   if (subject.isAlarmActive === false) openIncident(subject);
   else navigationRef.navigate(screen, { alarmId: subject.refId });
 }
@@ -29,13 +30,16 @@ function openBoardItem({ brigadeId, refId }: NotificationSubject): void {
 }
 
 const OPENERS: Record<Notification['kind'], (subject: NotificationSubject) => void> = {
-  alarm: (subject) => openAlarm(subject, 'Alarm'),
-  assignmentDropped: (subject) => openAlarm(subject, 'LiveAlarm'),
+  alarm: (subject) => openAlarmOrIncident(subject, 'Alarm'),
+  assignmentDropped: (subject) => openAlarmOrIncident(subject, 'LiveAlarm'),
   alarmClosed: openIncident,
   boardItem: openBoardItem,
   boardReminder: openBoardItem,
   joinRequested: ({ brigadeId }) =>
-    openBrigadeTab(brigadeId, { screen: 'UnitTab', params: { screen: 'JoinRequests', initial: false } }),
+    openBrigadeTab(brigadeId, {
+      screen: 'UnitTab',
+      params: { screen: 'JoinRequests', initial: false },
+    }),
   joinApproved: ({ brigadeId }) => openUnitTab(brigadeId),
   joinDeclined: ({ brigadeId }) => navigationRef.navigate('Join', { brigadeId }),
   membershipRemoved: ({ brigadeId }) => navigationRef.navigate('BrigadeCard', { brigadeId }),
@@ -43,5 +47,8 @@ const OPENERS: Record<Notification['kind'], (subject: NotificationSubject) => vo
 };
 
 export function openNotificationSubject(subject: NotificationSubject): void {
+  // A server that is newer than the app can send a kind that has no opener.
+  if (!(subject.kind in OPENERS)) return;
+  dismissOverlays();
   OPENERS[subject.kind](subject);
 }

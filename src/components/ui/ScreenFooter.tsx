@@ -6,8 +6,6 @@ import { createStyles, sizes, spacing } from '@/constants/theme';
 
 import { setToastClearance } from './overlay/overlayStore';
 
-const TAB_BAR_HEIGHT = 56;
-
 /** Keeps toasts above itself, because an error toast would cover the button that retries. */
 export function ScreenFooter({ hasTabBar, children }: PropsWithChildren<{ hasTabBar: boolean }>) {
   const styles = useStyles();
@@ -16,7 +14,7 @@ export function ScreenFooter({ hasTabBar, children }: PropsWithChildren<{ hasTab
 
   useEffect(() => {
     if (!isFocused) return;
-    setToastClearance(height + (hasTabBar ? TAB_BAR_HEIGHT : 0));
+    setToastClearance(height + (hasTabBar ? sizes.tabBar : 0));
     return () => setToastClearance(0);
   }, [isFocused, height, hasTabBar]);
 

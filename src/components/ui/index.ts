@@ -24,7 +24,7 @@ export { OfflineEditNotice } from './OfflineEditNotice';
 export { OverlayHost } from './overlay/OverlayHost';
 export {
   confirmAction,
-  dismissSheets,
+  dismissOverlays,
   showActionMenu,
   showToast,
   type MenuAction,

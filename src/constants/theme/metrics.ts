@@ -6,6 +6,7 @@ export const sizes = {
   touchTarget: 48,
   control: 52,
   largeTouchTarget: 64,
+  tabBar: 56,
   sheetMaxWidth: 560,
   contentMaxWidth: 1000,
 } as const;

@@ -27,10 +27,11 @@ export function usePushHandling(): void {
 
   const handleInteraction = useEffectEvent(({ data, choice, leavesAppClosed }: PushInteraction) => {
     // Dropped rather than kept for later, when someone else may have signed in.
-    if (!getSessionToken() || data.kind === 'alertTest') return;
+    if (!getSessionToken()) return;
     if (data.kind === 'notification') {
       return openNotificationSubject({ ...data, kind: data.notificationKind });
     }
+    if (!('alarmId' in data)) return;
     const alarm = { id: data.alarmId, createdAt: data.alarmCreatedAt };
     void handlePushReceipt(data);
     if (choice) respond(alarm, choice);

@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useWindowDimensions, type ScrollView } from 'react-native';
+import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 
 import { createStyles, radii, sizes, spacing, useTheme } from '@/constants/theme';
 
@@ -12,11 +13,31 @@ import type { SheetFrameProps } from './sheetProps';
 /** Leaves a strip of the backdrop above a long sheet, so that a tap can always close it. */
 const MAX_HEIGHT_RATIO = 0.85;
 
+/**
+ * The sheet library's own `ScrollView` passes `simultaneousHandlers`, which Gesture Handler 3 reads
+ * only on its legacy components. Without it the sheet's drag gesture cancels every scroll.
+ */
+function SheetScrollView({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollHandlers = useScrollHandlers<ComponentRef<typeof ScrollView>>();
+  return (
+    <LegacyScrollView
+      {...scrollHandlers}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </LegacyScrollView>
+  );
+}
+
 export function BottomSheet({ visible, onClose, title, children, overlay }: SheetFrameProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   const hideSheet = useCallback(() => {
@@ -43,18 +64,14 @@ export function BottomSheet({ visible, onClose, title, children, overlay }: Shee
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={overlay}
     >
-      <ScrollView
-        style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <SheetScrollView>
         {title ? (
           <AppText variant="section" role="heading" aria-level={2}>
             {title}
           </AppText>
         ) : null}
         {children}
-      </ScrollView>
+      </SheetScrollView>
     </ActionSheet>
   );
 }

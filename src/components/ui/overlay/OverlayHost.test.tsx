@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../../test/renderScreen';
-import { AppText, confirmAction, dismissSheets, Sheet } from '..';
+import { AppText, confirmAction, dismissOverlays, Sheet } from '..';
 
 async function openConfirmation(title = 'Delete it?') {
   const onAnswer = jest.fn();
@@ -29,9 +29,9 @@ test('a confirmation that another one replaces resolves to false', async () => {
   expect(onAnswer).toHaveBeenCalledWith(false);
 });
 
-test('dismissSheets cancels an open confirmation', async () => {
+test('dismissOverlays cancels an open confirmation', async () => {
   await renderScreen(() => null);
   const onAnswer = await openConfirmation();
-  await act(dismissSheets);
+  await act(dismissOverlays);
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(false));
 });

@@ -3,7 +3,7 @@ import { useEffect, useId } from 'react';
 import { ActionMenuSheet } from './ActionMenuSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 import { closeDialog, registerHost, useOverlayStore, type Dialog } from './overlayStore';
-import { Toast } from './Toast';
+import { ToastLayer } from './Toast';
 
 /** Renders what `showToast`, `confirmAction` and `showActionMenu` request. */
 export function OverlayHost() {
@@ -12,10 +12,10 @@ export function OverlayHost() {
 
   useEffect(() => registerHost(hostId), [hostId]);
 
-  if (hostIds[hostIds.length - 1] !== hostId) return null;
+  if (hostIds.at(-1) !== hostId) return null;
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      <ToastLayer toast={toast} />
       {dialog && <DialogSheet key={dialog.id} dialog={dialog} />}
     </>
   );

@@ -14,10 +14,18 @@ import { hideToast, useOverlayStore, type ToastOptions } from './overlayStore';
 
 const DURATION_MS = 3500;
 const ERROR_DURATION_MS = 7000;
-/** Clears the tab bar. */
-const MIN_CLEARANCE = 64;
+const MIN_CLEARANCE = sizes.tabBar + spacing.sm;
 
-export function Toast({ toast }: { toast: ToastOptions }) {
+/** Mounted before any toast: `KeyboardAvoidingView` ignores a keyboard that is already open. */
+export function ToastLayer({ toast }: { toast: ToastOptions | null }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      {toast && <Toast toast={toast} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function Toast({ toast }: { toast: ToastOptions }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const clearance = useOverlayStore(({ toastClearance }) =>
@@ -33,25 +41,23 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   }, [toast]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-      <View
-        role="alert"
-        style={[
-          styles.toast,
-          {
-            marginBottom: insets.bottom + clearance + spacing.sm,
-            borderColor: text,
-            backgroundColor: background,
-          },
-        ]}
-      >
-        <Icon icon={appearance.icon} size={20} tint={text} />
-        <AppText variant="meta" style={styles.message}>
-          {toast.message}
-        </AppText>
-        <IconButton icon={faXmark} label={t('ui.dismiss')} color="text" onPress={hideToast} />
-      </View>
-    </KeyboardAvoidingView>
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        {
+          marginBottom: insets.bottom + clearance + spacing.sm,
+          borderColor: text,
+          backgroundColor: background,
+        },
+      ]}
+    >
+      <Icon icon={appearance.icon} size={20} tint={text} />
+      <AppText variant="meta" style={styles.message}>
+        {toast.message}
+      </AppText>
+      <IconButton icon={faXmark} label={t('ui.dismiss')} color="text" onPress={hideToast} />
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import type { IconDefinition } from '../Icon';
@@ -88,8 +89,10 @@ export function setToastClearance(toastClearance: number): void {
 
 const dismissListeners = new Set<() => void>();
 
-/** Closes every open sheet. Sheets are modals, so they would cover an incoming alarm. */
-export function dismissSheets(): void {
+/** Closes the keyboard, the toast and every sheet, which would cover an incoming alarm. */
+export function dismissOverlays(): void {
+  Keyboard.dismiss();
+  hideToast();
   dismissListeners.forEach((listener) => listener());
 }
 
