@@ -7,6 +7,14 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: jest.fn(), Marker: View, Polyline: View, UrlTile: View };
 });
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(),
@@ -15,7 +23,9 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: async () => ({ remove: jest.fn() }),
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: jest.fn().mockResolvedValue(undefined),
   stopLocationUpdatesAsync: jest.fn(),
@@ -25,7 +35,7 @@ jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'default',
   addPushTokenListener: () => ({ remove: jest.fn() }),
   addNotificationReceivedListener: () => ({ remove: jest.fn() }),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: async () => ({
     granted: true,

@@ -75,14 +75,29 @@ if (isAndroid) {
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
-  test('"Not coming" chosen offline is sent when the next push arrives', async () => {
-    api.setRoutes({ [RESPONSE_ROUTE]: NETWORK_FAILURE });
-    await pressButton('no');
-    api.setRoutes({ [RESPONSE_ROUTE]: {} });
+  describe('"Not coming" pressed without a connection', () => {
+    beforeEach(() => api.setRoutes({ [RESPONSE_ROUTE]: NETWORK_FAILURE }));
 
-    await receivePush();
+    test('is sent when the connection returns', async () => {
+      const task = pressButton('no');
+      await jest.advanceTimersByTimeAsync(60_000);
 
-    expect(api.getRequests(RESPONSE_ROUTE)).toHaveLength(2);
+      api.setRoutes({ [RESPONSE_ROUTE]: {} });
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(findQueuedResponse(ALARM_ID)).toBeUndefined();
+      await task;
+    });
+
+    test('is sent with the next push once the task has timed out', async () => {
+      await Promise.all([pressButton('no'), jest.advanceTimersByTimeAsync(10 * 60_000)]);
+      expect(findQueuedResponse(ALARM_ID)?.choice).toBe('no');
+      api.setRoutes({ [RESPONSE_ROUTE]: {} });
+
+      await receivePush();
+
+      expect(findQueuedResponse(ALARM_ID)).toBeUndefined();
+    });
   });
 
   test('a button on a signed-out phone queues nothing', async () => {

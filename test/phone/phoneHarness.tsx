@@ -1,7 +1,8 @@
 // The production app and its phone services, with only the native modules replaced.
 import './mockPhoneModules';
 
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
@@ -9,6 +10,7 @@ import { AppState, Linking, type AppStateStatus } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { App } from '@/App';
+import { navigationRef } from '@/navigation/navigationRef';
 import { defineBackgroundTasks } from '@/services/device/phone/backgroundTasks';
 import { phoneServices } from '@/services/device/phone/phoneServices';
 import { SESSION_TOKEN_KEY, useSessionStore } from '@/services/local/sessionStore';
@@ -28,6 +30,21 @@ export const ALARM_PUSH_DATA = {
   alarmCreatedAt: new Date().toISOString(),
 };
 
+export const BOARD_PUSH_DATA = {
+  kind: 'notification',
+  notificationKind: 'boardItem',
+  brigadeId: BRIGADE_ID,
+  refId: 'item-1',
+};
+export const NEW_ALARM_URL = `zastep://app/brigades/${BRIGADE_ID}/new-alarm`;
+export const GUIDANCE_URL = `zastep://app/alarms/${ALARM_ID}/guidance`;
+export const TAP = { actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER };
+
+export function setLocationPermission(permission: { status: string; canAskAgain?: boolean }) {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission as never);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission as never);
+}
+
 export function setKeychainItems(items: Record<string, string>) {
   jest.mocked(SecureStore.getItemAsync).mockImplementation(async (key) => items[key] ?? null);
 }
@@ -41,6 +58,7 @@ export function preparePhone() {
   updateSettings({ language: 'en' });
   useSessionStore.setState(useSessionStore.getInitialState());
   setKeychainItems({ [SESSION_TOKEN_KEY]: 'stored-token' });
+  setLocationPermission({ status: 'granted' });
   return installFakeApi({
     'GET /me': createMe(),
     'GET /alarms/active': { items: [] },
@@ -54,16 +72,18 @@ export function preparePhone() {
 interface LaunchOptions {
   /** The notification button, or the default action, that launches the app. */
   actionIdentifier?: string;
+  pushData?: object;
   url?: string;
   appState?: AppStateStatus;
 }
 
 export async function launchApp({
   actionIdentifier,
+  pushData = ALARM_PUSH_DATA,
   url,
   appState = 'active',
 }: LaunchOptions = {}) {
-  const notification = { request: { content: { data: ALARM_PUSH_DATA } } };
+  const notification = { request: { content: { data: pushData } } };
   jest
     .mocked(Notifications.getLastNotificationResponse)
     .mockReturnValue(actionIdentifier ? ({ actionIdentifier, notification } as never) : null);
@@ -72,12 +92,27 @@ export async function launchApp({
   await render(<App services={phoneServices} />);
 }
 
-export async function bringAppToFront() {
-  AppState.currentState = 'active';
+export async function setAppState(appState: AppStateStatus) {
+  AppState.currentState = appState;
   const listeners = jest
     .mocked(AppState.addEventListener)
     .mock.calls.filter(([type]) => type === 'change');
-  await act(() => listeners.forEach(([, listener]) => listener('active')));
+  await act(() => listeners.forEach(([, listener]) => listener(appState)));
+}
+
+/** Taps a notification while the app is running. */
+export async function tapNotification(data: object = ALARM_PUSH_DATA) {
+  const [listener] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock
+    .lastCall!;
+  await act(() => listener({ ...TAP, notification: { request: { content: { data } } } } as never));
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function waitForRoute(route: object) {
+  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(route));
 }
 
 export function runTask(taskName: string, data: object) {
