@@ -2,6 +2,8 @@
 // frame. Both run after the act() of the step that caused them, so each gets an act() of its own.
 import { notifyManager } from '@tanstack/react-query';
 import { act } from 'react';
+// Its mock replaces `requestAnimationFrame` on import, so it must load before the wrapper is set.
+import 'react-native-worklets';
 
 const { requestAnimationFrame } = globalThis;
 
