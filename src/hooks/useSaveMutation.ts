@@ -1,6 +1,6 @@
 import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui';
+import { hideToast, showToast } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ApiError } from '@/services/apiError';
 
@@ -33,6 +33,8 @@ export function useSaveMutation<Result, Variables = void>({
       if (!onlineManager.isOnline()) throw new ApiError('OFFLINE', 'The device is offline.');
       return mutationFn(variables);
     },
+    // The previous attempt's error would otherwise outlast a retry that succeeds.
+    onMutate: showsErrorToast ? hideToast : undefined,
     onSuccess: async (result, variables) => {
       if (successMessage) showToast({ message: successMessage, tone: 'success' });
       await onSuccess?.(result, variables);

@@ -7,8 +7,10 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { UpdateTime } from './UpdateTime';
 
-export function OfflineBanner({ message }: { message?: string }) {
+/** Shows the oldest of `updateTimes`, at which the screen's data was fetched. */
+export function OfflineBanner({ updateTimes }: { updateTimes: number[] }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const { t } = useTranslation();
@@ -17,9 +19,16 @@ export function OfflineBanner({ message }: { message?: string }) {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon icon={faPlugCircleXmark} size={16} tint={tones.neutral.text} />
-      <AppText variant="meta" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} tint={tones.neutral.text} style={styles.message}>
-        {message ?? t('ui.offline.banner')}
-      </AppText>
+      <View style={styles.message}>
+        <AppText
+          variant="meta"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          tint={tones.neutral.text}
+        >
+          {t('ui.offline.banner')}
+        </AppText>
+        {updateTimes.length > 0 && <UpdateTime time={Math.min(...updateTimes)} tone="neutral" />}
+      </View>
     </View>
   );
 }

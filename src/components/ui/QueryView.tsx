@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 
+import { useReportUpdateTime } from './dataUpdateTimes';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
 import { OfflineState } from './OfflineState';
+import { UpdateTime } from './UpdateTime';
 
 interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError'> {
   data: Data | undefined;
+  dataUpdatedAt?: number;
   refetch: () => unknown;
 }
 
@@ -25,6 +28,9 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // Read only for outdated data: once it has been read, every update renders the query's owner.
+  const updatedAt = !isOnline || query.isRefetchError ? (query.dataUpdatedAt ?? 0) : 0;
+  useReportUpdateTime(updatedAt);
   const retry = () => void query.refetch();
 
   if (query.data === undefined) {
@@ -40,7 +46,9 @@ export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewPr
           tone="warning"
           message={t('ui.refreshFailed')}
           action={{ label: t('ui.refresh'), onPress: retry }}
-        />
+        >
+          {updatedAt > 0 && <UpdateTime time={updatedAt} tone="warning" />}
+        </Notice>
       )}
       {isEmpty?.(query.data) ? empty : children(query.data)}
     </>

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useReducer, type ReactNode } from 'react';
+import { useContext, useReducer, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing } from '@/constants/theme';
 
+import { DataUpdateTimesContext } from './dataUpdateTimes';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { OfflineMessageContext } from './offlineMessages';
@@ -45,6 +46,7 @@ export function Screen({
     (count: number, difference: number) => count + difference,
     0,
   );
+  const [updateTimes, setUpdateTimes] = useState<number[]>([]);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: insets.top,
@@ -65,23 +67,27 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.column}>
           {header}
-          {offlineBanner && offlineMessageCount === 0 && <OfflineBanner />}
+          {offlineBanner && offlineMessageCount === 0 && (
+            <OfflineBanner updateTimes={updateTimes} />
+          )}
         </View>
         <OfflineMessageContext value={changeOfflineMessageCount}>
-          {scroll ? (
-            <KeyboardAwareScrollView
-              refreshControl={refreshControl}
-              contentContainerStyle={styles.grow}
-            >
-              {bannerView}
-              <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
-            </KeyboardAwareScrollView>
-          ) : (
-            <>
-              {bannerView}
-              <View style={[contentStyle, styles.fill]}>{children}</View>
-            </>
-          )}
+          <DataUpdateTimesContext value={setUpdateTimes}>
+            {scroll ? (
+              <KeyboardAwareScrollView
+                refreshControl={refreshControl}
+                contentContainerStyle={styles.grow}
+              >
+                {bannerView}
+                <View style={[contentStyle, styles.grow, styles.scrollEnd]}>{children}</View>
+              </KeyboardAwareScrollView>
+            ) : (
+              <>
+                {bannerView}
+                <View style={[contentStyle, styles.fill]}>{children}</View>
+              </>
+            )}
+          </DataUpdateTimesContext>
           {footer ? <ScreenFooter hasTabBar={hasTabBar}>{footer}</ScreenFooter> : null}
         </OfflineMessageContext>
       </KeyboardAvoidingView>

@@ -25,6 +25,7 @@ export { OverlayHost } from './overlay/OverlayHost';
 export {
   confirmAction,
   dismissOverlays,
+  hideToast,
   showActionMenu,
   showToast,
   type MenuAction,

@@ -16,7 +16,7 @@ export interface FieldProps<Values extends FieldValues, Name extends FieldPath<V
   hint?: string;
 }
 
-const RULES_WITH_DEFAULT_MESSAGE = ['required', 'minLength', 'maxLength', 'min', 'max'] as const;
+const RULES_WITH_DEFAULT_MESSAGE = ['required', 'minLength', 'min', 'max'] as const;
 
 function getDefaultMessageKey(error: FieldError) {
   const rule = RULES_WITH_DEFAULT_MESSAGE.find((name) => name === error.type) ?? 'invalid';
@@ -31,7 +31,12 @@ export function useFormField<Values extends FieldValues, Name extends FieldPath<
 }: Pick<FieldProps<Values, Name>, 'control' | 'name' | 'rules'>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules });
-  const { error } = fieldState;
 
-  return { ...field, error: error && (error.message || t(getDefaultMessageKey(error))) };
+  function getMessage(error: FieldError): string {
+    if (error.message) return error.message;
+    if (error.type !== 'maxLength') return t(getDefaultMessageKey(error));
+    return t('ui.form.tooLong', { limit: rules?.maxLength, length: String(field.value).length });
+  }
+
+  return { ...field, error: fieldState.error && getMessage(fieldState.error) };
 }
