@@ -9,9 +9,9 @@ export function startConnectivityTracking(): void {
   NetInfo.configure({
     // The default probe contacts a third party. Any answer of our server proves a connection.
     reachabilityUrl: resolveApiUrl('/health'),
-    // NetInfo never reads a body, and Chromium keeps a request with an unread body pending.
-    reachabilityMethod: 'HEAD',
-    reachabilityTest: () => Promise.resolve(true),
+    reachabilityMethod: 'GET',
+    // Chromium keeps a request pending until its body is read.
+    reachabilityTest: (response) => response.text().then(() => true),
   });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
