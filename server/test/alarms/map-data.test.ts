@@ -1,6 +1,7 @@
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { ExtractBuilder, toPosition } from '../../../dev/sample-region/extract-builder.ts';
 import { parsePoints } from '../../../dev/sample-region/vectors.ts';
+import { lockTable } from '../faults/fault-fixture.ts';
 import { importExtract } from '../support/import-extract.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { WAIT_OPTIONS } from '../support/test-socket.ts';
@@ -77,6 +78,30 @@ describe('the nearest hydrants', () => {
     const alarm = await unit.startAlarm({ type: 'Pożar' });
     const response = await server.request(unit.member, 'GET', `${alarm.url}/hydrants`);
     expect(response.json()).toEqual({ items: [] });
+  });
+});
+
+describe("a commander's alarm", () => {
+  const typedAlarm = { type: 'Pożar', address: 'Turbia 12' };
+
+  it('gets an approximate position from an address without coordinates', async () => {
+    const alarm = await unit.startAlarm(typedAlarm);
+    await expect
+      .poll(alarm.getDetail, WAIT_OPTIONS)
+      .toMatchObject({ ...typedAlarm, isApproximate: true, lat: expect.closeTo(ORIGIN.lat, 2) });
+  });
+
+  it('keeps the given coordinates', async () => {
+    const response = await unit.postAlarm({ ...typedAlarm, lat: 52.2, lng: 19.2 });
+    expect(response.json()).toMatchObject({ lat: 52.2, lng: 19.2, isApproximate: false });
+  });
+
+  it('is confirmed while the geocoder hangs', async () => {
+    const lock = await lockTable(server, 'search_places');
+    const response = await unit.postAlarm(typedAlarm);
+    await lock.waitUntilContended();
+    await lock.release();
+    expect(response.statusCode).toBe(201);
   });
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
@@ -6,10 +7,14 @@ import { hashToken } from '../../lib/tokens.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { sendAlarmPush } from './alarm-pushes.ts';
 import { alarmChangedEvent } from './events.ts';
+import { geocodeAlarm } from './geocode-alarm.ts';
 import { deriveIncidentClass } from './incident-class.ts';
 import { scheduleNextResend } from './resend.ts';
 import type { NewAlarm } from './schemas.ts';
 import { type AlarmRow, alarms } from './tables.ts';
+
+/** The commander waits this long for a geocoded position. A later one arrives on the socket. */
+const MAX_GEOCODING_WAIT_MS = 1000;
 
 /** Stores a new alarm's pushes in its transaction, so that neither exists without the other. */
 export async function dispatchAlarm(transaction: Executor, alarm: AlarmRow) {
@@ -19,11 +24,11 @@ export async function dispatchAlarm(transaction: Executor, alarm: AlarmRow) {
 }
 
 /** A key that is reused with another body makes a new alarm: ignoring it could lose a real one. */
-export function createAlarm(
+function storeAlarm(
   app: FastifyInstance,
   { brigadeId, userId }: ActiveMembership,
   newAlarm: NewAlarm,
-  idempotencyKey: string = randomUUID(),
+  idempotencyKey: string,
 ) {
   const now = app.clock.now();
   const idempotencyHash = hashToken(JSON.stringify([brigadeId, userId, idempotencyKey, newAlarm]));
@@ -46,12 +51,26 @@ export function createAlarm(
       .returning();
     if (alarm) {
       await dispatchAlarm(transaction, alarm);
-      return { alarmId: alarm.id, isNew: true };
+      return { alarm, isNew: true };
     }
     const rows = await transaction
-      .select({ id: alarms.id })
+      .select()
       .from(alarms)
       .where(eq(alarms.idempotencyHash, idempotencyHash));
-    return { alarmId: requireRow(rows, 'Alarm').id, isNew: false };
+    return { alarm: requireRow(rows, 'Alarm'), isNew: false };
   });
+}
+
+export async function createAlarm(
+  app: FastifyInstance,
+  commander: ActiveMembership,
+  newAlarm: NewAlarm,
+  idempotencyKey: string = randomUUID(),
+) {
+  const { alarm, isNew } = await storeAlarm(app, commander, newAlarm, idempotencyKey);
+  if (isNew) {
+    const geocoding = app.pendingTasks.track(geocodeAlarm(app, alarm, [alarm.address]));
+    await Promise.race([geocoding, sleep(MAX_GEOCODING_WAIT_MS, undefined, { ref: false })]);
+  }
+  return { alarmId: alarm.id, isNew };
 }

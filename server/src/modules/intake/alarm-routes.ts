@@ -2,8 +2,8 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { parseBearerToken } from '../../lib/tokens.ts';
+import { geocodeAlarm } from '../alarms/geocode-alarm.ts';
 import { enforceSharedRateLimit } from '../auth/shared-rate-limit.ts';
-import { geocodeAlarm } from './geocode-alarm.ts';
 import { requireIntakeKey } from './intake-keys.ts';
 import { parseIntakeBody } from './parse-body.ts';
 import { receiveAlarm } from './receive-alarm.ts';
@@ -37,7 +37,7 @@ export const intakeAlarmRoutes: FastifyPluginAsyncZod = async (app) => {
       await enforceSharedRateLimit(app, REQUESTS_PER_KEY, key.id);
       const message = { ...body, externalId: body?.externalId ?? query.externalId };
       const { alarm, outcome } = await receiveAlarm(app, key, message);
-      if (alarm.status === 'active' && alarm.lat === null) await geocodeAlarm(app, alarm);
+      await geocodeAlarm(app, alarm, [alarm.address, alarm.description]);
       return reply.status(outcome === 'created' ? 201 : 200).send({ id: alarm.id, outcome });
     },
   );

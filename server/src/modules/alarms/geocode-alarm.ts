@@ -1,27 +1,31 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
-import { lockAlarm, updateAlarm } from '../alarms/repository.ts';
-import type { AlarmRow } from '../alarms/tables.ts';
 import { brigades } from '../brigades/tables.ts';
 import { geocodeText } from '../search/geocode-text.ts';
+import { lockAlarm, updateAlarm } from './repository.ts';
+import type { AlarmRow } from './tables.ts';
 
-async function findPosition(app: FastifyInstance, { brigadeId, address, description }: AlarmRow) {
+async function findPosition(app: FastifyInstance, brigadeId: string, texts: string[]) {
   const rows = await app.database
     .select({ lat: brigades.lat, lng: brigades.lng })
     .from(brigades)
     .where(eq(brigades.id, brigadeId));
-  for (const text of [address, description].filter(Boolean)) {
+  for (const text of texts.filter(Boolean)) {
     const result = await geocodeText(app.mapDatabase, text, requireRow(rows, 'Brigade'));
     if (result) return { lat: result.lat, lng: result.lng };
   }
   return undefined;
 }
 
-/** Runs after the alarm's commit, so that neither its duration nor its failure affects the pushes. */
-export async function geocodeAlarm(app: FastifyInstance, alarm: AlarmRow) {
+/**
+ * Gives an active alarm without a position the first one that `texts` name, as approximate. Call it
+ * after the alarm's commit, so that it cannot delay the pushes. It never rejects.
+ */
+export async function geocodeAlarm(app: FastifyInstance, alarm: AlarmRow, texts: string[]) {
+  if (alarm.status !== 'active' || alarm.lat !== null) return;
   try {
-    const position = await findPosition(app, alarm);
+    const position = await findPosition(app, alarm.brigadeId, texts);
     if (!position) return;
     await app.database.transaction(async (transaction) => {
       const current = await lockAlarm(transaction, alarm.id);
@@ -30,6 +34,6 @@ export async function geocodeAlarm(app: FastifyInstance, alarm: AlarmRow) {
       await updateAlarm(transaction, alarm.id, { ...position, isApproximate: true });
     });
   } catch (error) {
-    app.log.error({ err: error }, 'Geocoding an intake alarm failed');
+    app.log.error({ err: error }, 'Geocoding an alarm failed');
   }
 }
