@@ -1,15 +1,6 @@
 import { z } from 'zod';
+import { positionParameterSchema } from '../../lib/position-parameter.ts';
 import { positionSchema } from '../../lib/schemas.ts';
-
-const positionParameterSchema = z
-  .string()
-  .max(64)
-  .regex(/^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/, 'must be "lat,lng"')
-  .transform((text) => {
-    const [lat, lng] = text.split(',');
-    return { lat: Number(lat), lng: Number(lng) };
-  })
-  .pipe(positionSchema);
 
 const vehicleKindSchema = z.enum(['fireEngine', 'car']);
 export type VehicleKind = z.infer<typeof vehicleKindSchema>;

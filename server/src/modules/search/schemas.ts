@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema, positionSchema, textSchema } from '../../lib/schemas.ts';
+import { positionParameterSchema } from '../../lib/position-parameter.ts';
+import { latitudeSchema, longitudeSchema, textSchema } from '../../lib/schemas.ts';
 
 const searchKindSchema = z.enum([
   'brigade',
@@ -26,14 +27,7 @@ export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export const searchQuerySchema = z.object({
   q: textSchema(200),
-  near: z
-    .string()
-    .regex(/^-?[\d.]+,-?[\d.]+$/)
-    .transform((text) => text.split(',').map(Number))
-    .transform(([lat, lng]) => ({ lat, lng }))
-    .pipe(positionSchema)
-    .optional()
-    .describe('The bias point, as `lat,lng`'),
+  near: positionParameterSchema.optional().describe('The bias point, as `lat,lng`'),
   kinds: z
     .string()
     .max(100)
