@@ -1,7 +1,8 @@
 import type { App } from '../../../server/src/app.ts';
 import { seedBoard } from './board.ts';
-import { seedIncidents } from './incidents.ts';
 import { seedDevices } from './devices.ts';
+import { seedIncidents } from './incidents.ts';
+import { seedNotifications } from './notifications.ts';
 import { seedPeople } from './people.ts';
 import { seedRegion } from './region.ts';
 import { seedUnit } from './unit.ts';
@@ -15,6 +16,7 @@ export async function seedDatabase(app: App, regionFile?: string) {
     devices: () => seedDevices(app),
     incidents: () => seedIncidents(app),
     board: () => seedBoard(app),
+    notifications: () => seedNotifications(app),
   };
   const pool = app.database.$client;
   await pool.query('create table if not exists dev_seed_steps (name text primary key)');

@@ -20,8 +20,16 @@ const CREW_NAMES = [
 ];
 
 const APPLICANTS = [
-  { displayName: 'Oliwia Michalska', note: 'Mam kurs KPP, mieszkam 300 m od remizy.' },
-  { displayName: 'Jakub Wieczorek', note: 'Byłem w MDP, w marcu skończyłem 18 lat.' },
+  {
+    displayName: 'Oliwia Michalska',
+    email: 'oliwia.michalska@zastep.test',
+    note: 'Mam kurs KPP, mieszkam 300 m od remizy.',
+  },
+  {
+    displayName: 'Jakub Wieczorek',
+    email: 'jakub.wieczorek@zastep.test',
+    note: 'Byłem w MDP, w marcu skończyłem 18 lat.',
+  },
 ];
 
 /** Prefers the volunteer station that is nearest to the middle of the imported stations. */
@@ -47,9 +55,9 @@ export async function seedPeople(app: App) {
       const email = `member${index + 1}@crew.zastep.test`;
       await createMember(transaction, brigadeId, {}, { email, displayName });
     }
-    for (const { displayName, note } of APPLICANTS) {
+    for (const { note, ...user } of APPLICANTS) {
       const application = { status: 'pending' as const, joinedAt: null, note };
-      await createMember(transaction, brigadeId, application, { displayName });
+      await createMember(transaction, brigadeId, application, user);
     }
   });
 }
