@@ -69,7 +69,7 @@
 
 @media (min-width: 768px) {
   .dialog {
-    width: 620px;
+    width: 560px;
     height: min(100% - 48px, 940px);
     border: 1px solid var(--divider);
     border-radius: 16px;

@@ -7,6 +7,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppMap } from '@/components/map';
 import { FloatingButton, Stack } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { LAYER_MIN_ZOOMS } from '@/constants/tileLayers';
 import { useAlarm } from '@/hooks/alarms/useAlarm';
 import type { Alarm } from '@/models/alarm';
 import type { MapTarget } from '@/models/mapCamera';
@@ -27,6 +28,8 @@ function LargeResponderMap({ alarm }: { alarm: Alarm }) {
   const { markers, waterSources, target } = useResponderMarkers(alarm);
   const [frozenTarget, setFrozenTarget] = useState<MapTarget | null>(null);
   const [resetCount, setResetCount] = useState(0);
+  // At a lower zoom the water sources would cover each other and the incident.
+  const [showsWaterSources, setShowsWaterSources] = useState(false);
   const fittedTarget = { ...target, maxZoom: MAX_ZOOM };
 
   function resumeFitting() {
@@ -40,7 +43,8 @@ function LargeResponderMap({ alarm }: { alarm: Alarm }) {
       label={t('alarm.map.responders')}
       target={frozenTarget ?? fittedTarget}
       padding={MAP_PADDING}
-      markers={[...waterSources, ...markers]}
+      markers={showsWaterSources ? [...waterSources, ...markers] : markers}
+      onRegionChange={({ zoom }) => setShowsWaterSources(zoom >= LAYER_MIN_ZOOMS.hydrants)}
       onUserGesture={() => setFrozenTarget(frozenTarget ?? fittedTarget)}
     >
       {frozenTarget && (

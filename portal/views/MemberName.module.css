@@ -1,5 +1,18 @@
 .text {
   display: grid;
+  gap: 2px;
+  padding-block: 2px;
+}
+
+.badges {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 4px;
+}
+
+.badges:empty {
+  display: none;
 }
 
 .text small {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MarkBadge } from '@/components/MarkBadge';
 import { Avatar } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { getRingFlag } from '@/screens/unit/crew/memberFlags';
@@ -10,7 +11,7 @@ import styles from './MemberName.module.css';
 
 export function MemberName({ member }: { member: CrewMember }) {
   const { t } = useTranslation();
-  const { displayName, avatarUrl } = member;
+  const { displayName, avatarUrl, marks } = member;
   const subtitle = useMemberSubtitle(member);
   const ringFlag = getRingFlag(member);
 
@@ -19,11 +20,13 @@ export function MemberName({ member }: { member: CrewMember }) {
       <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={32} />
       <span className={styles.text}>
         {displayName}
-        <small>
-          {subtitle}
-          {subtitle && ringFlag && ' · '}
-          {ringFlag && <span data-tone={ringFlag.tone}>{t(ringFlag.key)}</span>}
-        </small>
+        {subtitle && <small>{subtitle}</small>}
+        <span className={styles.badges}>
+          {marks.map(({ id, label, color, applies }) => (
+            <MarkBadge key={id} label={label} color={color} applies={applies} />
+          ))}
+          {ringFlag && <small data-tone={ringFlag.tone}>{t(ringFlag.key)}</small>}
+        </span>
       </span>
     </>
   );

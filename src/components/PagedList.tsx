@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
 import { ListFooter } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -34,10 +35,15 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={<ListFooter query={query} />}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
+      style={styles.list}
       contentContainerStyle={styles.content}
       {...listProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // The highlight of a selected row extends into the page's padding.
+  list: { marginHorizontal: -spacing.page },
+  content: { flexGrow: 1, paddingHorizontal: spacing.page },
+});

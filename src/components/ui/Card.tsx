@@ -43,5 +43,5 @@ const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
   outlined: { borderWidth: 1, borderColor: colors.divider },
   filled: { backgroundColor: colors.surface },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  selected: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

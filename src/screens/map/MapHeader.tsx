@@ -12,22 +12,31 @@ const SEARCH_FIELD_BOTTOM = spacing.lg + sizes.control;
 /** Centres the chips on the search field beside them. */
 const WIDE_TOP = 12;
 
-/** The layer chips and status lines: below the search field, or beside it on a wide window. */
+/** The layer chips and status lines: beside the search field where they fit, otherwise below it. */
 export function MapHeader({ layers, children }: { layers: MapLayersState; children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
   return (
     <View style={[styles.header, isWide ? styles.wide : styles.narrow, { marginTop: insets.top }]}>
-      <LayerChips layers={layers} />
-      <View style={styles.status}>{children}</View>
+      {isWide && <View style={styles.searchFieldSpacer} />}
+      <View style={styles.controls}>
+        <LayerChips layers={layers} />
+        <View style={styles.status}>{children}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { position: 'absolute', right: 0, pointerEvents: 'box-none' },
-  narrow: { top: SEARCH_FIELD_BOTTOM, left: 0 },
-  wide: { top: WIDE_TOP, left: PANEL_WIDTH - spacing.lg },
+  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  narrow: { top: SEARCH_FIELD_BOTTOM },
+  wide: { top: WIDE_TOP, flexDirection: 'row', flexWrap: 'wrap' },
+  searchFieldSpacer: {
+    width: PANEL_WIDTH - spacing.lg,
+    height: SEARCH_FIELD_BOTTOM - WIDE_TOP,
+    pointerEvents: 'none',
+  },
+  controls: { maxWidth: '100%', pointerEvents: 'box-none' },
   status: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
 });

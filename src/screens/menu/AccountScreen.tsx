@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OwnMembershipRow } from '@/components/OwnMembershipRow';
 import { BackHeader, QueryView, Row, RowGroup, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { useIsDetailRoute } from '@/navigation/detailRoute';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AccountDataGroup } from './AccountDataGroup';
@@ -11,6 +12,7 @@ import { ProfileRow } from './ProfileRow';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
+  const isDetailRoute = useIsDetailRoute();
   const meQuery = useMe();
 
   return (
@@ -21,6 +23,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             <ProfileRow
               fallbackTitle={t('auth.join.addName.action')}
               subtitle={email}
+              selected={isDetailRoute('EditProfile')}
               onPress={() => navigation.navigate('EditProfile')}
             />
             <RowGroup title={t('auth.switcher.title')}>

@@ -37,6 +37,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
         <ProfileRow
           fallbackTitle={t('menu.account.title')}
           subtitle={t('menu.account.summary')}
+          selected={isDetailRoute('Account')}
           onPress={() => navigation.navigate('Account')}
         />
       ) : (

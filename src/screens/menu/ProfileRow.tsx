@@ -6,10 +6,11 @@ interface ProfileRowProps {
   /** Shown while the user's name is unknown or empty. */
   fallbackTitle: string;
   subtitle: string | null;
+  selected: boolean;
   onPress(): void;
 }
 
-export function ProfileRow({ fallbackTitle, subtitle, onPress }: ProfileRowProps) {
+export function ProfileRow({ fallbackTitle, subtitle, selected, onPress }: ProfileRowProps) {
   const { displayName = '', avatarUrl } = useMe().data ?? {};
 
   return (
@@ -21,6 +22,7 @@ export function ProfileRow({ fallbackTitle, subtitle, onPress }: ProfileRowProps
         leading={
           <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={52} />
         }
+        selected={selected}
         onPress={onPress}
       />
     </RowGroup>

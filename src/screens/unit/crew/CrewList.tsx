@@ -14,6 +14,7 @@ import {
   useRefreshControl,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import { useAppNavigation, type ScreenProps } from '@/navigation/types';
 import type { CrewMember } from '@/services/crewService';
 
@@ -33,6 +34,8 @@ export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
   const { params } = useRoute<ScreenProps<'Crew'>['route']>();
   const [searchText, setSearchText] = useState('');
   const selectedFilter = CREW_FILTERS.find((filter) => filter === params?.filter) ?? 'all';
+  // A mouse cannot swipe, so the portal wraps the filters.
+  const scrollsFilters = useHasPhoneFeatures();
   const refreshControl = useRefreshControl(onRefresh);
   const members = filterCrew(crew, selectedFilter, searchText);
 
@@ -44,13 +47,13 @@ export function CrewList({ crew, onRefresh, Table }: CrewListProps) {
         placeholder={t('unit.crew.search')}
       />
       <ScrollView
-        horizontal
+        horizontal={scrollsFilters}
         role="radiogroup"
         aria-label={t('unit.crew.filterLabel')}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.filterBar}
-        contentContainerStyle={styles.filters}
+        contentContainerStyle={[styles.filters, !scrollsFilters && styles.wrapped]}
       >
         {CREW_FILTERS.map((filter) => (
           <ToggleChip
@@ -94,5 +97,6 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.page },
   rows: { paddingHorizontal: spacing.page },
   filterBar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  filters: { columnGap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });
