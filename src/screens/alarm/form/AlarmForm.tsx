@@ -12,14 +12,15 @@ import {
 } from '@/components/ui';
 import type { Alarm } from '@/models/alarm';
 
+import { AddressField } from './AddressField';
 import {
   EMPTY_FORM_VALUES,
-  MAX_TEXT_LENGTH,
+  MAX_DESCRIPTION_LENGTH,
   toFormValues,
   type AlarmFormValues,
 } from './alarmFormValues';
-import { IncidentPlaceFields } from './IncidentPlaceFields';
 import { IncidentTypeFields } from './IncidentTypeFields';
+import { PinField } from './PinField';
 
 interface AlarmFormProps {
   brigade: Alarm['brigade'];
@@ -48,13 +49,15 @@ export function AlarmForm({ brigade, alarm, isSaving, onSubmit }: AlarmFormProps
         />
       }
     >
+      {/* First, so that its suggestions have room above the keyboard. */}
+      <AddressField form={form} station={brigade} />
       <IncidentTypeFields form={form} />
-      <IncidentPlaceFields form={form} station={{ lat: brigade.lat, lng: brigade.lng }} />
+      <PinField form={form} station={brigade} />
       <TextField
         control={form.control}
         name="description"
         label={t('alarm.form.description')}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_DESCRIPTION_LENGTH}
         multiline
       />
       {!alarm && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IncidentClassTile } from '@/components/IncidentClassTile';
-import { AppText, Stack, TextField, ToggleChip, Touchable } from '@/components/ui';
+import { FormField, Stack, TextField, ToggleChip, Touchable } from '@/components/ui';
 import { createStyles, radii, spacing } from '@/constants/theme';
 
 import { MAX_TYPE_LENGTH, type AlarmFormValues } from './alarmFormValues';
@@ -42,7 +42,7 @@ export function IncidentTypeFields({ form }: { form: UseFormReturn<AlarmFormValu
   }
 
   return (
-    <Stack gap="sm">
+    <Stack>
       <Stack
         direction="row"
         gap="xs"
@@ -63,17 +63,24 @@ export function IncidentTypeFields({ form }: { form: UseFormReturn<AlarmFormValu
           </Touchable>
         ))}
       </Stack>
-      <AppText variant="label">{t(`ui.incidentClass.${selectedClass}`)}</AppText>
-      <View style={styles.presets}>
-        {presets.map((preset) => (
-          <ToggleChip
-            key={preset}
-            role="radio"
-            label={preset}
-            selected={preset === type}
-            onPress={() => setValue('type', preset, { shouldDirty: true, shouldValidate: true })}
-          />
-        ))}</View><TextField
+      <FormField label={t(`ui.incidentClass.${selectedClass}`)}>
+        <View
+          role="radiogroup"
+          aria-label={t(`ui.incidentClass.${selectedClass}`)}
+          style={styles.presets}
+        >
+          {presets.map((preset) => (
+            <ToggleChip
+              key={preset}
+              role="radio"
+              label={preset}
+              selected={preset === type}
+              onPress={() => setValue('type', preset, { shouldDirty: true, shouldValidate: true })}
+            />
+          ))}
+        </View>
+      </FormField>
+      <TextField
         control={control}
         name="type"
         label={t('alarm.form.type')}

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { BRIGADE_ID, createMe } from '../../../../test/accountFixtures';
 import { createAlarm } from '../../../../test/alarmFixtures';
 import { NETWORK_FAILURE } from '../../../../test/fakeApi';
+import { createSearchResult } from '../../../../test/mapFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { NewAlarmScreen } from './NewAlarmScreen';
 
@@ -15,7 +16,7 @@ function openForm() {
     me: createMe(['member', 'commander']),
     params: { brigadeId: BRIGADE_ID },
     destinations: ['LiveAlarm'],
-    routes: { [CREATE_ROUTE]: NETWORK_FAILURE },
+    routes: { [CREATE_ROUTE]: NETWORK_FAILURE, 'GET /search': { items: [createSearchResult()] } },
   });
 }
 
@@ -46,4 +47,48 @@ test('repeats the same request and idempotency key after a failure', async () =>
   const [firstRequest, secondRequest] = api.getRequests(CREATE_ROUTE);
   expect(firstRequest?.headers['Idempotency-Key']).toEqual(expect.any(String));
   expect(secondRequest).toEqual(firstRequest);
+});
+
+describe('after an address was chosen', () => {
+  const PIN_WARNING = /The pin still marks Polna 14, Lipowo/;
+
+  async function chooseAddressThenType(text: string) {
+    const view = await openForm();
+    await fireEvent.changeText(screen.getByLabelText('Address'), 'polna');
+    await fireEvent.press(await screen.findByText('Polna 14, Lipowo'));
+    await fireEvent.changeText(screen.getByLabelText('Address'), text);
+    return view;
+  }
+
+  test('warns that the pin does not follow another address', async () => {
+    await chooseAddressThenType('Leśna 2');
+
+    expect(screen.getByText(PIN_WARNING)).toBeVisible();
+  });
+
+  test('sends an outdated pin as approximate', async () => {
+    const { api } = await chooseAddressThenType('Leśna 2');
+    await userEvent.press(screen.getByRole('radio', { name: 'Grass fire' }));
+
+    await raiseAlarm();
+
+    await waitFor(
+      () => expect(api.getRequests(CREATE_ROUTE)[0]?.body).toMatchObject({ isApproximate: true }),
+      { timeout: 5000 },
+    );
+  });
+
+  test('does not warn about text that is added to it', async () => {
+    await chooseAddressThenType('Polna 14, Lipowo, od podwórza');
+
+    expect(screen.queryByText(PIN_WARNING)).toBeNull();
+  });
+
+  test('removes the outdated pin on request', async () => {
+    await chooseAddressThenType('Leśna 2');
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Remove the pin' }));
+
+    expect(screen.getByTestId('map').props.markers).toEqual([]);
+  });
 });
