@@ -103,6 +103,11 @@ test('from the public map to an answered and closed alarm', async ({ openApp }) 
     await pressButton(commanderPage, 'Close alarm');
     await expect(memberPage.getByText('Alarm closed')).toBeVisible();
   });
+
+  await test.step('the closed alarm leads the commander to its report', async () => {
+    await pressButton(commanderPage, 'Open the incident');
+    await expect(commanderPage.getByRole('button', { name: 'Write the report' })).toBeVisible();
+  });
 });
 
 test('acceptance 05: an alarm sounds on the locked phone, and "≤5 min" lists the member', async ({

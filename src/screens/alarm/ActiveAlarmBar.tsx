@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, showActionMenu, Stack, Touchable } from '@/components/ui';
-import { createStyles, MAX_FIXED_FONT_SCALE, incidentClassColors, sizes, spacing } from '@/constants/theme';
+import {
+  createStyles,
+  MAX_FIXED_FONT_SCALE,
+  incidentClassColors,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { useActiveAlarms } from '@/hooks/alarms/useAlarm';
 import { useMe } from '@/hooks/useMe';
 import { findResponse, type AlarmDetail } from '@/models/alarm';
@@ -12,6 +18,12 @@ import { useAppNavigation } from '@/navigation/types';
 import { findQueuedResponse, useResponseQueue } from '@/services/local/responseQueue';
 
 import { ElapsedTime } from './ElapsedTime';
+
+const TEXT_PROPS = {
+  color: 'onFill',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+} as const;
 
 /** Sits above the tab bar and leads to the active alarms from every tab. */
 export function ActiveAlarmBar() {
@@ -24,55 +36,58 @@ export function ActiveAlarmBar() {
   const shownAlarm = alarms.find(({ isTest }) => !isTest) ?? alarms[0];
   if (!shownAlarm) return null;
 
-  const getChoice = (alarm: AlarmDetail) =>
-    (findQueuedResponse(alarm.id, queue) ?? findResponse(alarm, userId))?.choice;
   const getTitle = ({ isTest, type }: AlarmDetail) =>
     isTest ? `${t('alarm.test')}: ${type}` : type;
-  const openAlarm = (alarm: AlarmDetail) =>
-    navigation.navigate(getChoice(alarm) ? 'LiveAlarm' : 'Alarm', { alarmId: alarm.id });
 
-  const title =
-    alarms.length > 1 ? t('alarm.bar.several', { count: alarms.length }) : getTitle(shownAlarm);
+  function getOwnStatus(alarm: AlarmDetail) {
+    const queuedChoice = findQueuedResponse(alarm.id, queue)?.choice;
+    if (queuedChoice) return t('alarm.bar.pending', { choice: t(`alarm.choice.${queuedChoice}`) });
+    const storedChoice = findResponse(alarm, userId)?.choice;
+    return storedChoice ? t(`alarm.choice.${storedChoice}`) : t('alarm.own.respond');
+  }
+
+  function openAlarm(alarm: AlarmDetail) {
+    const hasResponded = findQueuedResponse(alarm.id, queue) ?? findResponse(alarm, userId);
+    navigation.navigate(hasResponded ? 'LiveAlarm' : 'Alarm', { alarmId: alarm.id });
+  }
+
+  const hasSeveral = alarms.length > 1;
+  const title = hasSeveral
+    ? t('alarm.bar.several', { count: alarms.length })
+    : getTitle(shownAlarm);
+  const subtitle = hasSeveral
+    ? alarms.map(({ type }) => type).join(' · ')
+    : `${getOwnStatus(shownAlarm)} · ${shownAlarm.address || shownAlarm.brigade.name}`;
+
   const showAlarmMenu = () =>
     showActionMenu({
       title,
       actions: alarms.map((alarm) => ({
         label: getTitle(alarm),
-        subtitle: [alarm.brigade.name, alarm.address].filter(Boolean).join(' · '),
+        subtitle: [getOwnStatus(alarm), alarm.address, alarm.brigade.name]
+          .filter(Boolean)
+          .join(' · '),
         onPress: () => openAlarm(alarm),
       })),
     });
 
-  const choice = getChoice(shownAlarm);
-  const ownStatus = choice ? t(`alarm.choice.${choice}`) : t('alarm.own.respond');
-  const subtitle =
-    alarms.length > 1
-      ? alarms.map(({ type }) => type).join(' · ')
-      : `${ownStatus} · ${shownAlarm.address || shownAlarm.brigade.name}`;
-
   return (
     <View style={[styles.bar, shownAlarm.isTest && styles.test]}>
       <Touchable
-        label={t('alarm.bar.label', { title })}
-        onPress={alarms.length > 1 ? showAlarmMenu : () => openAlarm(shownAlarm)}
+        label={`${t('alarm.bar.label', { title })}, ${subtitle}`}
+        onPress={hasSeveral ? showAlarmMenu : () => openAlarm(shownAlarm)}
         style={styles.button}
       >
         <Icon icon={faBell} color="onFill" size={20} />
         <Stack gap="none" fill>
-          <AppText variant="meta" weight="bold" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
+          <AppText variant="meta" weight="bold" {...TEXT_PROPS}>
             {title}
           </AppText>
-          <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
+          <AppText variant="caption" {...TEXT_PROPS}>
             {subtitle}
           </AppText>
         </Stack>
-        <AppText
-          variant="meta"
-          weight="semibold"
-          color="onFill"
-          tabular
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
+        <AppText variant="meta" weight="semibold" tabular {...TEXT_PROPS}>
           <ElapsedTime since={shownAlarm.createdAt} />
         </AppText>
         <Icon icon={faChevronRight} color="onFill" size={14} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Stack, Touchable } from '@/components/ui';
 import { createStyles, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
@@ -18,8 +18,9 @@ export function ResponsePad({ selectedChoice, onChoose }: ResponsePadProps) {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
-  const getButtonProps = (choice: ResponseChoice, style: object) => ({
+  const getButtonProps = (choice: ResponseChoice, style: StyleProp<ViewStyle>) => ({
     label: t(`alarm.choice.${choice}`),
+    'aria-selected': choice === selectedChoice,
     onPress: () => onChoose(choice),
     style: [styles.button, style, choice === selectedChoice && styles.selected],
   });
@@ -41,7 +42,12 @@ export function ResponsePad({ selectedChoice, onChoose }: ResponsePadProps) {
       </Stack>
       <Stack direction="row" gap="sm" align="stretch">
         <Touchable {...getButtonProps('later', styles.later)}>
-          <AppText variant="rowTitle" weight="bold" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          <AppText
+            variant="rowTitle"
+            weight="bold"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {t('alarm.choice.later')}
           </AppText>
         </Touchable>

@@ -1,5 +1,6 @@
 import { faDroplet } from '@fortawesome/free-solid-svg-icons/faDroplet';
 import { faWater } from '@fortawesome/free-solid-svg-icons/faWater';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { getFeatureName } from '@/components/map';
@@ -8,8 +9,14 @@ import { useAlarmHydrants } from '@/hooks/alarms/useAlarm';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Alarm } from '@/models/alarm';
+import type { MapFeature } from '@/services/mapService';
 
-const LISTED_COUNT = 3;
+const MAX_ROW_COUNT = 3;
+
+/** The type decides the equipment: an underground hydrant needs a standpipe. */
+function describeHydrant({ hydrantType, label }: MapFeature, t: TFunction): string {
+  return [hydrantType && t(`map.feature.types.${hydrantType}`), label].filter(Boolean).join(' · ');
+}
 
 export function HydrantList({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
@@ -28,12 +35,12 @@ export function HydrantList({ alarm }: { alarm: Alarm }) {
         <Row title={t('ui.loadFailed')} value={t('ui.retry')} onPress={refetch} />
       )}
       {hydrants?.length === 0 && <Row title={t('alarm.hydrants.none')} />}
-      {hydrants?.slice(0, LISTED_COUNT).map((hydrant) => (
+      {hydrants?.slice(0, MAX_ROW_COUNT).map((hydrant) => (
         <Row
           key={hydrant.id}
           icon={hydrant.hydrantType === 'suctionPoint' ? faWater : faDroplet}
           title={getFeatureName(hydrant, t)}
-          subtitle={hydrant.label}
+          subtitle={describeHydrant(hydrant, t)}
           value={formatDistance(hydrant.distanceMeters)}
         />
       ))}

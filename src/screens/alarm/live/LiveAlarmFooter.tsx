@@ -4,10 +4,12 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Sheet, Stack } from '@/components/ui';
 import { useOwnChoice } from '@/hooks/alarms/useAlarm';
 import { useRespond } from '@/hooks/alarms/useRespond';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useHasPhoneFeatures } from '@/hooks/usePhoneFeatures';
 import type { AlarmReference, ResponseChoice } from '@/models/alarm';
 import { useAppNavigation } from '@/navigation/types';
@@ -21,6 +23,7 @@ export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
   const navigation = useAppNavigation();
   const { choice, isPending } = useOwnChoice(alarm.id);
   const hasGuidance = useHasPhoneFeatures();
+  const isLargeText = useIsLargeText();
   const respond = useRespond();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const choiceText = choice && t(`alarm.choice.${choice}`);
@@ -41,21 +44,25 @@ export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
       )}
       <SharingStatus alarmId={alarm.id} isPending={isPending} />
       <Stack direction="row" gap="sm" align="stretch">
-        <Button
-          fill
-          variant={choice ? 'tonal' : 'danger'}
-          icon={choice ? faPen : faReply}
-          label={choiceText ?? t('alarm.own.respond')}
-          accessibleLabel={choice ? t('alarm.own.change', { choice: choiceText }) : undefined}
-          onPress={() => setIsSheetVisible(true)}
-        />
-        {hasGuidance && (
+        <View style={[styles.slot, isLargeText && styles.wideSlot]}>
           <Button
             fill
-            icon={faLocationArrow}
-            label={t('alarm.live.navigate')}
-            onPress={() => navigation.navigate('Guidance', { alarmId: alarm.id })}
+            variant={choice ? 'tonal' : 'danger'}
+            icon={choice ? faPen : faReply}
+            label={choiceText ?? t('alarm.own.respond')}
+            accessibleLabel={choice ? t('alarm.own.change', { choice: choiceText }) : undefined}
+            onPress={() => setIsSheetVisible(true)}
           />
+        </View>
+        {hasGuidance && (
+          <View style={styles.slot}>
+            <Button
+              fill
+              icon={faLocationArrow}
+              label={t('alarm.live.navigate')}
+              onPress={() => navigation.navigate('Guidance', { alarmId: alarm.id })}
+            />
+          </View>
         )}
       </Stack>
       <Sheet
@@ -68,3 +75,9 @@ export function LiveAlarmFooter({ alarm }: { alarm: AlarmReference }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { flex: 1, flexDirection: 'row' },
+  // Keeps "Odpowiedz" on one line at a large text size.
+  wideSlot: { flex: 1.25 },
+});

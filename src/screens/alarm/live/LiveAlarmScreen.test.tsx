@@ -6,10 +6,17 @@ import type { AlarmDetail } from '@/models/alarm';
 import type { ScreenProps } from '@/navigation/types';
 
 import { createMe, USER_ID } from '../../../../test/accountFixtures';
-import { ALARM_ID, createAlarm, createResponse, createSummary, READY_CREW } from '../../../../test/alarmFixtures';
+import {
+  ALARM_ID,
+  createAlarm,
+  createResponse,
+  createSummary,
+  READY_CREW,
+} from '../../../../test/alarmFixtures';
 import { createFakeDeviceServices } from '../../../../test/fakeDeviceServices';
 import { acceptSocket, installFakeSocket } from '../../../../test/fakeSocket';
 import { renderScreen } from '../../../../test/renderScreen';
+import { DECLINE_TIMEOUT_MS } from './DroppedRoleNotice';
 import { LiveAlarmScreen } from './LiveAlarmScreen';
 
 function ConnectedLiveAlarm(props: ScreenProps<'LiveAlarm'>) {
@@ -21,7 +28,10 @@ function ConnectedLiveAlarm(props: ScreenProps<'LiveAlarm'>) {
   );
 }
 
-async function openLiveAlarm(overrides: Partial<AlarmDetail>, services = createFakeDeviceServices()) {
+async function openLiveAlarm(
+  overrides: Partial<AlarmDetail>,
+  services = createFakeDeviceServices(),
+) {
   const alarm = createAlarm({ createdBy: USER_ID, ...overrides });
   installFakeSocket();
   await renderScreen(ConnectedLiveAlarm, {
@@ -43,7 +53,9 @@ async function openLiveAlarm(overrides: Partial<AlarmDetail>, services = createF
 
 /** `AppText` builds a new style array in every render, so an array's identity marks one render. */
 function listRenderedTexts() {
-  return screen.getAllByText(/./).map(({ props }) => ({ text: props.children, style: props.style }));
+  return screen
+    .getAllByText(/./)
+    .map(({ props }) => ({ text: props.children, style: props.style }));
 }
 
 test('a response event renders only its own row and the summary', async () => {
@@ -92,13 +104,50 @@ test('stops showing readiness in green when the connection is lost', async () =>
 });
 
 test('warns when the assigned driver declines', async () => {
-  const { sendEvent } = await openLiveAlarm({ driverId: 'marek', responses: [createResponse('marek')] });
+  const { sendEvent } = await openLiveAlarm({
+    driverId: 'marek',
+    responses: [createResponse('marek')],
+  });
   const response = createResponse('marek', { choice: 'no', etaMin: null, etaSource: null });
 
-  await sendEvent({ type: 'assignment.changed', alarmId: ALARM_ID, driverId: null, commanderId: null });
-  await sendEvent({ type: 'response.updated', alarmId: ALARM_ID, response, summary: createSummary() });
+  await sendEvent({
+    type: 'assignment.changed',
+    alarmId: ALARM_ID,
+    driverId: null,
+    commanderId: null,
+  });
+  await sendEvent({
+    type: 'response.updated',
+    alarmId: ALARM_ID,
+    response,
+    summary: createSummary(),
+  });
 
   expect(screen.getByText(/Marek Kowalczyk is no longer coming/)).toBeVisible();
+});
+
+test('does not warn when a former driver declines', async () => {
+  const { sendEvent } = await openLiveAlarm({
+    driverId: 'marek',
+    responses: [createResponse('marek')],
+  });
+  const response = createResponse('marek', { choice: 'no', etaMin: null, etaSource: null });
+  await sendEvent({
+    type: 'assignment.changed',
+    alarmId: ALARM_ID,
+    driverId: null,
+    commanderId: null,
+  });
+  await act(() => new Promise((resolve) => setTimeout(resolve, DECLINE_TIMEOUT_MS)));
+
+  await sendEvent({
+    type: 'response.updated',
+    alarmId: ALARM_ID,
+    response,
+    summary: createSummary(),
+  });
+
+  expect(screen.queryByText(/is no longer coming/)).toBeNull();
 });
 
 test('tells a responder who denied location what the commander sees', async () => {
@@ -109,7 +158,9 @@ test('tells a responder who denied location what the commander sees', async () =
   await userEvent.press(screen.getByRole('button', { name: 'Answer' }));
   await userEvent.press(await screen.findByRole('button', { name: '≤5 min' }));
 
-  expect(await screen.findByText('Location off – commander sees your estimate only')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Location off – commander sees your estimate only'),
+  ).toBeOnTheScreen();
 });
 
 test('offers a member no command actions', async () => {

@@ -7,7 +7,8 @@ import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import type { Alarm } from '@/models/alarm';
 import type { ScreenProps } from '@/navigation/types';
 
-import { AlarmFlags } from '../AlarmFlags';
+import { PositionWarning } from '../PositionWarning';
+import { ClosedAlarmFooter } from './ClosedAlarmFooter';
 import { DroppedRoleNotice } from './DroppedRoleNotice';
 import { HydrantList } from './HydrantList';
 import { IncidentHeading } from './IncidentHeading';
@@ -24,7 +25,7 @@ function LiveAlarmContent({ alarm }: { alarm: Alarm }) {
 
   return (
     <>
-      <AlarmFlags alarm={alarm} />
+      <PositionWarning alarm={alarm} />
       {alarm.description !== '' && <AppText>{alarm.description}</AppText>}
       {isActive ? (
         <ReadinessCard alarmId={alarm.id} />
@@ -33,7 +34,7 @@ function LiveAlarmContent({ alarm }: { alarm: Alarm }) {
       )}
       {isActive && <DroppedRoleNotice alarm={alarm} role="driver" />}
       {isActive && <DroppedRoleNotice alarm={alarm} role="commander" />}
-      <Roster alarmId={alarm.id} canCommand={isCommander && isActive} />
+      <Roster alarmId={alarm.id} isActive={isActive} canCommand={isCommander && isActive} />
       <HydrantList alarm={alarm} />
     </>
   );
@@ -64,8 +65,11 @@ export function LiveAlarmScreen({ route, showsMap = true }: LiveAlarmScreenProps
         )
       }
       footer={
-        alarm?.status !== 'closed' &&
-        createdAt && <LiveAlarmFooter alarm={{ id: alarmId, createdAt }} />
+        alarm?.status === 'closed' ? (
+          <ClosedAlarmFooter alarm={alarm} />
+        ) : (
+          createdAt && <LiveAlarmFooter alarm={{ id: alarmId, createdAt }} />
+        )
       }
       onRefresh={alarmQuery.refetch}
     >

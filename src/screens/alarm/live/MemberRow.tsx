@@ -9,6 +9,7 @@ import { AppText, Avatar, Chip, Stack, Touchable } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, sizes, spacing } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { selectRosterEntry, type RosterEntry } from './rosterEntry';
@@ -45,6 +46,7 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
   const { t } = useTranslation();
   const { headline, detail, note } = useMemberStatus(entry);
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const showMenu = useMemberMenu(alarmId, entry);
   const { displayName, avatarUrl, marks } = entry.member;
   const labelParts = [
@@ -58,6 +60,16 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
   ];
   const label = labelParts.filter(Boolean).join(', ');
 
+  const details = (
+    <>
+      <MemberBadges entry={entry} />
+      {note && (
+        <AppText variant="caption" color={note.color}>
+          {note.text}
+        </AppText>
+      )}
+    </>
+  );
   const content = (
     <>
       <Avatar
@@ -69,12 +81,7 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
         <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.section}>
           {displayName}
         </AppText>
-        <MemberBadges entry={entry} />
-        {note && (
-          <AppText variant="caption" color={note.color}>
-            {note.text}
-          </AppText>
-        )}
+        {!isLargeText && details}
       </Stack>
       <View style={styles.eta}>
         {headline && (
@@ -93,6 +100,7 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
           </AppText>
         )}
       </View>
+      {isLargeText && <View style={styles.detailsLine}>{details}</View>}
     </>
   );
 
@@ -117,9 +125,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.largeTouchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    columnGap: 10,
     paddingVertical: spacing.sm,
   },
+  // At a large text size, a role's chip is wider than the space beside the ETA.
+  detailsLine: { width: '100%', gap: spacing.xxs },
   eta: { maxWidth: '40%' },
 });

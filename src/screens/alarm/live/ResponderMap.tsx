@@ -16,7 +16,7 @@ const COLLAPSED_HEIGHT_RATIO = 0.2;
 const EXPANDED_HEIGHT_RATIO = 0.55;
 const MAP_PADDING = { right: 40 };
 
-/** Collapsed it follows everyone and lets the page scroll. Expanded, the user steers it. */
+/** Collapsed, it fits every marker and lets the page scroll. Expanded, it takes gestures. */
 export function ResponderMap({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
   const { markers, waterSources, target } = useResponderMarkers(alarm);

@@ -13,12 +13,17 @@ import { MemberRow } from './MemberRow';
 
 const COLLAPSIBLE_GROUPS = ['unanswered', 'notComing', 'unavailable'] as const;
 
-interface RosterProps {
+interface MemberListProps {
   alarmId: string;
+  userIds: string[];
   canCommand: boolean;
 }
 
-function MemberList({ userIds, ...rowProps }: RosterProps & { userIds: string[] }) {
+interface RosterProps extends Omit<MemberListProps, 'userIds'> {
+  isActive: boolean;
+}
+
+function MemberList({ userIds, ...rowProps }: MemberListProps) {
   return userIds.map((userId) => (
     <Fragment key={userId}>
       <MemberRow userId={userId} {...rowProps} />
@@ -27,10 +32,7 @@ function MemberList({ userIds, ...rowProps }: RosterProps & { userIds: string[] 
   ));
 }
 
-function CollapsibleGroup({
-  title,
-  ...listProps
-}: RosterProps & { title: string; userIds: string[] }) {
+function CollapsibleGroup({ title, ...listProps }: MemberListProps & { title: string }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (listProps.userIds.length === 0) return null;
   const label = `${title} · ${listProps.userIds.length}`;
@@ -55,7 +57,7 @@ function CollapsibleGroup({
 }
 
 /** Knows only who is in which group. Each row reads its own member. */
-export function Roster(props: RosterProps) {
+export function Roster({ isActive, ...props }: RosterProps) {
   const { t } = useTranslation();
   const groups = useAlarmPart(props.alarmId, groupRoster);
   if (!groups) return null;
@@ -65,7 +67,7 @@ export function Roster(props: RosterProps) {
       {groups.coming.length === 0 && (
         <>
           <AppText color="textSecondary" align="center" style={styles.empty}>
-            {t('alarm.live.nobodyComing')}
+            {t(isActive ? 'alarm.live.nobodyComing' : 'alarm.live.nobodyCame')}
           </AppText>
           <Divider />
         </>

@@ -1,11 +1,19 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton, Stack } from '@/components/ui';
-import { createStyles, MAX_FIXED_FONT_SCALE, incidentClassColors, sizes, spacing } from '@/constants/theme';
+import {
+  createStyles,
+  MAX_FIXED_FONT_SCALE,
+  MAX_FONT_SCALES,
+  incidentClassColors,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
@@ -17,17 +25,25 @@ const LONG_TYPE_LENGTH = 40;
 const TITLE_VARIANTS = ['display', 'title', 'section'] as const;
 const ADDRESS_VARIANTS = ['section', 'rowTitle', 'label'] as const;
 
-/** `alarm` is undefined until it has loaded. */
-export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): void }) {
+interface AlarmHeadlineProps {
+  /** Undefined until it has loaded. */
+  alarm?: Alarm;
+  /** Known from a push before `alarm` has loaded. */
+  createdAt?: string;
+  onClose(): void;
+}
+
+export function AlarmHeadline({ alarm, createdAt, onClose }: AlarmHeadlineProps) {
   const { t } = useTranslation();
-  const { formatTime } = useDateFormat();
+  const { formatTime, formatDateTime } = useDateFormat();
   const styles = useStyles();
   const title = alarm?.type ?? t('alarm.title');
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
-  // Little room and a long title each take one step down, to keep the address in view.
-  const reductionCount = Number(isNarrow || isLargeText) + Number(title.length > LONG_TYPE_LENGTH);
+  // A small screen and a long title each select the next smaller variant, so the address fits.
+  const variantIndex = Number(isNarrow || isLargeText) + Number(title.length > LONG_TYPE_LENGTH);
   const isClosed = alarm?.status === 'closed';
+  const statusLabel = isClosed ? t('alarm.closed.title') : alarm?.isTest && t('alarm.test');
 
   return (
     <SafeAreaView
@@ -36,18 +52,23 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
     >
       <View style={styles.column}>
         <Stack direction="row" gap="sm" style={styles.topRow}>
-          <Icon icon={faBell} color="onFill" size={20} />
+          <Icon icon={isClosed ? faBellSlash : faBell} color="onFill" size={20} />
           <Stack gap="none" fill>
             <AppText variant="label" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {alarm?.brigade.name}
             </AppText>
-            {alarm && (
-              <AppText variant="meta" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} tabular>
-                {formatTime(alarm.createdAt)}
-                {!isClosed && (
+            {createdAt && (
+              <AppText
+                variant="meta"
+                color="onFill"
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                tabular
+              >
+                {isClosed ? (
+                  formatDateTime(createdAt)
+                ) : (
                   <>
-                    {' · '}
-                    <ElapsedTime since={alarm.createdAt} /> {t('alarm.ago')}
+                    {formatTime(createdAt)} · <ElapsedTime since={createdAt} /> {t('alarm.ago')}
                   </>
                 )}
               </AppText>
@@ -61,16 +82,26 @@ export function AlarmHeadline({ alarm, onClose }: { alarm?: Alarm; onClose(): vo
             onPress={onClose}
           />
         </Stack>
-        {alarm?.isTest && (
+        {statusLabel && (
           <AppText variant="section" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-            {t('alarm.test').toUpperCase()}
+            {statusLabel.toUpperCase()}
           </AppText>
         )}
-        <AppText role="heading" variant={TITLE_VARIANTS[reductionCount]} color="onFill">
+        <AppText
+          role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+          variant={TITLE_VARIANTS[variantIndex]}
+          color="onFill"
+        >
           {title}
         </AppText>
         {alarm && (
-          <AppText variant={ADDRESS_VARIANTS[reductionCount]} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} weight="semibold" color="onFill">
+          <AppText
+            variant={ADDRESS_VARIANTS[variantIndex]}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            weight="semibold"
+            color="onFill"
+          >
             {alarm.address || t('alarm.noAddress')}
           </AppText>
         )}

@@ -7,7 +7,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppText, Button, Icon, Notice, QueryView, Stack } from '@/components/ui';
-import { createStyles, sizes, spacing, ThemeProvider } from '@/constants/theme';
+import {
+  createStyles,
+  MAX_FIXED_FONT_SCALE,
+  sizes,
+  spacing,
+  ThemeProvider,
+} from '@/constants/theme';
 import { useAlarm, useOwnChoice } from '@/hooks/alarms/useAlarm';
 import { useRespond } from '@/hooks/alarms/useRespond';
 import type { ResponseChoice } from '@/models/alarm';
@@ -25,7 +31,11 @@ function PrivacyNote() {
     <Stack direction="row" gap="sm">
       <Icon icon={faLock} size={13} color="textSecondary" />
       <Stack fill>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {t('alarm.respond.privacy')}
         </AppText>
       </Stack>
@@ -57,7 +67,7 @@ function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
       {/* The buttons stay usable if the details fail to render. */}
       <ErrorBoundary>
         <ScrollView bounces={false} contentContainerStyle={styles.grow}>
-          <AlarmHeadline alarm={alarm} onClose={navigation.goBack} />
+          <AlarmHeadline alarm={alarm} createdAt={createdAt} onClose={navigation.goBack} />
           <View style={[styles.column, styles.grow, styles.details]}>
             <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
           </View>
@@ -65,18 +75,13 @@ function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
       </ErrorBoundary>
       {alarm?.status === 'closed' && (
         <View style={[styles.column, styles.footer]}>
-          <Notice title={t('alarm.closed.title')} message={t('alarm.closed.message')} />
-          <Button
-            label={t('alarm.closed.details')}
-            size="large"
-            variant="tonal"
-            onPress={openLiveAlarm}
-          />
+          <Notice message={t('alarm.closed.message')} maxFontScale={MAX_FIXED_FONT_SCALE} />
+          <Button label={t('alarm.closed.details')} size="large" onPress={openLiveAlarm} />
         </View>
       )}
       {alarm?.status !== 'closed' && createdAt && (
         <View style={[styles.column, styles.footer]}>
-          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t('alarm.respond.question')}
           </AppText>
           <ResponsePad selectedChoice={choice} onChoose={handleChoice} />

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import type { Alarm } from '@/models/alarm';
 
-import { AlarmFlags } from '../AlarmFlags';
+import { PositionWarning } from '../PositionWarning';
 import { useAlarmMarkers } from '../useAlarmMarkers';
 
 const EXACT_POSITION_ZOOM = 17;
@@ -17,10 +17,11 @@ export function IncidentPreview({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
   const { incident, waterSources } = useAlarmMarkers(alarm);
   const zoom = alarm.isApproximate ? APPROXIMATE_POSITION_ZOOM : EXACT_POSITION_ZOOM;
+  const isLocationUnknown = alarm.status === 'active' && alarm.address === '';
 
   return (
     <>
-      <AlarmFlags alarm={alarm} showsTestLabel={false} />
+      <PositionWarning alarm={alarm} />
       {alarm.description !== '' && <AppText weight="medium">{alarm.description}</AppText>}
       {incident ? (
         <View style={styles.map}>
@@ -34,7 +35,9 @@ export function IncidentPreview({ alarm }: { alarm: Alarm }) {
           </ErrorBoundary>
         </View>
       ) : (
-        <AppText color="textSecondary">{t('alarm.respond.detailsAtStation')}</AppText>
+        isLocationUnknown && (
+          <AppText color="textSecondary">{t('alarm.respond.detailsAtStation')}</AppText>
+        )
       )}
     </>
   );
