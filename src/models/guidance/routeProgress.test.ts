@@ -52,7 +52,7 @@ test('does not move back when a fix jitters', () => {
   expect(replayFixes(cornerRoute, fixes).offsetMeters).toBeCloseTo(100, 0);
 });
 
-test('catches up after a gap in the fixes', () => {
+test('advances to the first fix after a gap', () => {
   const fixes = [...driveNorth(2), createFix([100, 300], 40, 90)];
 
   expect(replayFixes(cornerRoute, fixes).offsetMeters).toBeCloseTo(400, 0);

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { AppText, Stack } from '@/components/ui';
 import { createStyles, radii, shadows, spacing } from '@/constants/theme';
 
-/** The banner must leave room for the map at the largest text size. */
-export const MAX_FONT_SCALE = 1.3;
+import { GUIDANCE_COLORS, MAX_FONT_SCALE } from './guidanceTheme';
 
 const SUBTITLE_VARIANTS = { display: 'section', section: 'label', rowTitle: 'meta' } as const;
 
 interface BannerCardProps {
-  /** Green carries an instruction, and plain carries everything else. */
+  /** `instruction` is green, and only for what the driver must do next. */
   variant: 'instruction' | 'plain';
   leading: ReactNode;
   title: string;
@@ -58,9 +57,10 @@ export function BannerCard({ variant, titleVariant = 'section', ...props }: Bann
 
 const useStyles = createStyles(({ colors, scheme }) => ({
   card: { borderRadius: radii.sheet, boxShadow: shadows.floating },
-  // The darker green does not dazzle at night.
-  instruction: { backgroundColor: scheme === 'dark' ? '#0B5A27' : colors.go },
-  plain: { backgroundColor: colors.background },
+  instruction: {
+    backgroundColor: scheme === 'dark' ? GUIDANCE_COLORS.nightInstruction : colors.go,
+  },
+  plain: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.background },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,6 +73,6 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     paddingVertical: spacing.sm,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
-    backgroundColor: 'rgba(0, 0, 0, 0.24)',
+    backgroundColor: GUIDANCE_COLORS.instructionFooter,
   },
 }));

@@ -9,7 +9,7 @@ import { createStyles, radii, sizes } from '@/constants/theme';
 import { useAppNavigation } from '@/navigation/types';
 import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
 
-/** The exit and mute buttons, which keep their positions in every state, around `children`. */
+/** The exit and mute buttons, at the same positions before and during the drive. */
 export function ControlRow({ isDriving, children }: { isDriving?: boolean; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();

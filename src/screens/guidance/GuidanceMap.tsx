@@ -12,14 +12,14 @@ import type { MapMarker } from '@/services/device/mapView';
 import { useAlarmMarkers } from '../alarm/useAlarmMarkers';
 import { useRouteLines } from './useRouteLines';
 
-/** One glide of the camera lasts until the next fix. */
+/** One camera animation lasts until the next fix. */
 const FOLLOW_DURATION_MS = 1000;
 const OVERVIEW_MAX_ZOOM = 17;
 const ARRIVAL_MAX_ZOOM = 18;
 /** Within it the dot of the own position would hide the station's marker. */
 const STATION_RADIUS_METERS = 50;
-/** Added above the vehicle while following, as a share of the uncovered height. */
-const LOOK_AHEAD_SHARE = 0.5;
+/** Added above the vehicle while following, as a fraction of the uncovered height. */
+const LOOK_AHEAD_RATIO = 0.5;
 
 interface GuidanceMapProps {
   guidance: Guidance;
@@ -51,7 +51,7 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
     points,
     maxZoom: hasArrived ? ARRIVAL_MAX_ZOOM : OVERVIEW_MAX_ZOOM,
   };
-  const lookAheadHeight = (height - padding.top - padding.bottom) * LOOK_AHEAD_SHARE;
+  const lookAheadHeight = (height - padding.top - padding.bottom) * LOOK_AHEAD_RATIO;
   const cameraPadding = { ...padding, top: padding.top + (followTarget ? lookAheadHeight : 0) };
 
   // Camera moves are imperative, because they also follow the padding and stop after a gesture.
@@ -62,10 +62,11 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
     if (isFollowing) moveCamera();
   }, [isFollowing, cameraKey]);
 
-  // A marker jumps from fix to fix while the camera glides, so a followed vehicle is a fixed view.
+  // A marker jumps from fix to fix while the camera is animated, so a followed vehicle is a fixed view.
   const isVehicleFixed = followTarget !== undefined && isFollowing;
   const markers: MapMarker[] = [station, ...(incident ? [incident] : [])];
   const isAtStation = position && getDistanceMeters(position, station) < STATION_RADIUS_METERS;
+  // Unlike the hydrant layer, these are cached with the alarm and so are shown offline too.
   if (isNearEnd) markers.push(...waterSources);
   if (pose && !isVehicleFixed) {
     markers.push({

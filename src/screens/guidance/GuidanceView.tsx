@@ -9,6 +9,7 @@ import { FloatingButton } from '@/components/ui';
 import { createStyles, radii, shadows, spacing } from '@/constants/theme';
 import type { Guidance } from '@/hooks/guidance/useGuidance';
 
+import { ArrivalPanel } from './ArrivalPanel';
 import { DrivingBar } from './DrivingBar';
 import { GuidanceBanner } from './GuidanceBanner';
 import { GuidanceMap } from './GuidanceMap';
@@ -17,6 +18,13 @@ import { OverviewPanel } from './OverviewPanel';
 
 const SIDE_COLUMN_WIDTH = 330;
 const ATTRIBUTION_HEIGHT = 16;
+
+function GuidancePanel({ guidance, onStart }: { guidance: Guidance; onStart: () => void }) {
+  const { alarm, activeRoute, progress } = guidance;
+  if (!activeRoute) return <OverviewPanel guidance={guidance} onStart={onStart} />;
+  if (progress.status === 'arrived') return <ArrivalPanel alarm={alarm} />;
+  return <DrivingBar guidance={guidance} route={activeRoute} />;
+}
 
 /** The banner and the panel span the width in portrait, and form a left column in landscape. */
 export function GuidanceView({ guidance }: { guidance: Guidance }) {
@@ -27,7 +35,6 @@ export function GuidanceView({ guidance }: { guidance: Guidance }) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
-  const { activeRoute } = guidance;
 
   const isLandscape = width > height;
   const columnWidth = isLandscape ? insets.left + SIDE_COLUMN_WIDTH + 2 * spacing.md : width;
@@ -84,11 +91,7 @@ export function GuidanceView({ guidance }: { guidance: Guidance }) {
           contentContainerStyle={styles.panelContent}
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
         >
-          {activeRoute ? (
-            <DrivingBar guidance={guidance} route={activeRoute} />
-          ) : (
-            <OverviewPanel guidance={guidance} onStart={handleStart} />
-          )}
+          <GuidancePanel guidance={guidance} onStart={handleStart} />
         </ScrollView>
       </View>
     </View>
@@ -116,11 +119,13 @@ const useStyles = createStyles(({ colors }) => ({
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   panel: {
     flexGrow: 0,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
   },
-  floatingPanel: { marginRight: spacing.md, borderRadius: radii.sheet },
+  floatingPanel: { marginRight: spacing.md, borderWidth: 1, borderRadius: radii.sheet },
   panelContent: { gap: spacing.md, padding: spacing.md },
 }));

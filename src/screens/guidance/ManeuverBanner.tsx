@@ -11,7 +11,8 @@ import {
   type MeasuredRoute,
 } from '@/models/guidance/route';
 
-import { BannerCard, MAX_FONT_SCALE } from './BannerCard';
+import { BannerCard } from './BannerCard';
+import { MAX_FONT_SCALE } from './guidanceTheme';
 import { ManeuverIcon } from './ManeuverIcon';
 
 /** Five-metre steps would change the figure faster than a driver can read it. */

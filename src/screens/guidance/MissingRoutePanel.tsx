@@ -1,12 +1,34 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { Button, Notice, Stack } from '@/components/ui';
+import { AppText, Button, Notice, Stack } from '@/components/ui';
+import { useTheme } from '@/constants/theme';
 import type { Guidance } from '@/hooks/guidance/useGuidance';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppNavigation } from '@/navigation/types';
 import { isTransientError } from '@/services/apiError';
 
 import { ControlRow } from './ControlRow';
+import { MAX_FONT_SCALE } from './guidanceTheme';
+
+function PlanningStatus() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <Stack role="status" align="center" gap="xs">
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <AppText
+        variant="meta"
+        weight="semibold"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {t('guidance.planning')}
+      </AppText>
+    </Stack>
+  );
+}
 
 /** Says why there is no route yet, and offers a retry where one can help. */
 export function MissingRoutePanel({ guidance: { alarm, routing } }: { guidance: Guidance }) {
@@ -18,13 +40,7 @@ export function MissingRoutePanel({ guidance: { alarm, routing } }: { guidance: 
   if (isFetching) {
     return (
       <ControlRow>
-        <Button
-          label={t('guidance.planning')}
-          size="large"
-          variant="tonal"
-          loading
-          onPress={refetch}
-        />
+        <PlanningStatus />
       </ControlRow>
     );
   }
@@ -36,19 +52,24 @@ export function MissingRoutePanel({ guidance: { alarm, routing } }: { guidance: 
 
   return (
     <>
-      <Notice tone="warning" title={t('guidance.noRoute.title')} message={getExplanation()} />
-      <Stack direction="row" gap="sm" align="stretch">
+      <Notice
+        tone="warning"
+        title={t('guidance.noRoute.title')}
+        message={getExplanation()}
+        maxFontScale={MAX_FONT_SCALE}
+      />
+      {error && isTransientError(error) ? (
+        <ControlRow>
+          <Button label={t('guidance.noRoute.retry')} size="large" onPress={refetch} />
+        </ControlRow>
+      ) : (
         <Button
-          fill
-          label={t('ui.back')}
+          label={t('guidance.exit')}
           size="large"
           variant="tonal"
           onPress={() => navigation.goBack()}
         />
-        {error && isTransientError(error) && (
-          <Button fill label={t('ui.retry')} size="large" onPress={refetch} />
-        )}
-      </Stack>
+      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Stack } from '@/components/ui';
+import { AppText, Stack } from '@/components/ui';
 import type { Guidance } from '@/hooks/guidance/useGuidance';
 
-import { MAX_FONT_SCALE } from './BannerCard';
+import { MAX_FONT_SCALE } from './guidanceTheme';
+import { OriginOption } from './OriginOption';
 
 export function OriginPicker({ guidance: { alarm, routing, position } }: { guidance: Guidance }) {
   const { t } = useTranslation();
@@ -26,25 +26,16 @@ export function OriginPicker({ guidance: { alarm, routing, position } }: { guida
       gap="sm"
       align="stretch"
     >
-      <Button
-        fill
-        size="large"
+      <OriginOption
         label={t('guidance.origin.station')}
-        variant={startsAtStation ? 'tonal' : 'outline'}
-        icon={startsAtStation ? faCheck : undefined}
-        selected={startsAtStation}
+        isSelected={startsAtStation}
         onPress={routing.resetToStation}
       />
-      <Button
-        fill
-        size="large"
+      <OriginOption
         label={t('guidance.origin.position')}
-        variant={startsAtStation ? 'outline' : 'tonal'}
-        icon={startsAtStation ? undefined : faCheck}
-        selected={!startsAtStation}
-        disabled={!position}
-        loading={routing.isRequestPending}
-        onPress={() => position && routing.requestFromPosition(position)}
+        isSelected={!startsAtStation}
+        isLoading={routing.isRequestPending}
+        onPress={position ? () => routing.requestFromPosition(position) : undefined}
       />
     </Stack>
   );

@@ -6,8 +6,8 @@ import type { Guidance } from '@/hooks/guidance/useGuidance';
 import type { MeasuredRoute } from '@/models/guidance/route';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
-import { MAX_FONT_SCALE } from './BannerCard';
 import { ControlRow } from './ControlRow';
+import { MAX_FONT_SCALE } from './guidanceTheme';
 import { MissingRoutePanel } from './MissingRoutePanel';
 import { OriginPicker } from './OriginPicker';
 import { useTripFigures } from './useTripFigures';

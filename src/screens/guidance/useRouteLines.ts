@@ -6,8 +6,9 @@ import { createTurnArrow, findTurnOffset } from '@/models/guidance/followCamera'
 import { getManeuversAround, getPointAt, sliceRoute } from '@/models/guidance/route';
 import type { MapPolyline } from '@/services/device/mapView';
 
-const CASING_COLOR = '#06455B';
-/** Keeps the line under the vehicle while the camera is still gliding through a junction. */
+import { GUIDANCE_COLORS } from './guidanceTheme';
+
+/** Keeps the line under the vehicle while the camera is still moving through a junction. */
 const TRAIL_METERS = 60;
 
 /** The lines change once per manoeuvre, so that a fix sends no geometry to the native map. */
@@ -26,7 +27,7 @@ export function useRouteLines({ alarm, routing, activeRoute, progress }: Guidanc
     const remainder = [getPointAt(route, route.distanceMeters), { lat, lng }];
     const routeLines = [
       { id: 'remainder', points: remainder, color: colors.danger, width: 4, isDashed: true },
-      { id: 'casing', points, color: CASING_COLOR, width: width + 3 },
+      { id: 'casing', points, color: GUIDANCE_COLORS.routeCasing, width: width + 3 },
       { id: 'route', points, color: colors.route, width },
     ];
     if (turnMeters === undefined) return routeLines;
@@ -34,8 +35,8 @@ export function useRouteLines({ alarm, routing, activeRoute, progress }: Guidanc
     const { shaft, head } = createTurnArrow(route, turnMeters);
     return [
       ...routeLines,
-      { id: 'shaftCasing', points: shaft, color: CASING_COLOR, width: 10 },
-      { id: 'headCasing', points: head, color: CASING_COLOR, width: 10 },
+      { id: 'shaftCasing', points: shaft, color: GUIDANCE_COLORS.routeCasing, width: 10 },
+      { id: 'headCasing', points: head, color: GUIDANCE_COLORS.routeCasing, width: 10 },
       { id: 'shaft', points: shaft, color: colors.onFill, width: 6 },
       { id: 'head', points: head, color: colors.onFill, width: 6 },
     ];
