@@ -23,10 +23,15 @@ async function typeAddress(searchRoute: FakeRoutes[string]) {
   await fireEvent.changeText(screen.getByLabelText('Address'), 'polna');
 }
 
-it('hands over the chosen suggestion and closes the list', async () => {
+it('passes the chosen suggestion to the form', async () => {
   await typeAddress({ items: [createSearchResult()] });
   await fireEvent.press(await screen.findByText('Polna 14, Lipowo'));
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Polna 14, Lipowo');
+});
+
+it('closes the list after a choice', async () => {
+  await typeAddress({ items: [createSearchResult()] });
+  await fireEvent.press(await screen.findByText('Polna 14, Lipowo'));
   expect(screen.queryByText('Polna 14, Lipowo')).toBeNull();
 });
 

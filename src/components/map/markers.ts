@@ -29,6 +29,12 @@ export function createInitialsAppearance(displayName: string): { badge: MarkerBa
   return { badge: { text, color: MARKER_COLORS.accent, shape: 'circle', size: 34 } };
 }
 
+export function createClusterAppearance(brigadeCount: number): MarkerAppearance {
+  const text = String(brigadeCount);
+  const size = 26 + 5 * text.length;
+  return { badge: { text, color: MARKER_COLORS.fire, shape: 'circle', size } };
+}
+
 export function createKmPostAppearance(text: string): MarkerAppearance {
   return { badge: { text, color: MARKER_COLORS.kmPost, shape: 'tag', size: 24 } };
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { MarkerGraphic } from '@/components/map';
-import { getFeatureAppearance, getFeatureName } from '@/components/map/markers';
+import { getFeatureAppearance, getFeatureName, MarkerGraphic } from '@/components/map';
 import { Button, SummaryStrip } from '@/components/ui';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { formatCoordinates, getDistanceMeters, type Coordinates } from '@/models/geo';
 import type { MapFeature } from '@/services/mapService';
 
 import { MapCard } from './MapCard';
+
+const ORIGIN_NAMES = ['place', 'ownPosition', 'station'] as const;
 
 interface FeatureCardProps {
   feature: MapFeature;
@@ -16,8 +17,6 @@ interface FeatureCardProps {
   onLocate: () => void;
   onClose: () => void;
 }
-
-const ORIGIN_NAMES = ['place', 'ownPosition', 'station'] as const;
 
 export function FeatureCard({ feature, origins, onLocate, onClose }: FeatureCardProps) {
   const { t } = useTranslation();

@@ -1,12 +1,15 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/ui';
-import { createStyles, radii, shadows, spacing } from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, radii, shadows, spacing } from '@/constants/theme';
 
 import { useAndroidBack } from './useAndroidBack';
+
+/** Longer content scrolls, so that the close button stays below the search field. */
+const MAX_HEIGHT_RATIO = 0.55;
 
 interface MapCardProps {
   title: string;
@@ -20,18 +23,28 @@ interface MapCardProps {
 export function MapCard({ title, subtitle, leading, onClose, children }: MapCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   useAndroidBack(true, onClose);
 
   return (
-    <View role="dialog" aria-label={title} aria-live="polite" style={styles.card}>
+    <View role="dialog" aria-label={title} aria-live="polite" style={[styles.card, { maxHeight }]}>
       <View style={styles.header}>
         {leading}
         <View style={styles.text}>
-          <AppText variant="rowTitle" role="heading" aria-level={2}>
+          <AppText
+            variant="rowTitle"
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="meta" color="textSecondary">
+            <AppText
+              variant="meta"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}
@@ -45,7 +58,11 @@ export function MapCard({ title, subtitle, leading, onClose, children }: MapCard
           />
         </View>
       </View>
-      {children}
+      {Children.toArray(children).length > 0 && (
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -61,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { gap: spacing.md },
   text: { flex: 1 },
   close: { alignSelf: 'flex-start', margin: -spacing.sm },
 }));

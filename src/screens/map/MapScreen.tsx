@@ -115,6 +115,12 @@ export function MapScreen({ navigation, route: { params }, onRegionChange }: Map
           onFeaturePress={selection.selectFeature}
           onPress={dismissOverlays}
         />
+        <MapHeader layers={layers}>
+          {ownPosition.isLocating && <StatusPill message={t('map.location.locating')} />}
+          {region && (
+            <MapStatus layers={layers} region={region} onZoomTo={(zoom) => moveTo(region, zoom)} />
+          )}
+        </MapHeader>
         <MapFooter
           card={
             hasCard && (
@@ -126,12 +132,6 @@ export function MapScreen({ navigation, route: { params }, onRegionChange }: Map
           onLayersPress={() => setIsLayersSheetOpen(true)}
           onLocatePress={showOwnPosition}
         />
-        <MapHeader layers={layers}>
-          {ownPosition.isLocating && <StatusPill message={t('map.location.locating')} />}
-          {region && (
-            <MapStatus layers={layers} region={region} onZoomTo={(zoom) => moveTo(region, zoom)} />
-          )}
-        </MapHeader>
       </View>
       {region && (
         <>

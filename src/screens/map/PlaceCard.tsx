@@ -2,7 +2,7 @@ import { faDroplet } from '@fortawesome/free-solid-svg-icons/faDroplet';
 import { useTranslation } from 'react-i18next';
 
 import { MarkerGraphic } from '@/components/map';
-import { Button, Notice } from '@/components/ui';
+import { AppText, Button } from '@/components/ui';
 import { formatCoordinates } from '@/models/geo';
 import type { SearchResult } from '@/services/searchService';
 
@@ -26,11 +26,13 @@ export function PlaceCard({ place, onShowHydrants, onClose }: PlaceCardProps) {
       onClose={onClose}
     >
       {place.approximate && (
-        <Notice
-          tone="warning"
-          title={t('map.search.approximate')}
-          message={t('map.place.approximate')}
-        />
+        <AppText variant="meta" weight="semibold" color="warning">
+          {t(
+            place.kind === 'roadPosition'
+              ? 'map.place.approximateRoadPosition'
+              : 'map.place.approximate',
+          )}
+        </AppText>
       )}
       {onShowHydrants && (
         <Button

@@ -1,7 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, GlassSurface, Icon, Touchable, type IconDefinition } from '@/components/ui';
-import { radii, sizes, spacing, useTheme, type ColorName } from '@/constants/theme';
+import {
+  MAX_FIXED_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '@/constants/theme';
 
 interface StatusPillProps {
   message: string;
@@ -15,13 +22,18 @@ interface StatusPillProps {
 export function StatusPill({ message, icon, color = 'text', onPress }: StatusPillProps) {
   const { colors } = useTheme();
   const pill = (
-    <GlassSurface style={styles.pill}>
+    <GlassSurface style={[styles.pill, onPress && styles.target]}>
       {icon ? (
         <Icon icon={icon} size={15} color={color} />
       ) : (
         <ActivityIndicator aria-hidden color={colors.accent} />
       )}
-      <AppText variant="meta" color={color} style={styles.message}>
+      <AppText
+        variant="meta"
+        color={color}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </GlassSurface>
@@ -30,7 +42,7 @@ export function StatusPill({ message, icon, color = 'text', onPress }: StatusPil
   return (
     <View role="status" aria-live="polite" style={styles.frame}>
       {onPress ? (
-        <Touchable label={message} onPress={() => onPress()} style={styles.target}>
+        <Touchable label={message} onPress={() => onPress()}>
           {pill}
         </Touchable>
       ) : (
@@ -42,7 +54,7 @@ export function StatusPill({ message, icon, color = 'text', onPress }: StatusPil
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'flex-start', maxWidth: '100%' },
-  target: { minHeight: sizes.touchTarget, borderRadius: radii.sheet },
+  target: { minHeight: sizes.touchTarget },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

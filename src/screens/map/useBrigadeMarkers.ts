@@ -1,23 +1,16 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStationIcon, MARKER_Z_INDEXES } from '@/components/map';
-import { MARKER_COLORS } from '@/constants/markerIcons';
+import { createClusterAppearance, getStationIcon, MARKER_Z_INDEXES } from '@/components/map';
 import { useBrigadePins } from '@/hooks/useBrigadePins';
 import { createClusterIndex, listClusters, type BrigadePin } from '@/models/brigadePins';
 import type { MapRegion, MapTarget } from '@/models/mapCamera';
-import type { MapMarker, MarkerAppearance } from '@/services/device/mapView';
+import type { MapMarker } from '@/services/device/mapView';
 
 interface BrigadeMarkerHandlers {
   onPinPress: (pin: BrigadePin) => void;
   /** Receives the view in which the cluster splits. */
   onClusterPress: (target: MapTarget) => void;
-}
-
-export function createClusterAppearance(brigadeCount: number): MarkerAppearance {
-  const text = String(brigadeCount);
-  const size = 26 + 5 * text.length;
-  return { badge: { text, color: MARKER_COLORS.fire, shape: 'circle', size } };
 }
 
 /** The pins and clusters inside `region`; none when it is undefined. */

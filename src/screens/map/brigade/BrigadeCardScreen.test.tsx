@@ -69,10 +69,15 @@ it('has the photos as its banner', async () => {
   expect(screen.getByText('1/2')).toBeOnTheScreen();
 });
 
-it('dials the first listed number', async () => {
-  await renderCard({ phone: '+48 43 841-20-08; 998' });
+it.each([
+  ['+48 43 841-20-08; 998', 'tel:+48438412008'],
+  ['43 841 20 08 wew. 12', 'tel:438412008'],
+  ['43/841-20-08 lub 600 100 200', 'tel:438412008'],
+  ['998', 'tel:998'],
+])('dials "%s" as %s', async (phone, expectedUrl) => {
+  await renderCard({ phone });
   await fireEvent.press(screen.getByRole('button', { name: 'Call' }));
-  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+48438412008');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
 it('opens a mail to the brigade', async () => {

@@ -23,16 +23,18 @@ function RescueSystemChip({ inRescueSystem }: Pick<BrigadeCard, 'inRescueSystem'
 export function BrigadeSummary({ brigade }: { brigade: BrigadeCard }) {
   const { t } = useTranslation();
   const { isMember } = useBrigadeRoles(brigade.id);
-  const { kind } = brigade;
+  const { kind, crewCount } = brigade;
+  const vehicleCount = brigade.vehicles.length;
 
   // No register lists vehicles, so an empty list means unknown, not zero.
   const facts = [
     { label: t('brigade.foundedYear'), value: brigade.foundedYear },
-    { label: t('brigade.crew', { count: brigade.crewCount ?? 0 }), value: brigade.crewCount },
-    {
-      label: t('brigade.vehicleCount', { count: brigade.vehicles.length }),
-      value: brigade.vehicles.length || null,
-    },
+    crewCount === null
+      ? { label: t('brigade.crewTitle'), value: null }
+      : { label: t('brigade.crew', { count: crewCount }), value: crewCount },
+    vehicleCount === 0
+      ? { label: t('brigade.vehicles'), value: null }
+      : { label: t('brigade.vehicleCount', { count: vehicleCount }), value: vehicleCount },
   ];
 
   return (

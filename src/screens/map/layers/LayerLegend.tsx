@@ -2,13 +2,11 @@ import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MarkerGraphic } from '@/components/map';
-import { createKmPostAppearance } from '@/components/map/markers';
+import { createClusterAppearance, createKmPostAppearance, MarkerGraphic } from '@/components/map';
 import { AppText } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { MarkerAppearance } from '@/services/device/mapView';
 
-import { createClusterAppearance } from '../useBrigadeMarkers';
 import type { ToggledLayer } from './useMapLayers';
 
 function createTag(text: string, color: string): MarkerAppearance {

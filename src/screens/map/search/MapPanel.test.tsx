@@ -35,18 +35,36 @@ it('still marks a result as approximate after it is chosen', async () => {
   expect(screen.getByText(/This number is not on the map/)).toBeOnTheScreen();
 });
 
-it("is biased to the station, not to the map's centre, and sends no token", async () => {
-  const { api } = await renderMapScreen({
-    me: createMe(),
-    routes: { 'GET /search': { items: [] } },
-  });
-  await panMap({ lat: 54, lng: 22, zoom: 15 });
-  await typeSearchText('polna');
-  await screen.findByText('Nothing found');
+describe("a member's search", () => {
+  async function getSearchRequest() {
+    const routes = { 'GET /search': { items: [] } };
+    const { api } = await renderMapScreen({ me: createMe(), routes });
+    await panMap({ lat: 54, lng: 22, zoom: 15 });
+    await typeSearchText('polna');
+    await screen.findByText('Nothing found');
+    return api.getRequests('GET /search')[0]!;
+  }
 
-  const [request] = api.getRequests('GET /search');
-  expect(request!.params.near).toBe('51.1,18.9');
-  expect(request!.headers).not.toHaveProperty('Authorization');
+  it("is biased to the station, not to the map's centre", async () => {
+    expect((await getSearchRequest()).params.near).toBe('51.1,18.9');
+  });
+
+  it('carries no token', async () => {
+    expect((await getSearchRequest()).headers).not.toHaveProperty('Authorization');
+  });
+});
+
+it('lists the nearest match first while offline', async () => {
+  const pins = [createPin({ id: 'far', name: 'OSP Lipnica', lat: 52 }), createPin()];
+  await renderMapScreen({
+    me: createMe(),
+    routes: { 'GET /brigade-pins': createPinsResponse(pins) },
+  });
+  await screen.findByLabelText('OSP Lipowo');
+  await act(() => onlineManager.setOnline(false));
+  await typeSearchText('lip');
+  const names = (await screen.findAllByText(/^OSP /)).map(({ props }) => props.children);
+  expect(names).toEqual(['OSP Lipowo', 'OSP Lipnica']);
 });
 
 it('finds brigades by name while offline, ignoring diacritics', async () => {

@@ -100,6 +100,7 @@ export function MapPanel({ mode, onModeChange, mapCenter, ...handlers }: MapPane
           ) : (
             <SearchResults
               text={text}
+              mapCenter={mapCenter}
               query={query}
               onResultPress={selectResult}
               onPinPress={selectPin}

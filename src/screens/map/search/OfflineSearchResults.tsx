@@ -1,33 +1,40 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, RowGroup } from '@/components/ui';
+import { EmptyState, Notice } from '@/components/ui';
 import { useBrigadePins } from '@/hooks/useBrigadePins';
 import { filterPinsByName, type BrigadePin } from '@/models/brigadePins';
+import type { Coordinates } from '@/models/geo';
 
-import { BrigadePinRow } from './BrigadePinRow';
-
-const MAX_ROW_COUNT = 20;
+import { NearestPinList } from './NearestPinList';
 
 interface OfflineSearchResultsProps {
   text: string;
+  center: Coordinates;
   onPinPress: (pin: BrigadePin) => void;
 }
 
-export function OfflineSearchResults({ text, onPinPress }: OfflineSearchResultsProps) {
+/** Many brigades share a name, so the matches are ordered and labelled by distance. */
+export function OfflineSearchResults({ text, center, onPinPress }: OfflineSearchResultsProps) {
   const { t } = useTranslation();
   const { data: pins } = useBrigadePins();
   const deferredText = useDeferredValue(text);
   const matches = useMemo(() => filterPinsByName(pins ?? [], deferredText), [pins, deferredText]);
 
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon={faMagnifyingGlass}
+        title={t('map.search.emptyTitle')}
+        message={t('map.search.offlineEmptyMessage')}
+      />
+    );
+  }
   return (
     <>
       <Notice tone="warning" message={t('map.search.offline')} />
-      <RowGroup variant="plain">
-        {matches.slice(0, MAX_ROW_COUNT).map((pin) => (
-          <BrigadePinRow key={pin.id} pin={pin} onPress={onPinPress} />
-        ))}
-      </RowGroup>
+      <NearestPinList pins={matches} center={center} onPinPress={onPinPress} />
     </>
   );
 }

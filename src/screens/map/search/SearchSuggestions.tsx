@@ -1,7 +1,7 @@
 import { faStar } from '@fortawesome/free-regular-svg-icons/faStar';
 import { useTranslation } from 'react-i18next';
 
-import { SearchResultRow } from '@/components/map/SearchResultRow';
+import { SearchResultRow } from '@/components/map';
 import { Notice, RowGroup } from '@/components/ui';
 import type { BrigadePin } from '@/models/brigadePins';
 import { useFavoritesStore } from '@/services/local/favoritesStore';
