@@ -1,11 +1,13 @@
 import type { Locator, Page, Request } from '@playwright/test';
 
-import { getDemoBrigade } from './support/api';
+import { createBrigade, getDemoBrigade, type TestUser } from './support/api';
 import { API_URL } from './support/environment';
-import { expect, test } from './support/fixtures';
+import { expect, test, type OpenAppOptions } from './support/fixtures';
 
 /** Far enough from the demo brigade that the map has to move. */
 const POSITION = { latitude: 52.412_345, longitude: 16.934_567 };
+/** Longer than two intervals of the preview's location updates. */
+const SILENCE_DURATION_MS = 4500;
 
 function countLoadedTiles(page: Page, layerName: string): Promise<number> {
   return page
@@ -24,7 +26,14 @@ function listDecimals(text: string): number[] {
   return (decodeURIComponent(text).match(/\d+\.\d+/g) ?? []).map(Number);
 }
 
-/** The position itself, a rounded copy, or the centre of a bounding box around it. */
+/** True for the position itself and for a rounded copy. */
+function includesPosition(numbers: number[]): boolean {
+  const includesValue = (value: number) =>
+    numbers.some((number) => Math.abs(number - value) < 0.006);
+  return includesValue(POSITION.latitude) && includesValue(POSITION.longitude);
+}
+
+/** Also true for a bounding box that is centred on the position. */
 function revealsPosition(request: Request): boolean {
   const numbers = listDecimals(
     `${request.url()} ${request.postData()} ${JSON.stringify(request.headers())}`,
@@ -32,10 +41,48 @@ function revealsPosition(request: Request): boolean {
   const [minLng = 0, minLat = 0, maxLng = 0, maxLat = 0] = listDecimals(
     new URL(request.url()).searchParams.get('bbox') ?? '',
   );
-  const candidates = [...numbers, (minLat + maxLat) / 2, (minLng + maxLng) / 2];
-  const containsValue = (value: number) =>
-    candidates.some((candidate) => Math.abs(candidate - value) < 0.006);
-  return containsValue(POSITION.latitude) && containsValue(POSITION.longitude);
+  return includesPosition([...numbers, (minLat + maxLat) / 2, (minLng + maxLng) / 2]);
+}
+
+/** Presses "My location", waits until the map is centred, searches, and returns all traffic. */
+async function recordLocateTraffic(
+  openApp: (options: OpenAppOptions) => Promise<Page>,
+  user?: TestUser,
+) {
+  const traffic = {
+    requests: [] as Request[],
+    socketUrls: [] as string[],
+    sentFrames: [] as string[],
+  };
+  const page = await openApp({
+    user,
+    geolocation: POSITION,
+    async prepare(page) {
+      page.on('request', (request) => traffic.requests.push(request));
+      page.on('websocket', (socket) => {
+        if (!socket.url().startsWith(API_URL.replace('http', 'ws'))) return;
+        traffic.socketUrls.push(socket.url());
+        socket.on('framesent', ({ payload }) => traffic.sentFrames.push(String(payload)));
+      });
+    },
+  });
+  await page.getByRole('checkbox', { name: 'Hydrants' }).click();
+
+  await page.getByRole('button', { name: 'My location' }).click();
+
+  const mapCenter = await getCenter(page.getByRole('region', { name: 'Map' }));
+  await expect
+    .poll(async () => {
+      const { x, y } = await getCenter(page.getByRole('img', { name: 'Your position' }));
+      return Math.hypot(x - mapCenter.x, y - mapCenter.y);
+    })
+    .toBeLessThan(3);
+  await page.getByText('No hydrants mapped here').waitFor();
+  const searchResponse = page.waitForResponse(/\/search\?/);
+  await page.getByRole('searchbox').fill('Lipowa');
+  await searchResponse;
+  await page.waitForTimeout(SILENCE_DURATION_MS);
+  return traffic;
 }
 
 test('acceptance 01: a visitor opens a Brigade Card from its pin, with no sign-in prompt', async ({
@@ -71,42 +118,32 @@ test('acceptance 02: hydrants and the orthophoto appear and disappear with their
   await expect.poll(() => countLoadedTiles(page, 'orthophoto')).toBe(0);
 });
 
-test('acceptance 03: "my location" centres the map and no request carries the position', async ({
+test('acceptance 03: "my location" centres the map and sends no position of a visitor', async ({
   openApp,
 }) => {
-  const requests: Request[] = [];
-  const socketUrls: string[] = [];
-  const page = await openApp({
-    geolocation: POSITION,
-    async prepare(page) {
-      page.on('request', (request) => requests.push(request));
-      page.on('websocket', (socket) => socketUrls.push(socket.url()));
-    },
-  });
-  await page.getByRole('checkbox', { name: 'Hydrants' }).click();
-
-  await page.getByRole('button', { name: 'My location' }).click();
-
-  const mapCenter = await getCenter(page.getByRole('region', { name: 'Map' }));
-  await expect
-    .poll(async () => {
-      const { x, y } = await getCenter(page.getByRole('img', { name: 'Your position' }));
-      return Math.hypot(x - mapCenter.x, y - mapCenter.y);
-    })
-    .toBeLessThan(3);
-  await page.getByText('No hydrants mapped here').waitFor();
-  const searchResponse = page.waitForResponse(/\/search\?/);
-  await page.getByRole('searchbox').fill('Lipowa');
-  await searchResponse;
+  const { requests, socketUrls } = await recordLocateTraffic(openApp);
 
   expect(requests.filter(revealsPosition).map((request) => request.url())).toEqual([]);
   expect(requests.filter((request) => request.method() !== 'GET')).toEqual([]);
-  expect(socketUrls.filter((url) => url.startsWith(API_URL.replace('http', 'ws')))).toEqual([]);
+  expect(socketUrls).toEqual([]);
+});
+
+test('acceptance 03: "my location" sends no position of a member outside an alarm', async ({
+  openApp,
+}) => {
+  const { member } = await createBrigade();
+
+  const { requests, sentFrames } = await recordLocateTraffic(openApp, member);
+
+  expect(requests.filter(revealsPosition).map((request) => request.url())).toEqual([]);
+  // The socket is open, so the frame with the token shows that frames were recorded.
+  expect(sentFrames).toContainEqual(expect.stringContaining(member.token));
+  expect(sentFrames.filter((frame) => includesPosition(listDecimals(frame)))).toEqual([]);
 });
 
 test('a saved area shows its map and hydrants offline', async ({ openApp }) => {
   const page = await openApp();
-  // One real tile stands for all of them, which spares the server rendering a thousand.
+  // Every tile request gets this tile, because rendering all of them takes over a minute.
   const tile = await (await page.waitForResponse(/\/tiles\/base-light\//)).body();
   await page.route('**/tiles/base-*/**', (route) =>
     route.fulfill({ body: tile, contentType: 'image/png' }),
