@@ -1,6 +1,6 @@
 import { createBrigade } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureScreen, translate } from '../support/screenshots';
+import { captureAfterPress, captureScreen, translate } from '../support/screenshots';
 
 test('alert check', async ({ openApp }) => {
   const page = await openApp({
@@ -17,6 +17,11 @@ test('alert check', async ({ openApp }) => {
     .getByRole('button', { name: translate('alarm.alertCheck.doNotDisturb.title') })
     .click();
   await captureScreen(page, 'alert-check-ready');
+  await captureAfterPress(page, translate('alarm.alertCheck.sendTest'), 'alert-check-test');
+});
+
+test('alert check for a visitor', async ({ openApp }) => {
+  await captureScreen(await openApp({ path: '/app/alert-check' }), 'alert-check-signed-out');
 });
 
 test('availability', async ({ openApp }) => {

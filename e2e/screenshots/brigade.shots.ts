@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { callApi, getDemoBrigade, signInAs } from '../support/api';
 import { test } from '../support/fixtures';
-import { captureScreen, captureScrolled, forceResponse, translate } from '../support/screenshots';
+import {
+  captureAfterPress,
+  captureScreen,
+  captureScrolled,
+  forceResponse,
+  translate,
+} from '../support/screenshots';
 
 const UNKNOWN_FACTS = {
   name: 'OSP Siemieniakowszczyzna-Kolonia Pierwsza',
@@ -19,6 +25,14 @@ test('filled', async ({ openApp }) => {
   await page.getByRole('switch', { name: translate('brigade.favorite') }).click();
   await captureScreen(page, 'filled');
   await captureScrolled(page, 'filled-end');
+  await captureAfterPress(page, 'GBA', 'vehicle-photo');
+});
+
+test('own brigade', async ({ openApp }) => {
+  const { id } = await getDemoBrigade();
+  const page = await openApp({ path: `/app/brigades/${id}`, user: await signInAs('member') });
+  await page.getByText(translate('brigade.ownBrigade')).waitFor();
+  await captureScreen(page, 'own');
 });
 
 test('unknown facts', async ({ openApp }) => {

@@ -4,7 +4,8 @@ import type { AlarmDetail } from '../../src/models/alarm';
 import type { Coordinates } from '../../src/models/geo';
 import { getPointAt, measureRoute, type Route } from '../../src/models/guidance/route';
 import { callApi } from '../support/api';
-import { test as baseTest, type OpenAppOptions } from '../support/fixtures';
+import { API_URL } from '../support/environment';
+import { expect, test as baseTest, type OpenAppOptions } from '../support/fixtures';
 import {
   raiseAlarm,
   recordSpeech,
@@ -17,12 +18,14 @@ import {
   forceError,
   forceLoading,
   forceOffline,
+  forceResponse,
   translate,
 } from '../support/screenshots';
 
 const TOWN_INCIDENT = { address: 'Lipowa 14, Olszanów', lat: 51.10333, lng: 19.65906 };
 const FOREST_INCIDENT = { type: 'Pożar lasu', address: 'Las Dębowski', lat: 51.1165, lng: 19.679 };
-const CAMERA_GLIDE_MS = 1200;
+const NO_ROUTE_ERROR = { code: 'NO_ROUTE', message: 'Forced.' };
+const CAMERA_ANIMATION_MS = 1200;
 
 const pressButton = (page: Page, key: string) =>
   page
@@ -32,16 +35,33 @@ const pressButton = (page: Page, key: string) =>
 
 async function moveVehicle(page: Page, position: Coordinates) {
   await page.context().setGeolocation(toGeolocation(position));
-  await page.waitForTimeout(CAMERA_GLIDE_MS);
+  await page.waitForTimeout(CAMERA_ANIMATION_MS);
+}
+
+/** Waits until the camera has stopped, that is until the markers keep their positions. */
+async function captureMap(page: Page, name: string) {
+  const getMarkerPositions = () =>
+    page
+      .locator('.leaflet-marker-icon')
+      .evaluateAll((markers) => markers.map((marker) => marker.getBoundingClientRect().toJSON()));
+  await expect(async () => {
+    const positions = await getMarkerPositions();
+    await page.waitForTimeout(CAMERA_ANIMATION_MS);
+    expect(await getMarkerPositions()).toEqual(positions);
+  }).toPass();
+  await captureScreen(page, name);
 }
 
 async function captureBothOrientations(page: Page, name: string) {
   const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
-  await captureScreen(page, name);
+  await captureMap(page, name);
   await page.setViewportSize({ width: height, height: width });
-  await page.waitForTimeout(CAMERA_GLIDE_MS);
-  await captureScreen(page, `${name}-landscape`);
+  await captureMap(page, `${name}-landscape`);
   await page.setViewportSize({ width, height });
+}
+
+function setVariantHour(page: Page, colorScheme: OpenAppOptions['colorScheme']) {
+  return setDeviceHour(page, colorScheme === 'dark' ? 22 : 11);
 }
 
 type Scene = Awaited<ReturnType<typeof raiseAlarm>> & { page: Page };
@@ -58,7 +78,7 @@ const test = baseTest.extend<{
         geolocation: toGeolocation(scene.alarm.brigade),
         ...options,
         async prepare(newPage) {
-          await setDeviceHour(newPage, colorScheme === 'dark' ? 22 : 11);
+          await setVariantHour(newPage, colorScheme);
           await prepare(newPage);
         },
       });
@@ -87,13 +107,13 @@ test('a drive', async ({ openGuidance }) => {
   await moveBefore('roundabout', 90);
   await captureBothOrientations(page, 'roundabout');
   await moveBefore('arrive', 120);
-  await captureScreen(page, 'near-destination');
+  await captureMap(page, 'near-destination');
   await page.mouse.move(200, 300);
   await page.mouse.wheel(0, 100);
-  await captureScreen(page, 'panned');
+  await captureMap(page, 'panned');
   await pressButton(page, 'guidance.recenter');
   await moveBefore('arrive', 5);
-  await captureScreen(page, 'arrived');
+  await captureMap(page, 'arrived');
 });
 
 test('changes on the way', async ({ openGuidance }) => {
@@ -101,31 +121,55 @@ test('changes on the way', async ({ openGuidance }) => {
   await pressButton(page, 'guidance.start');
 
   await callApi(commander, 'PATCH', `/alarms/${alarm.id}`, TOWN_INCIDENT);
+  await page.getByText(translate('guidance.notice.acknowledge')).waitFor();
   await captureBothOrientations(page, 'address-changed');
   await page.getByText(translate('guidance.notice.acknowledge')).click();
   await callApi(commander, 'POST', `/alarms/${alarm.id}/close`, {});
   await page.context().setGeolocation(null);
-  await captureScreen(page, 'closed-and-no-gps');
+  await page.getByText(translate('guidance.notice.closed')).waitFor();
+  await captureMap(page, 'closed-and-no-gps');
+});
+
+test('without a route while offline', async ({ openGuidance }) => {
+  const { page } = await openGuidance(TOWN_INCIDENT, {
+    prepare: (page) => page.route(`${API_URL}/route*`, (route) => route.abort()),
+  });
+  await forceOffline(page);
+  await page.getByText(translate('guidance.noRoute.title')).waitFor();
+  await captureMap(page, 'no-route-offline');
+});
+
+test('a test alarm without a response', async ({ openApp, colorScheme }) => {
+  const { alarm, commander } = await raiseAlarm({ ...TOWN_INCIDENT, isTest: true });
+  const page = await openApp({
+    user: commander,
+    path: `/app/alarms/${alarm.id}/live`,
+    geolocation: toGeolocation(alarm.brigade),
+    prepare: (page) => Promise.all([setVariantHour(page, colorScheme), recordSpeech(page)]),
+  });
+  await pressButton(page, 'alarm.live.navigate');
+  await page.getByText(translate('guidance.origin.notSharing')).waitFor();
+  await captureMap(page, 'test-not-sharing');
 });
 
 test('off the route and offline', async ({ openGuidance }) => {
   const { page } = await openGuidance(VILLAGE_INCIDENT);
   await pressButton(page, 'guidance.start');
-  await captureScreen(page, 'departure');
+  await captureMap(page, 'departure');
 
   await forceOffline(page);
   for (const lng of [19.6612, 19.6613, 19.6614]) await moveVehicle(page, { lat: 51.1, lng });
-  await captureScreen(page, 'off-route-offline');
+  await captureMap(page, 'off-route-offline');
 });
 
 test('a road that ends short', async ({ openGuidance }) => {
   const scene = await openGuidance(FOREST_INCIDENT);
   const route = await fetchStationRoute(scene);
-  await captureScreen(scene.page, 'road-ends-short');
+  await captureMap(scene.page, 'road-ends-short');
 
   await pressButton(scene.page, 'guidance.start');
   await moveVehicle(scene.page, getPointAt(route, route.distanceMeters));
-  await captureScreen(scene.page, 'road-end-reached');
+  await captureMap(scene.page, 'road-end-reached');
 });
 
 const OVERVIEW_STATES: Record<string, [Partial<AlarmDetail>, OpenAppOptions?]> = {
@@ -136,6 +180,10 @@ const OVERVIEW_STATES: Record<string, [Partial<AlarmDetail>, OpenAppOptions?]> =
   'location-denied': [TOWN_INCIDENT, { geolocation: undefined }],
   'no-coordinates': [{ address: 'Za stawem Kowalskiego' }],
   'outside-area': [{ address: 'Zatoka', lat: 55.5, lng: 17 }],
+  'no-route': [
+    TOWN_INCIDENT,
+    { prepare: (page) => forceResponse(page, '/route*', NO_ROUTE_ERROR, 422) },
+  ],
   loading: [TOWN_INCIDENT, { prepare: (page) => forceLoading(page, '/route*') }],
   error: [TOWN_INCIDENT, { prepare: (page) => forceError(page, '/route*') }],
 };
@@ -143,7 +191,6 @@ const OVERVIEW_STATES: Record<string, [Partial<AlarmDetail>, OpenAppOptions?]> =
 for (const [name, [incident, options]] of Object.entries(OVERVIEW_STATES)) {
   test(name, async ({ openGuidance }) => {
     const { page } = await openGuidance(incident, options);
-    await page.waitForTimeout(CAMERA_GLIDE_MS);
-    await captureScreen(page, name);
+    await captureMap(page, name);
   });
 }

@@ -81,6 +81,33 @@ test('search', async ({ openApp }) => {
   await captureScreen(page, 'orthophoto');
 });
 
+test('kilometre post', async ({ openApp }) => {
+  const page = await openApp();
+  await toggleLayer(page, 'kmPosts');
+  const name = translate('map.feature.kmPost', { kilometre: '' }).trim();
+  await page.getByRole('button', { name }).first().dispatchEvent('click');
+  await captureScreen(page, 'km-post');
+});
+
+test('approximate address', async ({ openApp }) => {
+  const page = await openApp();
+  await page.getByRole('searchbox').fill('Olszanów Północna 999');
+  await page
+    .getByRole('button', { name: translate('map.search.approximate') })
+    .first()
+    .click();
+  await captureScreen(page, 'place-approximate');
+});
+
+test('favourites', async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, (await getDemoBrigade()).name);
+  await page.getByRole('switch', { name: translate('brigade.favorite') }).click();
+  await pressButton(page, translate('ui.back'));
+  await page.getByRole('searchbox').click();
+  await captureScreen(page, 'search-favorites');
+});
+
 test('failures', async ({ openApp }) => {
   const page = await openApp({
     permissions: [],
@@ -116,6 +143,8 @@ test('offline', async ({ openApp }) => {
   await captureScreen(page, 'offline');
   await page.getByRole('searchbox').fill(name.slice(0, 6));
   await captureScreen(page, 'search-offline');
+  await page.getByRole('searchbox').fill('Lipowa 12');
+  await captureScreen(page, 'search-offline-no-results');
 });
 
 test('saved area', async ({ openApp }) => {
@@ -129,6 +158,14 @@ test('saved area', async ({ openApp }) => {
     .getByRole('button', { name: translate('map.savedArea.remove') })
     .waitFor({ timeout: 60_000 });
   await captureScreen(page, 'area-saved');
+});
+
+test('saved area failure', async ({ openApp }) => {
+  const page = await openApp({ prepare: (page) => forceError(page, '/map-features*') });
+  await pressButton(page, translate('map.layers.title'));
+  await pressButton(page, translate('map.savedArea.save'));
+  await page.getByText(translate('map.savedArea.failed')).waitFor();
+  await captureScreen(page, 'area-failed');
 });
 
 test('desktop', async ({ openApp }) => {

@@ -7,10 +7,16 @@ import { callApi, createBrigade, getDemoBrigade } from './api';
 /** Its route from the demo station passes the roundabout. */
 export const VILLAGE_INCIDENT = { address: 'Kalinówek 12', lat: 51.12311, lng: 19.63268 };
 
+/** About 7 m north. Leaflet draws the southern pin on top, so the demo brigade stays clickable. */
+const STATION_LAT_OFFSET = 0.00006;
+
 /** An alarm of a new brigade that shares the demo brigade's station. */
 export async function raiseAlarm(incident: Partial<AlarmDetail>) {
   const { lat, lng } = await getDemoBrigade();
-  const { brigade, commander, member } = await createBrigade({ lat, lng });
+  const { brigade, commander, member } = await createBrigade({
+    lat: lat + STATION_LAT_OFFSET,
+    lng,
+  });
   const alarm = await callApi<AlarmDetail>(commander, 'POST', `/brigades/${brigade.id}/alarms`, {
     type: 'Pożar budynku mieszkalnego',
     ...incident,
