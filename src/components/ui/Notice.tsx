@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -47,6 +48,7 @@ export function Notice({
 }: NoticeProps) {
   const appearance = NOTICE_APPEARANCES[tone];
   const { text, background } = useTheme().tones[appearance.tone];
+  const isStacked = useIsStackedLayout();
   const textProps = { tint: text, ...(maxFontScale && { maxFontSizeMultiplier: maxFontScale }) };
 
   return (
@@ -56,7 +58,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: background }]}
     >
       <View style={styles.content}>
-        <Icon icon={icon ?? appearance.icon} size={22} tint={text} />
+        {!isStacked && <Icon icon={icon ?? appearance.icon} size={22} tint={text} />}
         <View style={styles.text}>
           {title ? (
             <AppText variant="label" {...textProps}>

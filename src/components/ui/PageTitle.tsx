@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,9 +22,10 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, actions, onPress, pressLabel = title }: PageTitleProps) {
+  const isStacked = useIsStackedLayout();
   const heading = (
     <AppText
-      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+      variant={isStacked || title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
       role="heading"
       numberOfLines={3}
       style={styles.text}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -56,6 +57,7 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isStacked = useIsStackedLayout();
   const valueText = value ? (
     <AppText variant="meta" color="textSecondary" style={!isLargeText && styles.value}>
       {value}
@@ -63,11 +65,17 @@ export function Row({
   ) : null;
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       {icon && !isLargeText && (
         <Icon icon={icon} size={20} color={destructive ? 'danger' : 'accent'} />
       )}
       <View style={styles.text}>
+        {isStacked && leading ? (
+          <View style={styles.accessories}>
+            {leading}
+            {trailing}
+          </View>
+        ) : null}
         <AppText
           variant={emphasized ? 'rowTitle' : 'body'}
           weight={emphasized ? 'semibold' : 'medium'}
@@ -82,9 +90,12 @@ export function Row({
         ) : null}
         {isLargeText && valueText}
         {children}
+        {isStacked && !leading && trailing ? (
+          <View style={styles.accessories}>{trailing}</View>
+        ) : null}
       </View>
       {!isLargeText && valueText}
-      {trailing}
+      {!isStacked && trailing}
       {checked && <Icon icon={faCheck} color="accent" />}
       {chevron && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
     </>
@@ -116,6 +127,12 @@ const useStyles = createStyles(({ tones }) => ({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  accessories: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   value: { maxWidth: '50%', textAlign: 'right' },
   disabled: { opacity: 0.45 },
   highlight: {

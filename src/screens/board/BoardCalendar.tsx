@@ -1,7 +1,7 @@
 import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptySection } from '@/components/EmptySection';
 import { Button, QueryView, RowGroup, useRefreshControl } from '@/components/ui';
@@ -28,48 +28,49 @@ export function BoardCalendar() {
   const emptyKey = selectedDay ? 'board.calendar.emptyDay' : 'board.calendar.emptyMonth';
 
   return (
-    <ScrollView
-      refreshControl={refreshControl}
-      showsVerticalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <MonthGrid
-        month={month}
-        today={today}
-        markedDays={entries.map((entry) => entry.day)}
-        selectedDay={selectedDay}
-        onSelectDay={(day) => setSelectedDay(day === selectedDay ? null : day)}
-        onChangeMonth={(nextMonth) => {
-          setMonth(nextMonth);
-          setSelectedDay(null);
-        }}
-      />
-      <QueryView
-        query={query}
-        isEmpty={() => visibleEntries.length === 0}
-        empty={<EmptySection message={t(emptyKey)} />}
+    <View style={styles.container}>
+      <ScrollView
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
       >
-        {() => (
-          <RowGroup variant="plain">
-            {visibleEntries.map((entry) => (
-              <CalendarEntryRow key={`${entry.item.id}-${entry.kind}`} entry={entry} />
-            ))}
-          </RowGroup>
-        )}
-      </QueryView>
-      <Button
-        variant="tonal"
-        icon={faCalendarPlus}
-        label={t('board.feed.title')}
-        onPress={() => navigation.navigate('CalendarFeed')}
-      />
-    </ScrollView>
+        <MonthGrid
+          month={month}
+          today={today}
+          markedDays={entries.map((entry) => entry.day)}
+          selectedDay={selectedDay}
+          onSelectDay={(day) => setSelectedDay(day === selectedDay ? null : day)}
+          onChangeMonth={(nextMonth) => {
+            setMonth(nextMonth);
+            setSelectedDay(null);
+          }}
+        />
+        <QueryView
+          query={query}
+          isEmpty={() => visibleEntries.length === 0}
+          empty={<EmptySection message={t(emptyKey)} />}
+        >
+          {() => (
+            <RowGroup variant="plain">
+              {visibleEntries.map((entry) => (
+                <CalendarEntryRow key={`${entry.item.id}-${entry.kind}`} entry={entry} />
+              ))}
+            </RowGroup>
+          )}
+        </QueryView>
+        <Button
+          variant="tonal"
+          icon={faCalendarPlus}
+          label={t('board.feed.title')}
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Spans the page padding, so that it does not clip the grid on a narrow screen.
-  scrollView: { marginHorizontal: -spacing.page },
+  // Spans the page padding, so that the scroll view does not clip the grid on a narrow screen.
+  container: { flex: 1, marginHorizontal: -spacing.page },
   content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Touchable } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { MAX_FONT_SCALES, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { ApiSchema } from '@/models/api';
 import { useIsDetailRoute } from '@/navigation/detailRoute';
@@ -29,7 +29,7 @@ export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
         style={styles.summary}
       >
         <BoardItemChips item={item} />
-        <AppText variant="rowTitle" weight="bold">
+        <AppText variant="rowTitle" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.section}>
           {item.title}
         </AppText>
         <AppText variant="meta" color="textSecondary">

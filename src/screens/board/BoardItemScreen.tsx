@@ -4,6 +4,7 @@ import { AppText, BackHeader, OfflineEditNotice, QueryView, Screen, Stack } from
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useBoardItem } from '@/hooks/useBoard';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -19,6 +20,7 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
   const { t } = useTranslation();
   const { isCommander } = useActiveMembership();
   const { formatDateTime } = useDateFormat();
+  const isStacked = useIsStackedLayout();
   const query = useBoardItem(route.params.itemId);
   const actions = isCommander && query.data && <BoardItemActions item={query.data} />;
 
@@ -33,7 +35,9 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
             <Stack gap="xs">
               <BoardItemChips item={item} />
               <AppText
-                variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+                variant={
+                  isStacked || item.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'
+                }
                 role="heading"
               >
                 {item.title}

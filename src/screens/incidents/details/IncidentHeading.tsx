@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IncidentClassTile } from '@/components/IncidentClassTile';
 import { AppText, Stack } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 import type { ApiSchema } from '@/models/api';
 
 import { IncidentFlags } from '../IncidentFlags';
@@ -12,6 +13,7 @@ const TILE_SIZE = 56;
 export function IncidentHeading({ incident }: { incident: ApiSchema<'Incident'> }) {
   const { t } = useTranslation();
   const { formatPattern } = useDateFormat();
+  const isStacked = useIsStackedLayout();
   const { type, incidentClass, address, dispatchedType, dispatchedClass } = incident;
   const isReclassified = dispatchedType !== type || dispatchedClass !== incidentClass;
   const isAddressApproximate = incident.isApproximate && !incident.report;
@@ -28,9 +30,9 @@ export function IncidentHeading({ incident }: { incident: ApiSchema<'Incident'> 
 
   return (
     <Stack gap="sm">
-      <Stack direction="row" align="center">
+      <Stack direction={isStacked ? 'column' : 'row'}>
         <IncidentClassTile incidentClass={incidentClass} size={TILE_SIZE} />
-        <Stack gap="xxs" fill>
+        <Stack gap="xxs" fill={!isStacked}>
           <AppText variant="section" role="heading">
             {type}
           </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Section } from '@/components/ui';
 import { createStyles, radii, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 import type { ApiSchema } from '@/models/api';
 import { toIsoDate } from '@/models/dates';
 
@@ -13,6 +14,7 @@ export function IncidentTimeline({ incident }: { incident: ApiSchema<'Incident'>
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime, formatShortDate } = useDateFormat();
+  const isStacked = useIsStackedLayout();
   const { timeline, createdAt } = incident;
 
   return (
@@ -21,16 +23,20 @@ export function IncidentTimeline({ incident }: { incident: ApiSchema<'Incident'>
         {timeline.map(({ kind, time, personName }, index) => {
           const otherDay = toIsoDate(time) !== toIsoDate(createdAt) && formatShortDate(time);
           const details = [otherDay, personName].filter(Boolean).join(' · ');
+          const timeText = (
+            <AppText variant="label" tabular style={styles.time}>
+              {formatTime(time)}
+            </AppText>
+          );
           return (
             <View key={index} role="listitem" style={styles.entry}>
-              <AppText variant="label" tabular style={styles.time}>
-                {formatTime(time)}
-              </AppText>
+              {!isStacked && timeText}
               <View style={styles.track}>
                 <View style={styles.dot} />
                 {index < timeline.length - 1 && <View style={styles.line} />}
               </View>
               <View style={styles.text}>
+                {isStacked && timeText}
                 <AppText>{t(`incidents.timeline.${kind}`)}</AppText>
                 {details ? (
                   <AppText variant="meta" color="textSecondary">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice, showActionMenu } from '@/components/ui';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 
 interface ConflictNoticeProps {
   onViewSaved(): void;
@@ -30,6 +31,7 @@ export function ConflictNotice({ onViewSaved, onDiscardOwn, onKeepOwn }: Conflic
   return (
     <Notice
       tone="warning"
+      maxFontScale={MAX_FIXED_FONT_SCALE}
       title={title}
       message={t('incidents.conflict.message')}
       action={{ label: t('incidents.conflict.resolve'), onPress: showOptions }}

@@ -6,6 +6,7 @@ import { resolveApiUrl } from '@/constants/config';
 import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 import { useDecideJoinRequest } from '@/hooks/useJoinRequests';
 import type { ApiSchema } from '@/models/api';
 import type { JoinDecision } from '@/services/membershipService';
@@ -19,6 +20,7 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
   const { displayName: name, avatarUrl } = request;
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
+  const isStacked = useIsStackedLayout();
   const isOnline = useIsOnline();
   const { mutate, isPending, variables } = useDecideJoinRequest(brigadeId, request.membershipId);
 
@@ -47,9 +49,9 @@ export function JoinRequestCard({ brigadeId, request }: JoinRequestCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Stack direction="row">
+      <Stack direction={isStacked ? 'column' : 'row'}>
         <Avatar name={name} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={48} />
-        <Stack fill gap="none">
+        <Stack fill={!isStacked} gap="none">
           <AppText variant="label">{name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {formatDateTime(request.requestedAt)}
