@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_FIXED_FONT_SCALE, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import type { IconDefinition } from './Icon';
 import { IconButton } from './IconButton';
 
 interface BackHeaderProps {
@@ -15,17 +14,16 @@ interface BackHeaderProps {
   actions?: ReactNode;
   /** Defaults to the navigator's `goBack`. */
   onBack?: () => void;
-  backIcon?: IconDefinition;
 }
 
-export function BackHeader({ title, actions, onBack, backIcon = faArrowLeft }: BackHeaderProps) {
+export function BackHeader({ title, actions, onBack }: BackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
       <IconButton
-        icon={backIcon}
+        icon={faArrowLeft}
         color="text"
         label={t('ui.back')}
         onPress={onBack ?? (() => navigation.goBack())}

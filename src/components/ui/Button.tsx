@@ -1,6 +1,16 @@
 import { ActivityIndicator } from 'react-native';
 
-import { createStyles, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, radii, sizes, spacing, useTheme, type ColorName } from '@/constants/theme';
+import {
+  createStyles,
+  DISABLED_OPACITY,
+  MAX_FIXED_FONT_SCALE,
+  MAX_FONT_SCALES,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -67,7 +77,9 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!loading && icon && !(fill && isLargeText) && <Icon icon={icon} color={color} size={isLarge ? 20 : 17} />}
+      {!loading && icon && !(fill && isLargeText) && (
+        <Icon icon={icon} color={color} size={isLarge ? 20 : 17} />
+      )}
       <AppText
         variant={isLarge ? 'rowTitle' : 'label'}
         color={color}
@@ -94,7 +106,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   large: { minHeight: sizes.largeTouchTarget },
   fill: { flex: 1, paddingHorizontal: spacing.sm },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   tonal: { backgroundColor: colors.accentTint },

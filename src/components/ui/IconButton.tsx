@@ -1,4 +1,4 @@
-import { createStyles, radii, sizes, type ColorName } from '@/constants/theme';
+import { createStyles, DISABLED_OPACITY, radii, sizes, type ColorName } from '@/constants/theme';
 
 import { Icon, type IconDefinition } from './Icon';
 import { Touchable } from './Touchable';
@@ -51,5 +51,5 @@ const useStyles = createStyles(({ colors }) => ({
   regular: { width: sizes.touchTarget, height: sizes.touchTarget },
   large: { width: sizes.largeTouchTarget, height: sizes.largeTouchTarget },
   filled: { backgroundColor: colors.surface },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

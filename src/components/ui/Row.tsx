@@ -3,7 +3,7 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { createStyles, DISABLED_OPACITY, radii, sizes, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsStackedLayout } from '@/hooks/useIsStackedLayout';
 
@@ -134,7 +134,7 @@ const useStyles = createStyles(({ tones }) => ({
     paddingVertical: spacing.xs,
   },
   value: { maxWidth: '50%', textAlign: 'right' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   highlight: {
     position: 'absolute',
     zIndex: -1,

@@ -20,7 +20,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass `false` when the content scrolls by itself, as a list does. */
   scroll?: boolean;
-  padded?: boolean;
   /** Limits the content to the width of a short form on a large screen. */
   narrow?: boolean;
   offlineBanner?: boolean;
@@ -33,7 +32,6 @@ export function Screen({
   banner,
   footer,
   scroll = true,
-  padded = true,
   narrow,
   offlineBanner = true,
   onRefresh,
@@ -54,12 +52,7 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
-  const contentStyle = [
-    styles.column,
-    styles.content,
-    padded && styles.padded,
-    narrow && styles.narrow,
-  ];
+  const contentStyle = [styles.column, styles.content, narrow && styles.narrow];
   const bannerView = banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null;
 
   return (
@@ -102,7 +95,6 @@ const useStyles = createStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   narrow: { maxWidth: sizes.sheetMaxWidth },
   banner: { marginBottom: spacing.md },
-  content: { gap: spacing.lg },
-  padded: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
   scrollEnd: { paddingBottom: spacing.page },
 }));

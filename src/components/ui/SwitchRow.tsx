@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '@/constants/theme';
+import { createStyles, DISABLED_OPACITY, radii, spacing } from '@/constants/theme';
 
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
@@ -37,9 +37,14 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { width: 48, padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.border },
+  track: {
+    width: 48,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 20, height: 20, borderRadius: radii.full, backgroundColor: colors.onFill },
   thumbOn: { backgroundColor: colors.onAccent },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { createStyles, DISABLED_OPACITY, radii, shadows, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
@@ -69,6 +69,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   floating: { backgroundColor: colors.glass, boxShadow: shadows.floating },
   selected: { backgroundColor: colors.accent },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 }));

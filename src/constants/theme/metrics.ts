@@ -12,3 +12,5 @@ export const sizes = {
 } as const;
 
 export const shadows = { floating: '0 2px 8px rgba(0, 0, 0, 0.18)' } as const;
+
+export const DISABLED_OPACITY = 0.45;

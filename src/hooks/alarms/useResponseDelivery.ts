@@ -13,7 +13,7 @@ import { updateCachedAlarm } from './alarmCache';
 
 const RETRY_INTERVAL_MS = 5000;
 
-/** Sends queued responses at once, on reconnect, and on a timer in case the network state lies. */
+/** Sends queued responses at once, on reconnect, and on a timer in case the network state is wrong. */
 export function useResponseDelivery(): void {
   const { t } = useTranslation();
   const queryClient = useQueryClient();

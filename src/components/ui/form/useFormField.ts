@@ -16,13 +16,6 @@ export interface FieldProps<Values extends FieldValues, Name extends FieldPath<V
   hint?: string;
 }
 
-const RULES_WITH_DEFAULT_MESSAGE = ['required', 'minLength', 'min', 'max'] as const;
-
-function getDefaultMessageKey(error: FieldError) {
-  const rule = RULES_WITH_DEFAULT_MESSAGE.find((name) => name === error.type) ?? 'invalid';
-  return `ui.form.${rule}` as const;
-}
-
 /** Binds a field and supplies a translated message for a rule that declares none. */
 export function useFormField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
@@ -34,7 +27,8 @@ export function useFormField<Values extends FieldValues, Name extends FieldPath<
 
   function getMessage(error: FieldError): string {
     if (error.message) return error.message;
-    if (error.type !== 'maxLength') return t(getDefaultMessageKey(error));
+    if (error.type === 'required') return t('ui.form.required');
+    if (error.type !== 'maxLength') return t('ui.form.invalid');
     return t('ui.form.tooLong', { limit: rules?.maxLength, length: String(field.value).length });
   }
 
