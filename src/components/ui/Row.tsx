@@ -97,7 +97,7 @@ export function Row({
       {!isLargeText && valueText}
       {!isStacked && trailing}
       {checked && <Icon icon={faCheck} color="accent" />}
-      {chevron && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
+      {chevron && !isStacked && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
     </>
   );
 
