@@ -75,6 +75,18 @@ test("the map's position survives reload", async ({ openPortal }) => {
   await expect(getLoadedTiles(page, 15).first()).toBeVisible();
 });
 
+test("Back after a reload elsewhere restores the map's position", async ({ openPortal }) => {
+  const page = await openPortal({ path: '/app/map#map=14/51.10000/19.66000' });
+  await page.getByRole('link', { name: 'Menu' }).click();
+  await expect(page).toHaveURL('/app/menu');
+  await page.reload();
+  await page.getByRole('heading', { name: 'Menu' }).waitFor();
+
+  await page.goBack();
+
+  await expect(getLoadedTiles(page, 14).first()).toBeVisible();
+});
+
 test('a link pasted into an open tab moves the map', async ({ openPortal }) => {
   const page = await openPortal({ path: '/app/map#map=14/51.10000/19.66000' });
   await getLoadedTiles(page, 14).first().waitFor();
@@ -133,6 +145,18 @@ test("the incidents' filter follows the URL's valid params", async ({ openPortal
 
   await expect(page).toHaveURL('/app/incidents?report=missing');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
+});
+
+test("Back from an incident keeps the history's filter", async ({ openPortal }) => {
+  const path = '/app/incidents?class=P';
+  const page = await openPortal({ user: await signInAs('commander'), path });
+  await page.getByRole('table').getByRole('button').last().click();
+  await page.getByRole('heading', { name: 'Incident', exact: true }).waitFor();
+
+  await page.goBack();
+
+  await expect(page).toHaveURL(path);
+  await expect(page.getByRole('checkbox', { name: 'Fire' })).toBeVisible();
 });
 
 test('a list marks the row that is open beside it', async ({ openPortal }) => {

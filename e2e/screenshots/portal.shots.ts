@@ -21,11 +21,21 @@ const LAYOUTS = [
 ];
 const DETAIL_PATHS = ['unit/vehicles', 'unit/details/edit', 'board/edit', 'menu/account'];
 const EXPIRY_MATRIX_GLOB = '/brigades/*/expiry-matrix';
+const TILE_TIMEOUT_MS = 60_000;
+
+/** A tile is a complete image before Leaflet has faded it in, and while it waits for a retry. */
+function waitForTiles(page: Page) {
+  const pendingTiles = page.locator('.leaflet-tile:not(.leaflet-tile-loaded[style*="opacity: 1"])');
+  return expect(pendingTiles).toHaveCount(0, { timeout: TILE_TIMEOUT_MS });
+}
 
 async function capturePath(page: Page, path: string, suffix: string | number) {
   await page.goto(`/app/${path}`);
   await page.getByRole('heading').or(page.getByRole('searchbox')).first().waitFor();
   await expect(page.getByRole('progressbar', { name: translate('ui.loading') })).toHaveCount(0);
+  // The map writes its fragment once the camera has stopped.
+  if (path === 'map') await page.waitForURL(/#map=15/);
+  await waitForTiles(page);
   await captureScreen(page, `${path.replaceAll('/', '-')}-${suffix}`);
 }
 
@@ -68,6 +78,10 @@ test('dialogs', async ({ openPortal }) => {
 test('a visitor', async ({ openPortal }) => {
   const page = await openPortal({ path: '/app/unit' });
   await captureScreen(page, 'signed-out');
+  await page.getByRole('link', { name: translate('common.tabs.map') }).click();
+  await page.getByRole('searchbox').fill('Olszanów');
+  await page.getByRole('button', { name: 'OSP Olszanów' }).first().waitFor();
+  await captureScreen(page, 'search');
   await page.getByRole('link', { name: translate('common.gate.signIn') }).click();
   await captureScreen(page, 'sign-in');
 });

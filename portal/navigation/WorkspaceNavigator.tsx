@@ -7,6 +7,7 @@ import { useRef, type MouseEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { createSourceRouter } from '@/navigation/sourceRouter';
 import { stackDefaults } from '@/navigation/stack';
 import { ActiveAlarmBar } from '@/screens/alarm/ActiveAlarmBar';
 
@@ -42,6 +43,7 @@ export function WorkspaceNavigator({ children }: { children: ReactNode }) {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, {
     children,
     screenLayout: stackDefaults.screenLayout,
+    UNSTABLE_router: createSourceRouter,
   });
 
   const stack = state.routes.flatMap(({ key }) => descriptors[key] ?? []);

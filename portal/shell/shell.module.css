@@ -71,9 +71,11 @@
   .dialog {
     width: 560px;
     height: min(100% - 48px, 940px);
-    border: 1px solid var(--divider);
     border-radius: 16px;
-    box-shadow: 0 24px 64px rgb(0 0 0 / 30%);
+    /* A translucent edge, because Alarm is dark in the light theme too. */
+    box-shadow:
+      0 0 0 1px rgb(255 255 255 / 16%),
+      0 24px 64px rgb(0 0 0 / 30%);
   }
 
   .dialog[data-compact='true'] {
