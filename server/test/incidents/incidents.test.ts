@@ -1,4 +1,4 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays, addMinutes, addSeconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMember, createUser } from '../../../dev/server/factories.ts';
@@ -78,6 +78,12 @@ describe('report', () => {
 
   it('adds its times to the timeline', async () => {
     const { timeline } = (await fixture.saveReport(await fixture.createAlarm())).json();
+    expect(timeline.map((entry) => entry.kind)).toEqual(['created', 'departed', 'ended']);
+  });
+
+  it("lists a departure in the alarm's own minute after the alarm", async () => {
+    const alarm = await fixture.createAlarm({ createdAt: addSeconds(ALARM_TIME, 20) });
+    const { timeline } = (await fixture.saveReport(alarm, { departedAt: ALARM_TIME })).json();
     expect(timeline.map((entry) => entry.kind)).toEqual(['created', 'departed', 'ended']);
   });
 

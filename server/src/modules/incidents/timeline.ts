@@ -1,3 +1,4 @@
+import { compareAsc, startOfMinute } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { users } from '../accounts/tables.ts';
@@ -37,12 +38,17 @@ export async function listTimeline(
     .from(timelineEntries)
     .leftJoin(users, eq(users.id, timelineEntries.userId))
     .where(eq(timelineEntries.alarmId, alarm.id));
-  return [
+  const alarmEntries = [
     ...createEntries('created', report?.isManual ? null : alarm.createdAt),
     ...createEntries('firstResponse', firstResponse?.respondedAt, firstResponse?.displayName),
+    ...commands.filter(({ kind }) => kind !== 'closed'),
+  ].sort((left, right) => compareAsc(left.time, right.time));
+  // Report times have no seconds, so entries of one minute keep the order of this array.
+  return [
+    ...alarmEntries,
     ...createEntries('departed', report?.departedAt),
     ...createEntries('arrived', report?.arrivedAt),
     ...createEntries('ended', report?.endedAt),
-    ...commands,
-  ].sort((left, right) => left.time.getTime() - right.time.getTime());
+    ...commands.filter(({ kind }) => kind === 'closed'),
+  ].sort((left, right) => compareAsc(startOfMinute(left.time), startOfMinute(right.time)));
 }
