@@ -12,15 +12,21 @@ const SEARCH_FIELD_BOTTOM = spacing.lg + sizes.control;
 /** Centres the chips on the search field beside them. */
 const WIDE_TOP = 12;
 
+interface MapHeaderProps {
+  layers: MapLayersState;
+  isPanelOpen: boolean;
+  children: ReactNode;
+}
+
 /** The layer chips and status lines: beside the search field where they fit, otherwise below it. */
-export function MapHeader({ layers, children }: { layers: MapLayersState; children: ReactNode }) {
+export function MapHeader({ layers, isPanelOpen, children }: MapHeaderProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
   return (
     <View style={[styles.header, isWide ? styles.wide : styles.narrow, { marginTop: insets.top }]}>
       {isWide && <View style={styles.searchFieldSpacer} />}
-      <View style={styles.controls}>
+      <View style={[styles.controls, isWide && isPanelOpen && styles.besidePanel]}>
         <LayerChips layers={layers} />
         <View style={styles.status}>{children}</View>
       </View>
@@ -38,5 +44,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   controls: { maxWidth: '100%', pointerEvents: 'box-none' },
+  besidePanel: { flex: 1 },
   status: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
 });

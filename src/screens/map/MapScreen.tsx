@@ -115,7 +115,7 @@ export function MapScreen({ navigation, route: { params }, onRegionChange }: Map
           onFeaturePress={selection.selectFeature}
           onPress={dismissOverlays}
         />
-        <MapHeader layers={layers}>
+        <MapHeader layers={layers} isPanelOpen={panelMode !== 'closed'}>
           {ownPosition.isLocating && <StatusPill message={t('map.location.locating')} />}
           {region && (
             <MapStatus layers={layers} region={region} onZoomTo={(zoom) => moveTo(region, zoom)} />
