@@ -54,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                 weight={isSelected ? 'bold' : 'medium'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
                 style={isNarrow ? styles.narrowLabel : styles.label}
               >
                 {t(labelKey)}
