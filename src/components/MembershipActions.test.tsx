@@ -4,6 +4,7 @@ import type { Role } from '@/services/membershipService';
 
 import { BRIGADE_ID, createMe, createMembership } from '../../test/accountFixtures';
 import { failWith, type FakeRoutes } from '../../test/fakeApi';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { MembershipActions } from './MembershipActions';
 
@@ -22,9 +23,6 @@ function renderActions(
     routes,
   });
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test("offers a commander nothing on another member's page", async () => {
   await renderActions(['member', 'commander']);

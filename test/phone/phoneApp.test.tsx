@@ -1,8 +1,8 @@
+import { pressButton } from '../interactions';
 import {
   BOARD_PUSH_DATA,
   launchApp,
   preparePhone,
-  pressButton,
   RESPONSE_ROUTE,
   setAppState,
   setKeychainItems,

@@ -1,7 +1,7 @@
 // The production app and its phone services, with only the native modules replaced.
 import './mockPhoneModules';
 
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
@@ -105,10 +105,6 @@ export async function tapNotification(data: object = ALARM_PUSH_DATA) {
   const [listener] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock
     .lastCall!;
   await act(() => listener({ ...TAP, notification: { request: { content: { data } } } } as never));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function waitForRoute(route: object) {

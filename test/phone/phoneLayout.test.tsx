@@ -1,13 +1,7 @@
 // Jest computes no layout. These tests supply the native events and read the resulting styles.
+import { pressButton } from '../interactions';
 import { createRoute } from '../routeFixtures';
-import {
-  GUIDANCE_URL,
-  launchApp,
-  NEW_ALARM_URL,
-  preparePhone,
-  pressButton,
-  TAP,
-} from './phoneHarness';
+import { GUIDANCE_URL, launchApp, NEW_ALARM_URL, preparePhone, TAP } from './phoneHarness';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {

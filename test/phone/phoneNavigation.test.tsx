@@ -1,10 +1,10 @@
+import { pressButton } from '../interactions';
 import {
   BOARD_PUSH_DATA,
   GUIDANCE_URL,
   launchApp,
   NEW_ALARM_URL,
   preparePhone,
-  pressButton,
   TAP,
   tapNotification,
   waitForRoute,
