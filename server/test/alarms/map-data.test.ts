@@ -91,6 +91,24 @@ describe("a commander's alarm", () => {
       .toMatchObject({ ...typedAlarm, isApproximate: true, lat: expect.closeTo(ORIGIN.lat, 2) });
   });
 
+  it('gets an approximate position from an edited address without coordinates', async () => {
+    const alarm = await unit.startAlarm();
+    await alarm.edit({ ...typedAlarm, lat: null, lng: null });
+    await expect
+      .poll(alarm.getDetail, WAIT_OPTIONS)
+      .toMatchObject({ isApproximate: true, lat: expect.closeTo(ORIGIN.lat, 2) });
+  });
+
+  it('loses its approximate position with the address', async () => {
+    const alarm = await unit.startAlarm({ ...typedAlarm, ...ORIGIN, isApproximate: true });
+    expect((await alarm.edit({ address: 'Nieznana 1' })).json().lat).toBeNull();
+  });
+
+  it('stays without a position that the commander removed', async () => {
+    const alarm = await unit.startAlarm({ ...typedAlarm, ...ORIGIN });
+    expect((await alarm.edit({ lat: null, lng: null })).json().lat).toBeNull();
+  });
+
   it('keeps the given coordinates', async () => {
     const response = await unit.postAlarm({ ...typedAlarm, lat: 52.2, lng: 19.2 });
     expect(response.json()).toMatchObject({ lat: 52.2, lng: 19.2, isApproximate: false });

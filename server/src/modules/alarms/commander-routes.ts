@@ -6,8 +6,7 @@ import { getAlarmDetail } from './alarm-detail.ts';
 import { assignCrew } from './assignment.ts';
 import { closeAlarm } from './close-alarm.ts';
 import { createAlarm } from './create-alarm.ts';
-import { editAlarm } from './edit-alarm.ts';
-import { lockActiveAlarm } from './repository.ts';
+import { editAlarmAsCommander } from './edit-alarm.ts';
 import { resendOnDemand } from './resend.ts';
 import { saveResponseForMember } from './save-response.ts';
 import {
@@ -52,13 +51,7 @@ export const commanderRoutes: FastifyPluginAsyncZod = async (app) => {
     '/alarms/:alarmId',
     { config, schema: { ...commandSchema, body: alarmChangesSchema } },
     async ({ params: { alarmId }, body, session }) => {
-      await app.database.transaction(async (transaction) => {
-        const alarm = await lockActiveAlarm(transaction, alarmId);
-        await editAlarm(transaction, alarm, body, {
-          actorId: session.userId,
-          now: app.clock.now(),
-        });
-      });
+      await editAlarmAsCommander(app, alarmId, body, session.userId);
       return getAlarmDetail(app, alarmId);
     },
   );

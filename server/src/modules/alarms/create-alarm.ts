@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { type Executor, requireRow } from '../../database/client.ts';
@@ -7,14 +6,11 @@ import { hashToken } from '../../lib/tokens.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { sendAlarmPush } from './alarm-pushes.ts';
 import { alarmChangedEvent } from './events.ts';
-import { geocodeAlarm } from './geocode-alarm.ts';
+import { geocodeAddress } from './geocode-alarm.ts';
 import { deriveIncidentClass } from './incident-class.ts';
 import { scheduleNextResend } from './resend.ts';
 import type { NewAlarm } from './schemas.ts';
 import { type AlarmRow, alarms } from './tables.ts';
-
-/** The commander waits this long for a geocoded position. A later one arrives on the socket. */
-const MAX_GEOCODING_WAIT_MS = 1000;
 
 /** Stores a new alarm's pushes in its transaction, so that neither exists without the other. */
 export async function dispatchAlarm(transaction: Executor, alarm: AlarmRow) {
@@ -68,9 +64,6 @@ export async function createAlarm(
   idempotencyKey: string = randomUUID(),
 ) {
   const { alarm, isNew } = await storeAlarm(app, commander, newAlarm, idempotencyKey);
-  if (isNew) {
-    const geocoding = app.pendingTasks.track(geocodeAlarm(app, alarm, [alarm.address]));
-    await Promise.race([geocoding, sleep(MAX_GEOCODING_WAIT_MS, undefined, { ref: false })]);
-  }
+  if (isNew) await geocodeAddress(app, alarm);
   return { alarmId: alarm.id, isNew };
 }

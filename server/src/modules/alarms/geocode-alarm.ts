@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../../database/client.ts';
@@ -5,6 +6,8 @@ import { brigades } from '../brigades/tables.ts';
 import { geocodeText } from '../search/geocode-text.ts';
 import { lockAlarm, updateAlarm } from './repository.ts';
 import type { AlarmRow } from './tables.ts';
+
+const MAX_WAIT_MS = 1000;
 
 async function findPosition(app: FastifyInstance, brigadeId: string, texts: string[]) {
   const rows = await app.database
@@ -36,4 +39,10 @@ export async function geocodeAlarm(app: FastifyInstance, alarm: AlarmRow, texts:
   } catch (error) {
     app.log.error({ err: error }, 'Geocoding an alarm failed');
   }
+}
+
+/** For a commander's request, which waits briefly. A later position arrives on the socket. */
+export async function geocodeAddress(app: FastifyInstance, alarm: AlarmRow) {
+  const geocoding = app.pendingTasks.track(geocodeAlarm(app, alarm, [alarm.address]));
+  await Promise.race([geocoding, sleep(MAX_WAIT_MS, undefined, { ref: false })]);
 }

@@ -27,13 +27,11 @@ export function toAlarmChanges(message: IntakeMessage, alarm: AlarmRow): AlarmCh
   const { type, text } = message;
   const address = message.address ?? (alarm.address || text) ?? '';
   const isClassUnknown = !type && alarm.type === DEFAULT_TYPE && alarm.incidentClass === 'MZ';
-  const isGeocodingOutdated = alarm.isApproximate && address !== alarm.address;
   return {
     type,
     address,
     description: text === address ? undefined : text,
     ...(isClassUnknown && text && { incidentClass: deriveIncidentClass(text) }),
-    ...(isGeocodingOutdated && { lat: null, lng: null }),
     ...getPositionFields(message),
   };
 }
