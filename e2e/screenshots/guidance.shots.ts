@@ -27,7 +27,7 @@ const FOREST_INCIDENT = { type: 'Pożar lasu', address: 'Las Dębowski', lat: 51
 const NO_ROUTE_ERROR = { code: 'NO_ROUTE', message: 'Forced.' };
 const CAMERA_ANIMATION_MS = 1200;
 
-const pressButton = (page: Page, key: string) =>
+const pressButtonByKey = (page: Page, key: string) =>
   page
     .getByRole('button', { name: translate(key), exact: true })
     .last()
@@ -83,7 +83,7 @@ const test = baseTest.extend<{
         },
       });
       await page.getByLabel(/≤5/).click();
-      await pressButton(page, 'alarm.live.navigate');
+      await pressButtonByKey(page, 'alarm.live.navigate');
       return { ...scene, page };
     }),
 });
@@ -103,7 +103,7 @@ test('a drive', async ({ openGuidance }) => {
   };
 
   await captureBothOrientations(page, 'overview');
-  await pressButton(page, 'guidance.start');
+  await pressButtonByKey(page, 'guidance.start');
   await moveBefore('roundabout', 90);
   await captureBothOrientations(page, 'roundabout');
   await moveBefore('arrive', 120);
@@ -111,14 +111,14 @@ test('a drive', async ({ openGuidance }) => {
   await page.mouse.move(200, 300);
   await page.mouse.wheel(0, 100);
   await captureMap(page, 'panned');
-  await pressButton(page, 'guidance.recenter');
+  await pressButtonByKey(page, 'guidance.recenter');
   await moveBefore('arrive', 5);
   await captureMap(page, 'arrived');
 });
 
 test('changes on the way', async ({ openGuidance }) => {
   const { page, alarm, commander } = await openGuidance(VILLAGE_INCIDENT);
-  await pressButton(page, 'guidance.start');
+  await pressButtonByKey(page, 'guidance.start');
 
   await callApi(commander, 'PATCH', `/alarms/${alarm.id}`, TOWN_INCIDENT);
   await page.getByText(translate('guidance.notice.acknowledge')).waitFor();
@@ -147,14 +147,14 @@ test('a test alarm without a response', async ({ openApp, colorScheme }) => {
     geolocation: toGeolocation(alarm.brigade),
     prepare: (page) => Promise.all([setVariantHour(page, colorScheme), recordSpeech(page)]),
   });
-  await pressButton(page, 'alarm.live.navigate');
+  await pressButtonByKey(page, 'alarm.live.navigate');
   await page.getByText(translate('guidance.origin.notSharing')).waitFor();
   await captureMap(page, 'test-not-sharing');
 });
 
 test('off the route and offline', async ({ openGuidance }) => {
   const { page } = await openGuidance(VILLAGE_INCIDENT);
-  await pressButton(page, 'guidance.start');
+  await pressButtonByKey(page, 'guidance.start');
   await captureMap(page, 'departure');
 
   await forceOffline(page);
@@ -167,7 +167,7 @@ test('a road that ends short', async ({ openGuidance }) => {
   const route = await fetchStationRoute(scene);
   await captureMap(scene.page, 'road-ends-short');
 
-  await pressButton(scene.page, 'guidance.start');
+  await pressButtonByKey(scene.page, 'guidance.start');
   await moveVehicle(scene.page, getPointAt(route, route.distanceMeters));
   await captureMap(scene.page, 'road-end-reached');
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { IncidentClassTile } from '@/components/IncidentClassTile';
 import { AppText, Chip, Stack } from '@/components/ui';
-import { MAX_FIXED_FONT_SCALE, spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, spacing } from '@/constants/theme';
 import { useAlarmHydrants } from '@/hooks/alarms/useAlarm';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
@@ -42,7 +42,9 @@ export function IncidentHeading({ alarm }: { alarm: Alarm }) {
         >
           {alarm.type}
         </AppText>
-        <AppText variant="meta">{alarm.address || t('alarm.noAddress')}</AppText>
+        <AppText variant="meta" maxFontSizeMultiplier={MAX_FONT_SCALES.section}>
+          {alarm.address || t('alarm.noAddress')}
+        </AppText>
         <AppText
           variant="caption"
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}

@@ -103,51 +103,45 @@ test('stops showing readiness in green when the connection is lost', async () =>
   expect(screen.getByText('Crew ready in 5 min')).not.toHaveStyle(green);
 });
 
-test('warns when the assigned driver declines', async () => {
-  const { sendEvent } = await openLiveAlarm({
-    driverId: 'marek',
-    responses: [createResponse('marek')],
-  });
-  const response = createResponse('marek', { choice: 'no', etaMin: null, etaSource: null });
+describe('after the driver role is cleared', () => {
+  /** Returns the function that reports the driver's decline. */
+  async function clearDriverRole() {
+    const { sendEvent } = await openLiveAlarm({
+      driverId: 'marek',
+      responses: [createResponse('marek')],
+    });
+    await sendEvent({
+      type: 'assignment.changed',
+      alarmId: ALARM_ID,
+      driverId: null,
+      commanderId: null,
+    });
+    const response = createResponse('marek', { choice: 'no', etaMin: null, etaSource: null });
+    return () =>
+      sendEvent({
+        type: 'response.updated',
+        alarmId: ALARM_ID,
+        response,
+        summary: createSummary(),
+      });
+  }
 
-  await sendEvent({
-    type: 'assignment.changed',
-    alarmId: ALARM_ID,
-    driverId: null,
-    commanderId: null,
-  });
-  await sendEvent({
-    type: 'response.updated',
-    alarmId: ALARM_ID,
-    response,
-    summary: createSummary(),
-  });
+  test('warns about a decline that follows at once', async () => {
+    const sendDecline = await clearDriverRole();
 
-  expect(screen.getByText(/Marek Kowalczyk is no longer coming/)).toBeVisible();
-});
+    await sendDecline();
 
-test('does not warn when a former driver declines', async () => {
-  const { sendEvent } = await openLiveAlarm({
-    driverId: 'marek',
-    responses: [createResponse('marek')],
-  });
-  const response = createResponse('marek', { choice: 'no', etaMin: null, etaSource: null });
-  await sendEvent({
-    type: 'assignment.changed',
-    alarmId: ALARM_ID,
-    driverId: null,
-    commanderId: null,
-  });
-  await act(() => new Promise((resolve) => setTimeout(resolve, DECLINE_TIMEOUT_MS)));
-
-  await sendEvent({
-    type: 'response.updated',
-    alarmId: ALARM_ID,
-    response,
-    summary: createSummary(),
+    expect(screen.getByText(/Marek Kowalczyk is no longer coming/)).toBeVisible();
   });
 
-  expect(screen.queryByText(/is no longer coming/)).toBeNull();
+  test('does not warn about a later decline', async () => {
+    const sendDecline = await clearDriverRole();
+    await act(() => new Promise((resolve) => setTimeout(resolve, DECLINE_TIMEOUT_MS)));
+
+    await sendDecline();
+
+    expect(screen.queryByText(/is no longer coming/)).toBeNull();
+  });
 });
 
 test('tells a responder who denied location what the commander sees', async () => {

@@ -1,17 +1,15 @@
-import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
-import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MarkBadge } from '@/components/MarkBadge';
-import { AppText, Avatar, Chip, Stack, Touchable } from '@/components/ui';
+import { AppText, Avatar, Stack, Touchable } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALES, sizes, spacing } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
+import { MemberBadges } from './MemberBadges';
 import { selectRosterEntry, type RosterEntry } from './rosterEntry';
 import { useMemberMenu } from './useMemberMenu';
 import { useMemberStatus } from './useMemberStatus';
@@ -22,31 +20,12 @@ interface MemberRowProps {
   canCommand: boolean;
 }
 
-function MemberBadges({ entry }: { entry: RosterEntry }) {
-  const { t } = useTranslation();
-  const { isDriver, isCommander, member } = entry;
-  if (!isDriver && !isCommander && member.marks.length === 0) return null;
-
-  return (
-    <Stack direction="row" gap="xs" wrap>
-      {isDriver && (
-        <Chip label={t('alarm.role.driver')} icon={faTruck} tone="accent" size="small" />
-      )}
-      {isCommander && (
-        <Chip label={t('alarm.role.commander')} icon={faStar} tone="accent" size="small" />
-      )}
-      {member.marks.map(({ id, label, color }) => (
-        <MarkBadge key={id} label={label} color={color} />
-      ))}
-    </Stack>
-  );
-}
-
 function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: RosterEntry }) {
   const { t } = useTranslation();
   const { headline, detail, note } = useMemberStatus(entry);
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
+  const hasRoomForAvatar = !(isNarrow && isLargeText);
   const showMenu = useMemberMenu(alarmId, entry);
   const { displayName, avatarUrl, marks } = entry.member;
   const labelParts = [
@@ -72,11 +51,13 @@ function EntryRow({ alarmId, entry, canCommand }: MemberRowProps & { entry: Rost
   );
   const content = (
     <>
-      <Avatar
-        name={displayName}
-        imageUrl={avatarUrl && resolveApiUrl(avatarUrl)}
-        size={isNarrow ? 32 : 44}
-      />
+      {hasRoomForAvatar && (
+        <Avatar
+          name={displayName}
+          imageUrl={avatarUrl && resolveApiUrl(avatarUrl)}
+          size={isNarrow ? 32 : 44}
+        />
+      )}
       <Stack gap="xxs" fill>
         <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.section}>
           {displayName}
