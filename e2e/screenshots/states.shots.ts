@@ -26,6 +26,7 @@ const SCREENS: Record<string, QueryScreen> = {
   join: { path: `join?brigadeId=${ID}`, pathGlob: '/brigades/*/join-request' },
   alarm: { path: `alarms/${ID}`, pathGlob: `/alarms/${ID}` },
   live: { path: `alarms/${ID}/live`, pathGlob: `/alarms/${ID}` },
+  guidance: { path: `alarms/${ID}/guidance`, pathGlob: `/alarms/${ID}` },
   unit: { path: 'unit', pathGlob: '/brigades/*/summary' },
   crew: { path: 'unit/crew', pathGlob: '/brigades/*/crew' },
   member: { path: `unit/crew/${ID}`, pathGlob: `/brigades/*/*/${ID}` },
