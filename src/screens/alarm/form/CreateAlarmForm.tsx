@@ -16,8 +16,9 @@ export function CreateAlarmForm({ brigade }: { brigade: Alarm['brigade'] }) {
   async function confirmAndCreate(values: AlarmFormValues, allowLeave: () => void) {
     const { type, incidentClass, address, position, pinAddress, isTest } = values;
     const lines = [
-      `${t(`ui.incidentClass.${incidentClass}`)}: ${type}`,
+      type,
       address || t('alarm.noAddress'),
+      `${t('alarm.form.class')}: ${t(`ui.incidentClass.${incidentClass}`)}`,
       !position && t(address ? 'alarm.form.noPin' : 'alarm.noPosition'),
       isPinOutdated(values) && t('alarm.form.outdatedPin', { address: pinAddress }),
     ].filter(Boolean);

@@ -9,6 +9,7 @@ import { createMe, USER_ID } from '../../../../test/accountFixtures';
 import {
   ALARM_ID,
   createAlarm,
+  createAlarmMember,
   createResponse,
   createSummary,
   READY_CREW,
@@ -142,6 +143,16 @@ describe('after the driver role is cleared', () => {
 
     expect(screen.queryByText(/is no longer coming/)).toBeNull();
   });
+});
+
+test('says that the assigned driver is not qualified', async () => {
+  await openLiveAlarm({
+    driverId: 'marek',
+    members: [createAlarmMember('marek', 'Marek Kowalczyk', { isQualifiedDriver: false })],
+    responses: [createResponse('marek')],
+  });
+
+  expect(screen.getByText('No valid qualification on record')).toBeVisible();
 });
 
 test('tells a responder who denied location what the commander sees', async () => {

@@ -53,12 +53,23 @@ export function describeResponse(
   };
 }
 
+/** The readiness card does not count such a member, although the row shows the role. */
+function holdsRoleWithoutQualification({ isActive, isDriver, isCommander, member }: RosterEntry) {
+  if (!isActive) return false;
+  return (isDriver && !member.isQualifiedDriver) || (isCommander && !member.isQualifiedCommander);
+}
+
 export function useMemberStatus(entry: RosterEntry): MemberStatus {
   const { t } = useTranslation();
   const { formatPattern } = useDateFormat();
   const { delivery, unavailableUntil } = entry.member;
 
-  if (entry.response) return describeResponse(entry, entry.response, t);
+  if (entry.response) {
+    const status = describeResponse(entry, entry.response, t);
+    if (!holdsRoleWithoutQualification(entry)) return status;
+    const text = [t('alarm.live.notQualified'), status.note?.text].filter(Boolean).join(' · ');
+    return { ...status, note: { text, color: 'warning' } };
+  }
   if (delivery === null) return {};
   if (delivery === 'unavailable' && unavailableUntil) {
     const time = formatPattern(unavailableUntil, 'd MMM, HH:mm');
