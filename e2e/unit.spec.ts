@@ -50,7 +50,7 @@ test('a photo whose upload failed reaches the public card after a retry', async 
 test('a tab shows what another device changed while it was hidden', async ({ openApp }) => {
   const { brigade, commander, member } = await createBrigade();
   const page = await openApp({ user: member, path: '/app/unit/vehicles' });
-  await page.getByText('No vehicles yet').waitFor();
+  await page.getByRole('heading', { name: 'No vehicles yet' }).waitFor();
   await page.getByRole('tab', { name: 'Menu' }).click();
 
   const vehicle = { name: 'GCBA 5/32', callsign: '439 E 25', seats: 6 };
