@@ -1,7 +1,8 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import Animated, { FadeInDown, FadeOut, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, sizes, spacing, useTheme } from '@/constants/theme';
@@ -15,6 +16,8 @@ import { hideToast, useOverlayStore, type ToastOptions } from './overlayStore';
 const DURATION_MS = 3500;
 const ERROR_DURATION_MS = 7000;
 const MIN_CLEARANCE = sizes.tabBar + spacing.sm;
+const ENTERING_ANIMATION = FadeInDown.duration(200).reduceMotion(ReduceMotion.System);
+const EXITING_ANIMATION = FadeOut.duration(150).reduceMotion(ReduceMotion.System);
 
 /** Mounted before any toast: `KeyboardAvoidingView` ignores a keyboard that is already open. */
 export function ToastLayer({ toast }: { toast: ToastOptions | null }) {
@@ -41,8 +44,10 @@ function Toast({ toast }: { toast: ToastOptions }) {
   }, [toast]);
 
   return (
-    <View
+    <Animated.View
       role="alert"
+      entering={ENTERING_ANIMATION}
+      exiting={EXITING_ANIMATION}
       style={[
         styles.toast,
         {
@@ -57,7 +62,7 @@ function Toast({ toast }: { toast: ToastOptions }) {
         {toast.message}
       </AppText>
       <IconButton icon={faXmark} label={t('ui.dismiss')} color="text" onPress={hideToast} />
-    </View>
+    </Animated.View>
   );
 }
 
