@@ -21,3 +21,28 @@ test('a retry removes the error of the failed attempt', async () => {
 
   expect(screen.queryByText(/reach the server/)).toBeNull();
 });
+
+async function mutateInOneTask(variablesList: object[]) {
+  const save = jest.fn().mockResolvedValue(null);
+  function SaveButton() {
+    const { mutate, isSuccess } = useSaveMutation<null, object>({ mutationFn: save });
+    const saveAll = () => variablesList.forEach((variables) => mutate(variables));
+    return <Button label={isSuccess ? 'Saved' : 'Save'} onPress={saveAll} />;
+  }
+  await renderScreen(SaveButton);
+  await fireEvent.press(screen.getByText('Save'));
+  await screen.findByText('Saved');
+  return save;
+}
+
+test('a repeated call with equal variables saves once', async () => {
+  const save = await mutateInOneTask([{ name: 'GBA' }, { name: 'GBA' }]);
+
+  expect(save).toHaveBeenCalledTimes(1);
+});
+
+test('calls with different variables all save', async () => {
+  const save = await mutateInOneTask([{ name: 'GBA' }, { name: 'GLM' }]);
+
+  expect(save).toHaveBeenCalledTimes(2);
+});

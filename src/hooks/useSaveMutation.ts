@@ -1,4 +1,11 @@
-import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  onlineManager,
+  useMutation,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { hideToast, showToast } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -27,7 +34,9 @@ export function useSaveMutation<Result, Variables = void>({
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
 
-  return useMutation<Result, Error, Variables>({
+  const pendingVariablesHash = useRef<string | null>(null);
+
+  const mutation = useMutation<Result, Error, Variables>({
     networkMode: 'always',
     mutationFn: (variables) => {
       if (!onlineManager.isOnline()) throw new ApiError('OFFLINE', 'The device is offline.');
@@ -44,5 +53,18 @@ export function useSaveMutation<Result, Variables = void>({
       if (showsErrorToast) showToast({ message: getErrorMessage(error), tone: 'danger' });
       onError?.(error, variables);
     },
+    onSettled: () => {
+      pendingVariablesHash.current = null;
+    },
   });
+
+  // `isPending` disables a button only on the next render, which a double tap can precede.
+  const mutateOnce: typeof mutation.mutate = (...parameters) => {
+    const variablesHash = hashKey([parameters[0]]);
+    if (variablesHash === pendingVariablesHash.current) return;
+    pendingVariablesHash.current = variablesHash;
+    mutation.mutate(...parameters);
+  };
+
+  return { ...mutation, mutate: mutateOnce };
 }
