@@ -39,3 +39,8 @@ export function isTransientError(error: unknown): boolean {
 export function isRefusal(error: unknown): boolean {
   return !isTransientError(error) && toApiError(error).code !== 'UNKNOWN';
 }
+
+/** Whether the record was deleted, or the user may no longer read it. */
+export function isAccessLost(error: unknown): boolean {
+  return error instanceof ApiError && ['FORBIDDEN', 'NOT_FOUND'].includes(error.code);
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { isAccessLost } from '@/services/apiError';
 
 import { useReportUpdateTime } from './dataUpdateTimes';
 import { ErrorState } from './ErrorState';
@@ -24,7 +25,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data stays visible when a refetch fails, under a notice that offers a retry. */
+/** Cached data stays visible when a refetch fails, unless the user may no longer see it. */
 export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -33,6 +34,7 @@ export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewPr
   useReportUpdateTime(updatedAt);
   const retry = () => void query.refetch();
 
+  if (isAccessLost(query.error)) return <ErrorState error={query.error} onRetry={retry} />;
   if (query.data === undefined) {
     if (!isOnline) return <OfflineState />;
     if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={retry} />;
