@@ -1,6 +1,6 @@
 import { authScreens } from '@/navigation/authScreens';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
-import { Stack } from '@/navigation/stack';
+import { renderAlarmLayout, Stack } from '@/navigation/stack';
 import { NewAlarmScreen } from '@/screens/alarm/form/NewAlarmScreen';
 import { AlarmScreen } from '@/screens/alarm/respond/AlarmScreen';
 
@@ -17,8 +17,8 @@ export function PortalNavigator() {
         <Stack.Screen name="Tabs" component={PortalTabs} />
         <Stack.Screen name="BrigadeCard" component={BrigadePanel} />
         <Stack.Screen name="NewAlarm" component={NewAlarmScreen} />
-        <Stack.Screen name="Alarm" component={AlarmScreen} />
-        <Stack.Screen name="LiveAlarm" component={LiveAlarmView} />
+        <Stack.Screen name="Alarm" component={AlarmScreen} layout={renderAlarmLayout} />
+        <Stack.Screen name="LiveAlarm" component={LiveAlarmView} layout={renderAlarmLayout} />
         {authScreens}
       </WorkspaceNavigator>
     </NavigationRoot>

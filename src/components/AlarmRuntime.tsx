@@ -5,11 +5,13 @@ import { usePushHandling } from '@/hooks/alarms/usePushHandling';
 import { usePushSetup } from '@/hooks/alarms/usePushSetup';
 import { useResponseDelivery } from '@/hooks/alarms/useResponseDelivery';
 import { useSessionRecovery } from '@/hooks/useSessionRecovery';
+import { useSignOutToast } from '@/hooks/useSignOutToast';
 import { useStationRoutePrefetch } from '@/hooks/guidance/useStationRoute';
 
 /** The parts of dispatch that run whichever screen is open, and when a screen has crashed. */
 export function AlarmRuntime() {
   useSessionRecovery();
+  useSignOutToast();
   useAlarmSocket();
   usePushSetup();
   usePushHandling();

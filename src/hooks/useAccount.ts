@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/components/ui';
 import { brigadeKeys } from '@/hooks/brigadeKeys';
 import { meKeys } from '@/hooks/useMe';
 import { useSaveMutation } from '@/hooks/useSaveMutation';
@@ -31,7 +32,10 @@ export function useDeleteAccount() {
   const { t } = useTranslation();
   return useSaveMutation({
     mutationFn: deleteAccount,
-    successMessage: t('menu.account.deleted'),
-    onSuccess: clearSession,
+    onSuccess() {
+      clearSession();
+      // After `clearSession`, so that it replaces the sign-out toast.
+      showToast({ message: t('menu.account.deleted'), tone: 'success' });
+    },
   });
 }

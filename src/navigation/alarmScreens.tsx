@@ -5,7 +5,7 @@ import { NewAlarmScreen } from '@/screens/alarm/form/NewAlarmScreen';
 import { LiveAlarmScreen } from '@/screens/alarm/live/LiveAlarmScreen';
 import { AlarmScreen } from '@/screens/alarm/respond/AlarmScreen';
 
-import { Stack } from './stack';
+import { renderAlarmLayout, Stack } from './stack';
 
 /** `createdAt` comes from a push. With it the member can respond before the alarm has loaded. */
 type AlarmParams = { alarmId: string; createdAt?: string };
@@ -28,8 +28,13 @@ export const alarmPaths: PathConfigMap<AlarmParamList> = {
 export const alarmScreens = (
   <Stack.Group>
     <Stack.Screen name="NewAlarm" component={NewAlarmScreen} />
-    <Stack.Screen name="Alarm" component={AlarmScreen} options={{ animation: 'fade' }} />
-    <Stack.Screen name="LiveAlarm" component={LiveAlarmScreen} />
+    <Stack.Screen
+      name="Alarm"
+      component={AlarmScreen}
+      layout={renderAlarmLayout}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen name="LiveAlarm" component={LiveAlarmScreen} layout={renderAlarmLayout} />
     <Stack.Screen name="AlertCheck" component={AlertCheckScreen} />
   </Stack.Group>
 );

@@ -2,7 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 
 import { GuidanceScreen } from '@/screens/guidance/GuidanceScreen';
 
-import { Stack } from './stack';
+import { renderAlarmLayout, Stack } from './stack';
 
 export type GuidanceParamList = {
   Guidance: { alarmId: string };
@@ -15,6 +15,11 @@ export const guidancePaths: PathConfigMap<GuidanceParamList> = {
 export const guidanceScreens = (
   <Stack.Group>
     {/* A swipe that pans the map from its edge must not end the guidance. */}
-    <Stack.Screen name="Guidance" component={GuidanceScreen} options={{ gestureEnabled: false }} />
+    <Stack.Screen
+      name="Guidance"
+      component={GuidanceScreen}
+      layout={renderAlarmLayout}
+      options={{ gestureEnabled: false }}
+    />
   </Stack.Group>
 );

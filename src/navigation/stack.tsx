@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AlarmSignInGate } from '@/components/AlarmSignInGate';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 
 import type { AppParamList } from './types';
@@ -15,3 +16,12 @@ export const stackDefaults = {
     <ErrorBoundary>{children}</ErrorBoundary>
   ),
 };
+
+/** The `layout` of a screen that shows one alarm. It replaces the default `screenLayout`. */
+export function renderAlarmLayout({ children }: { children: ReactElement }) {
+  return (
+    <ErrorBoundary>
+      <AlarmSignInGate>{children}</AlarmSignInGate>
+    </ErrorBoundary>
+  );
+}

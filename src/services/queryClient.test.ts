@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { storeAlarm } from '@/hooks/alarms/alarmCache';
 
 import { createAlarm, createResponse } from '../../test/alarmFixtures';
-import { createPersistOptions, createQueryClient } from './queryClient';
+import { clearPrivateQueries, createPersistOptions, createQueryClient } from './queryClient';
 
 test("stores an alarm without the responders' positions", async () => {
   const queryClient = createQueryClient();
@@ -28,4 +29,16 @@ test('does not store unused data that is older than two weeks', async () => {
 
   const storedCache = await AsyncStorage.getItem('zastep.queryCache');
   expect(storedCache?.match(/\w+ incident/g)).toEqual(['recent incident']);
+});
+
+test("clearPrivateQueries erases a mounted query's initial data", () => {
+  const queryClient = createQueryClient();
+  const queryKey = ['alarms', 'detail', '1'];
+  const observer = new QueryObserver(queryClient, { queryKey, initialData: createAlarm() });
+  const unsubscribe = observer.subscribe(jest.fn());
+
+  clearPrivateQueries(queryClient);
+  unsubscribe();
+
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
 });

@@ -76,7 +76,11 @@ export function createPersistOptions(
 export function clearPrivateQueries(queryClient: QueryClient): void {
   const predicate = (query: Query) => query.queryKey[0] !== 'public';
   // A removed query keeps its last data in mounted observers, so reset it first.
-  for (const query of queryClient.getQueryCache().findAll({ predicate })) query.reset();
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    query.reset();
+    // A reset restores the query's `initialData`, which is private too.
+    query.setState({ data: undefined, status: 'pending' });
+  }
   queryClient.removeQueries({ predicate, type: 'inactive' });
   queryClient.getMutationCache().clear();
 }
