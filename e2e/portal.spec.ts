@@ -219,6 +219,52 @@ test('Back and Forward follow the sidebar and the panes', async ({ openPortal })
   await expect(page.getByRole('button', { name: /^Vehicles/ })).toBeVisible();
 });
 
+test('a reload asks before it discards an unsaved form', async ({ openPortal }) => {
+  const { commander } = await createBrigade();
+  const page = await openPortal({ user: commander, path: '/app/unit/vehicle' });
+  await page.getByLabel('Name').click();
+  await page.keyboard.type('GBA');
+  const dialogTypes: string[] = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    void dialog.accept();
+  });
+
+  await page.reload();
+
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
+
+test('Escape after choosing an address asks before closing New alarm', async ({ openPortal }) => {
+  const { brigade, commander } = await createBrigade();
+  const page = await openPortal({ user: commander, path: `/app/brigades/${brigade.id}/new-alarm` });
+  await page.getByLabel('Address', { exact: true }).fill('strazacka 5');
+  await page
+    .getByRole('button', { name: /Strażacka 5/ })
+    .first()
+    .press('Enter');
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a double click on Save adds one vehicle', async ({ openPortal }) => {
+  const { brigade, commander } = await createBrigade();
+  const page = await openPortal({ user: commander, path: '/app/unit/vehicle' });
+  await page.getByLabel('Name').fill('GBA');
+  await page.getByLabel('Callsign').fill('529-21');
+  await page.getByLabel('Seats').fill('6');
+
+  await page.getByRole('button', { name: 'Save' }).dblclick();
+  await expect(page).toHaveURL('/app/unit/vehicles');
+
+  expect(await callApi(commander, 'GET', `/brigades/${brigade.id}/vehicles`)).toMatchObject({
+    items: [{ name: 'GBA' }],
+  });
+});
+
 test('an open tab shows a new alarm, and answering shares no position', async ({ openPortal }) => {
   const { brigade, commander, member } = await createBrigade();
   const page = await openPortal({

@@ -18,6 +18,7 @@ import { Sidebar } from '../shell/Sidebar';
 import { useHasSidebar } from '../shell/useHasSidebar';
 import { usePageTitle } from '../shell/usePageTitle';
 import { useSpaceKeyActivation } from '../shell/useSpaceKeyActivation';
+import { useUnloadGuard } from '../shell/useUnloadGuard';
 import { useDocumentAppearance } from '../useDocumentAppearance';
 
 const MIN_PANEL_WINDOW_WIDTH = 1100;
@@ -56,6 +57,7 @@ export function WorkspaceNavigator({ children }: { children: ReactNode }) {
 
   useDocumentAppearance(usePageTitle(tabName));
   useSpaceKeyActivation();
+  useUnloadGuard();
 
   function skipToContent(event: MouseEvent) {
     event.preventDefault();

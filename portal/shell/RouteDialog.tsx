@@ -12,15 +12,23 @@ interface RouteDialogProps extends PropsWithChildren {
 /** A screen over the workspace. Not a `<dialog>`, whose top layer would cover the toasts. */
 export function RouteDialog({ label, isCompact, isHidden, onEscape, children }: RouteDialogProps) {
   const dialogRef = useRef<HTMLDivElement>(null);
-  const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) => key === 'Escape' && onEscape());
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    // The body has the focus after the focused control, such as a suggestion, was removed.
+    const isOwnEvent =
+      event.target === document.body || dialogRef.current?.contains(event.target as Node);
+    if (event.key !== 'Escape' || !isOwnEvent) return;
+    // The default action would close the confirmation that `onEscape` may open.
+    event.preventDefault();
+    onEscape();
+  });
 
   useEffect(() => {
     const dialog = dialogRef.current;
     if (!dialog || isHidden) return;
     if (!dialog.contains(document.activeElement)) dialog.focus();
     // A native listener, because text inputs stop React's key events.
-    dialog.addEventListener('keydown', handleKeyDown);
-    return () => dialog.removeEventListener('keydown', handleKeyDown);
+    document.addEventListener('keydown', handleKeyDown);
+    return () => document.removeEventListener('keydown', handleKeyDown);
   }, [isHidden]);
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PageTitle, showActionMenu } from '@/components/ui';
 import { useActiveMembership, useMembershipSelection } from '@/hooks/useActiveMembership';
+import { switchBrigade } from '@/navigation/switchBrigade';
 import { useAppNavigation } from '@/navigation/types';
 
 /** A tab's title that names the selected brigade and offers the user's other ones. */
@@ -12,7 +13,7 @@ export function BrigadeSwitcher({ actions }: { actions?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { brigade: selectedBrigade } = useActiveMembership().membership;
-  const { memberships, selectBrigade } = useMembershipSelection();
+  const { memberships } = useMembershipSelection();
 
   function showBrigades() {
     showActionMenu({
@@ -23,9 +24,13 @@ export function BrigadeSwitcher({ actions }: { actions?: ReactNode }) {
           subtitle: roles.map((role) => t(`auth.roles.${role}`)).join(' · '),
           icon: faWarehouse,
           checked: brigade.id === selectedBrigade.id,
-          onPress: () => selectBrigade(brigade.id),
+          onPress: () => void switchBrigade(brigade.id),
         })),
-        { label: t('auth.switcher.joinAnother'), icon: faPlus, onPress: () => navigation.navigate('Join') },
+        {
+          label: t('auth.switcher.joinAnother'),
+          icon: faPlus,
+          onPress: () => navigation.navigate('Join'),
+        },
       ],
     });
   }

@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react';
 
 import { useMe } from '@/hooks/useMe';
 import type { ApiSchema } from '@/models/api';
-import { updateSettings, useSettingsStore } from '@/services/local/settingsStore';
+import { useSettingsStore } from '@/services/local/settingsStore';
 
 export type OwnMembership = ApiSchema<'OwnMembership'>;
 
@@ -20,10 +20,6 @@ function getRoleFlags(membership: OwnMembership | undefined) {
   };
 }
 
-function selectBrigade(selectedBrigadeId: string): void {
-  updateSettings({ selectedBrigadeId });
-}
-
 export function useMembershipSelection() {
   const allMemberships = useMe().data?.memberships;
   const selectedBrigadeId = useSettingsStore((settings) => settings.selectedBrigadeId);
@@ -33,7 +29,7 @@ export function useMembershipSelection() {
   );
   const selectedMembership =
     memberships.find(({ brigade }) => brigade.id === selectedBrigadeId) ?? memberships[0];
-  return { memberships, selectedMembership, selectBrigade };
+  return { memberships, selectedMembership };
 }
 
 export function useBrigadeRoles(brigadeId: string | undefined) {

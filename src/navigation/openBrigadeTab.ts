@@ -1,12 +1,10 @@
-import { updateSettings } from '@/services/local/settingsStore';
-
 import { navigationRef } from './navigationRef';
+import { switchBrigade } from './switchBrigade';
 import type { RootParamList } from './types';
 
 /** The tabs show the selected brigade, so it is switched first. */
 export function openBrigadeTab(brigadeId: string, tab: RootParamList['Tabs']): void {
-  updateSettings({ selectedBrigadeId: brigadeId });
-  navigationRef.navigate('Tabs', tab, { pop: true });
+  void switchBrigade(brigadeId, () => navigationRef.navigate('Tabs', tab, { pop: true }));
 }
 
 export function openUnitTab(brigadeId: string): void {

@@ -1,5 +1,6 @@
 import { pressButton } from '../interactions';
 import {
+  ALARM_PUSH_DATA,
   BOARD_PUSH_DATA,
   GUIDANCE_URL,
   launchApp,
@@ -17,8 +18,9 @@ import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { showToast } from '@/components/ui';
 import { navigationRef } from '@/navigation/navigationRef';
+import { clearSession } from '@/services/local/sessionStore';
 
-import { BRIGADE_ID, createMe } from '../accountFixtures';
+import { BRIGADE_ID, createMe, createMembership } from '../accountFixtures';
 import { ALARM_ID, createAlarm } from '../alarmFixtures';
 
 let api: ReturnType<typeof preparePhone>;
@@ -110,6 +112,71 @@ test('a tapped notification closes the sheet that would cover its subject', asyn
   await finishAnimations();
 
   expect(findModal()).toBeUndefined();
+});
+
+describe('with an unsaved form in the Board tab', () => {
+  const otherBrigade = { ...createMembership().brigade, id: 'brigade-2', name: 'OSP Dębowo' };
+  const otherBoardPushData = { ...BOARD_PUSH_DATA, brigadeId: otherBrigade.id };
+
+  beforeEach(async () => {
+    const memberships = [
+      createMembership({ roles: ['member', 'commander'] }),
+      createMembership({ id: 'membership-2', brigade: otherBrigade }),
+    ];
+    api.setRoutes({ 'GET /me': createMe([], { memberships }) });
+    await launchApp({ url: 'zastep://app/board/edit' });
+    await fireEvent.changeText(await screen.findByLabelText('Title'), 'Annual meeting');
+  });
+
+  test("declining another brigade's notification keeps the text", async () => {
+    await tapNotification(otherBoardPushData);
+
+    await pressButton('Keep editing');
+    await finishAnimations();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Annual meeting');
+  });
+
+  test("another brigade's notification opens after a confirmation", async () => {
+    await tapNotification(otherBoardPushData);
+
+    await pressButton('Discard');
+    await finishAnimations();
+
+    await waitForRoute({ name: 'BoardItem' });
+    expect(api.requests).toContainEqual(
+      expect.objectContaining({ route: 'GET /brigades/brigade-2/board-items/item-1' }),
+    );
+  });
+
+  test("the same brigade's notification opens without a question", async () => {
+    await tapNotification(BOARD_PUSH_DATA);
+
+    await waitForRoute({ name: 'BoardItem' });
+  });
+
+  test("another brigade's alarm opens without a question", async () => {
+    await tapNotification({ ...ALARM_PUSH_DATA, brigadeId: otherBrigade.id });
+
+    await waitForRoute({ name: 'Alarm' });
+  });
+});
+
+describe('a session that ends on Live Alarm', () => {
+  beforeEach(async () => {
+    await launchApp({ url: `zastep://app/alarms/${ALARM_ID}/live` });
+    await screen.findByText(createAlarm().address);
+    await act(clearSession);
+  });
+
+  test('replaces the alarm with a sign-in prompt', () => {
+    expect(screen.getByText('Sign in to see this alarm')).toBeOnTheScreen();
+    expect(screen.queryByText(createAlarm().address)).toBeNull();
+  });
+
+  test('is announced', () => {
+    expect(screen.getByText(/You are signed out/)).toBeOnTheScreen();
+  });
 });
 
 describe('a screen that throws', () => {
