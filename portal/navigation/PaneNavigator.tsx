@@ -1,9 +1,11 @@
 import { NavigationProvider, useNavigationBuilder } from '@react-navigation/native';
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ActiveMembershipContext } from '@/hooks/useActiveMembership';
 import { DetailRouteContext } from '@/navigation/detailRoute';
+import { Stack } from '@/navigation/stack';
 
 import { Pane } from '../shell/Pane';
 import { getListWidth, PaneContext } from './paneLayout';
@@ -21,8 +23,10 @@ interface PaneNavigatorProps {
 /** Shows a stack's top screen beside the one that opened it, where both fit. */
 export function PaneNavigator({ children, views = {}, overview }: PaneNavigatorProps) {
   const [totalWidth, setTotalWidth] = useState(0);
+  const brigadeId = use(ActiveMembershipContext)?.membership.brigade.id;
   const { state, descriptors, NavigationContent } = useNavigationBuilder(createPaneRouter, {
-    children,
+    // A brigade switch removes the routes, whose ids are the old brigade's.
+    children: <Stack.Group navigationKey={brigadeId}>{children}</Stack.Group>,
     screenLayout({ route, children: screen }) {
       const DesktopView = views[route.name];
       return <ErrorBoundary>{DesktopView ? <DesktopView /> : screen}</ErrorBoundary>;

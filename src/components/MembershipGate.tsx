@@ -48,7 +48,7 @@ function JoinPrompt({ me }: { me: ApiSchema<'Me'> }) {
   );
 }
 
-/** Renders its children for an active member, and remounts them when the brigade changes. */
+/** Renders its children for an active member. */
 export function MembershipGate({ title, children }: PropsWithChildren<{ title?: string }>) {
   const isSignedIn = useIsSignedIn();
   const meQuery = useMe();
@@ -74,9 +74,5 @@ export function MembershipGate({ title, children }: PropsWithChildren<{ title?: 
       </Screen>
     );
   }
-  return (
-    <ActiveMembershipContext key={context.membership.brigade.id} value={context}>
-      {children}
-    </ActiveMembershipContext>
-  );
+  return <ActiveMembershipContext value={context}>{children}</ActiveMembershipContext>;
 }

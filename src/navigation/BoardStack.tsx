@@ -1,13 +1,13 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MembershipGate } from '@/components/MembershipGate';
 import { BoardItemFormScreen } from '@/screens/board/BoardItemFormScreen';
 import { BoardItemScreen } from '@/screens/board/BoardItemScreen';
 import { BoardScreen } from '@/screens/board/BoardScreen';
 import { CalendarFeedScreen } from '@/screens/board/CalendarFeedScreen';
 
-import { Stack, stackDefaults } from './stack';
+import { BrigadeStack } from './BrigadeStack';
+import { Stack } from './stack';
 
 export type BoardParamList = {
   Board: undefined;
@@ -34,9 +34,5 @@ export const boardScreens = (
 
 export function BoardStack() {
   const { t } = useTranslation();
-  return (
-    <MembershipGate title={t('common.tabs.board')}>
-      <Stack.Navigator {...stackDefaults}>{boardScreens}</Stack.Navigator>
-    </MembershipGate>
-  );
+  return <BrigadeStack title={t('common.tabs.board')}>{boardScreens}</BrigadeStack>;
 }

@@ -1,14 +1,14 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MembershipGate } from '@/components/MembershipGate';
 import { IncidentScreen } from '@/screens/incidents/details/IncidentScreen';
 import { IncidentsScreen } from '@/screens/incidents/history/IncidentsScreen';
 import { PayStatementScreen } from '@/screens/incidents/pay/PayStatementScreen';
 import { ReportScreen } from '@/screens/incidents/report/ReportScreen';
 import { StatisticsScreen } from '@/screens/incidents/statistics/StatisticsScreen';
 
-import { Stack, stackDefaults } from './stack';
+import { BrigadeStack } from './BrigadeStack';
+import { Stack } from './stack';
 
 export type IncidentsParamList = {
   /** The filter. Strings, because they are also the link's query. */
@@ -40,9 +40,5 @@ export const incidentsScreens = (
 
 export function IncidentsStack() {
   const { t } = useTranslation();
-  return (
-    <MembershipGate title={t('common.tabs.incidents')}>
-      <Stack.Navigator {...stackDefaults}>{incidentsScreens}</Stack.Navigator>
-    </MembershipGate>
-  );
+  return <BrigadeStack title={t('common.tabs.incidents')}>{incidentsScreens}</BrigadeStack>;
 }

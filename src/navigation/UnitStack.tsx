@@ -1,7 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MembershipGate } from '@/components/MembershipGate';
 import { IntakeKeysScreen } from '@/screens/alarm/intake/IntakeKeysScreen';
 import { CrewScreen } from '@/screens/unit/crew/CrewScreen';
 import { BrigadeDetailsFormScreen } from '@/screens/unit/details/BrigadeDetailsFormScreen';
@@ -20,7 +19,8 @@ import { UnitScreen } from '@/screens/unit/UnitScreen';
 import { VehicleFormScreen } from '@/screens/unit/vehicles/VehicleFormScreen';
 import { VehiclesScreen } from '@/screens/unit/vehicles/VehiclesScreen';
 
-import { Stack, stackDefaults } from './stack';
+import { BrigadeStack } from './BrigadeStack';
+import { Stack } from './stack';
 
 /** A form route without its record's id creates a new record. */
 export type UnitParamList = {
@@ -87,9 +87,5 @@ export const unitScreens = (
 
 export function UnitStack() {
   const { t } = useTranslation();
-  return (
-    <MembershipGate title={t('common.tabs.unit')}>
-      <Stack.Navigator {...stackDefaults}>{unitScreens}</Stack.Navigator>
-    </MembershipGate>
-  );
+  return <BrigadeStack title={t('common.tabs.unit')}>{unitScreens}</BrigadeStack>;
 }

@@ -2,7 +2,7 @@ import { confirmDiscard, getUnsavedForms } from '@/components/ui';
 import { i18n } from '@/locales/i18n';
 import { updateSettings } from '@/services/local/settingsStore';
 
-/** A switch remounts the brigade's tabs, so it first asks about their unsaved forms. */
+/** A switch closes the screens of the brigade's tabs, so it first asks about their unsaved forms. */
 export async function switchBrigade(brigadeId: string, onSwitch?: () => void): Promise<void> {
   const discardsForm = getUnsavedForms().some(
     (form) => form.brigadeId !== undefined && form.brigadeId !== brigadeId,

@@ -149,6 +149,16 @@ describe('with an unsaved form in the Board tab', () => {
     );
   });
 
+  test("a confirmed switch leaves none of the old brigade's screens", async () => {
+    await tapNotification(otherBoardPushData);
+    await pressButton('Discard');
+    await finishAnimations();
+
+    await act(() => navigationRef.goBack());
+
+    await waitForRoute({ name: 'Board' });
+  });
+
   test("the same brigade's notification opens without a question", async () => {
     await tapNotification(BOARD_PUSH_DATA);
 
