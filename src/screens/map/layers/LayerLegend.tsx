@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xxl,
     paddingBottom: spacing.md,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  // `minWidth` aligns the second column after short labels.
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 80, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });
