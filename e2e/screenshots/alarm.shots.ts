@@ -9,7 +9,6 @@ import {
   captureAfterPress,
   captureScreen,
   captureScrolled,
-  forceLoading,
   forceOffline,
   forceResponse,
   pressButton,
@@ -77,14 +76,22 @@ test('respond, then offline', async ({ openApp }) => {
 });
 
 test('respond from a push before the alarm has loaded', async ({ openApp }) => {
+  const { type, address, brigade, createdAt } = createBusyAlarm(await getSampleBrigade());
+  const data = { kind: 'alarm', alarmId: ALARM_ID, alarmCreatedAt: createdAt };
+  const push = { id: 1, title: type, message: `${brigade.name} · ${address}`, data };
   const page = await openApp({
-    path: `${ALARM_PATH}?createdAt=${new Date().toISOString()}`,
+    path: '/app/alert-check',
     user: await signInAs('member'),
-    prepare: (page) => forceLoading(page, `/alarms/${ALARM_ID}`),
+    showsDevPanel: true,
   });
-  await page.getByRole('button', { name: '≤10 min' }).waitFor();
+  await pressButton(page, 'Dev panel');
+  await pressButton(page, 'Lock, in Do Not Disturb');
+  await page.addStyleTag({ content: 'button[aria-label="Dev panel"] { display: none }' });
+  await forceResponse(page, '/dev/pushes?*', { items: [push] });
+  await page.getByRole('dialog', { name: 'Lock screen' }).getByText(type).first().waitFor();
   await forceOffline(page);
-  await captureScreen(page, 'respond-push-offline');
+  await captureAfterPress(page, type, 'respond-push-offline');
+  await captureAfterPress(page, '≤10 min', 'live-push-offline');
 });
 
 test('live alarm and its sheets', async ({ openApp }) => {

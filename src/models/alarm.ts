@@ -10,6 +10,12 @@ export type ResponseChoice = ApiSchema<'ResponseChoice'>;
 /** What a push tells about an alarm: enough to respond without a connection. */
 export type AlarmReference = Pick<Alarm, 'id' | 'createdAt'>;
 
+/** The text of a push. An alarm's has its type as `title`, and its address in `message`. */
+export interface PushText {
+  title: string;
+  message: string;
+}
+
 export const RESPONSE_CHOICES: ResponseChoice[] = ['5', '10', '15', 'later', 'no'];
 
 export function isResponseChoice(value: string): value is ResponseChoice {

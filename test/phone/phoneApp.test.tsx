@@ -3,6 +3,7 @@ import {
   BOARD_PUSH_DATA,
   launchApp,
   preparePhone,
+  PUSH_TEXT,
   RESPONSE_ROUTE,
   setAppState,
   setKeychainItems,
@@ -97,6 +98,31 @@ describe('a cold start', () => {
     await pressButton('≤5 min');
 
     expect(await screen.findByText(/≤5 min – pending/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a tap', TAP],
+    ['a button', { actionIdentifier: '5' }],
+  ])(
+    "from %s shows the push's type and address without the server",
+    async (_name, launchOptions) => {
+      api.setRoutes({
+        [`GET /alarms/${ALARM_ID}`]: NETWORK_FAILURE,
+        [RESPONSE_ROUTE]: NETWORK_FAILURE,
+      });
+
+      await launchApp(launchOptions);
+
+      expect(await screen.findByRole('heading', { name: PUSH_TEXT.title })).toBeOnTheScreen();
+      expect(screen.getByText(PUSH_TEXT.body)).toBeOnTheScreen();
+    },
+  );
+
+  test("from a tap replaces the push's text with the loaded alarm", async () => {
+    await launchApp(TAP);
+
+    expect(await screen.findByRole('heading', { name: createAlarm().type })).toBeOnTheScreen();
+    expect(screen.queryByText(PUSH_TEXT.body)).toBeNull();
   });
 
   test('from a share link opens the brigade', async () => {

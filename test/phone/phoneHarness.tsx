@@ -29,6 +29,7 @@ export const ALARM_PUSH_DATA = {
   brigadeId: BRIGADE_ID,
   alarmCreatedAt: new Date().toISOString(),
 };
+export const PUSH_TEXT = { title: 'Barn fire', body: 'OSP Lipowo · Lipowa 3' };
 
 export const BOARD_PUSH_DATA = {
   kind: 'notification',
@@ -83,7 +84,7 @@ export async function launchApp({
   url,
   appState = 'active',
 }: LaunchOptions = {}) {
-  const notification = { request: { content: { data: pushData } } };
+  const notification = { request: { content: { ...PUSH_TEXT, data: pushData } } };
   jest
     .mocked(Notifications.getLastNotificationResponse)
     .mockReturnValue(actionIdentifier ? ({ actionIdentifier, notification } as never) : null);

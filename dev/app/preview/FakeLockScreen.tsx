@@ -13,9 +13,10 @@ const BUTTON_CHOICES = ['5', '10', 'no'] as const;
 
 function NotificationCard({ push }: { push: RecordedPush }) {
   const { title, message, data, categoryId, isSiren } = push;
+  const text = { title, message };
   return (
     <Card variant="filled">
-      <Touchable onPress={() => unlockFakePhone({ data })}>
+      <Touchable onPress={() => unlockFakePhone({ data, text })}>
         <AppText variant="caption" color={isSiren ? 'danger' : 'textSecondary'}>
           {isSiren ? 'Zastęp · siren sounding' : 'Zastęp · silenced'}
         </AppText>
@@ -30,7 +31,7 @@ function NotificationCard({ push }: { push: RecordedPush }) {
               fill
               variant="plain"
               label={i18n.t(`alarm.choice.${choice}`)}
-              onPress={() => unlockFakePhone({ data, choice })}
+              onPress={() => unlockFakePhone({ data, text, choice })}
             />
           ))}
         </Stack>

@@ -6,6 +6,7 @@ export const alarmKeys = {
   all: ['alarms'] as const,
   active: ['alarms', 'active'] as const,
   detail: (alarmId: string) => ['alarms', 'detail', alarmId] as const,
+  pushText: (alarmId: string) => ['alarms', 'pushText', alarmId] as const,
   hydrants: (alarmId: string, point: object | null) =>
     ['alarms', 'hydrants', alarmId, point] as const,
 };

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useMe } from '@/hooks/useMe';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -8,6 +8,7 @@ import {
   omitRoster,
   type Alarm,
   type AlarmDetail,
+  type PushText,
 } from '@/models/alarm';
 import { fetchActiveAlarms, fetchAlarm, fetchAlarmHydrants } from '@/services/alarmService';
 import { useIsSocketReady } from '@/services/alarmSocket';
@@ -50,6 +51,11 @@ export function useAlarm(alarmId: string) {
 /** One part of an alarm that `useAlarm` loads. The caller renders only when that part changes. */
 export function useAlarmPart<Part>(alarmId: string, select: (alarm: AlarmDetail) => Part) {
   return useQuery({ ...getAlarmQueryOptions(alarmId), select, enabled: false }).data;
+}
+
+/** The text of the push that opened the alarm. Screens show it until the alarm has loaded. */
+export function useAlarmPushText(alarmId: string) {
+  return useQuery<PushText>({ queryKey: alarmKeys.pushText(alarmId), queryFn: skipToken }).data;
 }
 
 /** The user's choice: the queued one while there is one, otherwise the server's. */

@@ -25,7 +25,8 @@ export function usePushHandling(): void {
     if ('alarmId' in data) void queryClient.invalidateQueries({ queryKey: alarmKeys.active });
   });
 
-  const handleInteraction = useEffectEvent(({ data, choice, leavesAppClosed }: PushInteraction) => {
+  const handleInteraction = useEffectEvent((interaction: PushInteraction) => {
+    const { data, text, choice, leavesAppClosed } = interaction;
     // Dropped rather than kept for later, when someone else may have signed in.
     if (!getSessionToken()) return;
     if (data.kind === 'notification') {
@@ -34,6 +35,7 @@ export function usePushHandling(): void {
     if (!('alarmId' in data)) return;
     const alarm = { id: data.alarmId, createdAt: data.alarmCreatedAt };
     void handlePushReceipt(data);
+    if (text) queryClient.setQueryData(alarmKeys.pushText(alarm.id), text);
     if (choice) respond(alarm, choice);
 
     // A screen opened now would appear only at the next launch, long after the alarm.

@@ -1,4 +1,4 @@
-import type { PushData, ResponseChoice } from '@/models/alarm';
+import type { PushData, PushText, ResponseChoice } from '@/models/alarm';
 
 import type { PermissionState } from './location';
 
@@ -19,6 +19,7 @@ export interface PushToken {
 
 export interface PushInteraction {
   data: PushData;
+  text?: PushText;
   /** The button that was pressed; absent for a tap on the notification itself. */
   choice?: ResponseChoice;
   /** True for a button that acts without bringing the app to the front. */

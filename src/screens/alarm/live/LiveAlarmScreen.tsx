@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppText, Notice, QueryView, Screen } from '@/components/ui';
-import { useAlarm } from '@/hooks/alarms/useAlarm';
+import { useAlarm, useAlarmPushText } from '@/hooks/alarms/useAlarm';
 import { useBrigadeRoles } from '@/hooks/useActiveMembership';
 import type { Alarm } from '@/models/alarm';
 import type { ScreenProps } from '@/navigation/types';
@@ -14,6 +14,7 @@ import { HydrantList } from './HydrantList';
 import { IncidentHeading } from './IncidentHeading';
 import { LiveAlarmFooter } from './LiveAlarmFooter';
 import { LiveAlarmHeader } from './LiveAlarmHeader';
+import { PushTextHeading } from './PushTextHeading';
 import { ReadinessCard } from './ReadinessCard';
 import { ResponderMap } from './ResponderMap';
 import { Roster } from './Roster';
@@ -48,6 +49,7 @@ interface LiveAlarmScreenProps extends Pick<ScreenProps<'LiveAlarm'>, 'route'> {
 export function LiveAlarmScreen({ route, showsMap = true }: LiveAlarmScreenProps) {
   const { alarmId } = route.params;
   const alarmQuery = useAlarm(alarmId);
+  const pushText = useAlarmPushText(alarmId);
   const alarm = alarmQuery.data;
   const createdAt = alarm?.createdAt ?? route.params.createdAt;
 
@@ -73,6 +75,7 @@ export function LiveAlarmScreen({ route, showsMap = true }: LiveAlarmScreenProps
       }
       onRefresh={alarmQuery.refetch}
     >
+      {!alarm && pushText && <PushTextHeading text={pushText} />}
       <QueryView query={alarmQuery}>{(data) => <LiveAlarmContent alarm={data} />}</QueryView>
     </Screen>
   );

@@ -17,7 +17,7 @@ import {
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import type { Alarm } from '@/models/alarm';
+import type { Alarm, PushText } from '@/models/alarm';
 
 import { ElapsedTime } from '../ElapsedTime';
 
@@ -30,14 +30,16 @@ interface AlarmHeadlineProps {
   alarm?: Alarm;
   /** Known from a push before `alarm` has loaded. */
   createdAt?: string;
+  pushText?: PushText;
   onClose(): void;
 }
 
-export function AlarmHeadline({ alarm, createdAt, onClose }: AlarmHeadlineProps) {
+export function AlarmHeadline({ alarm, createdAt, pushText, onClose }: AlarmHeadlineProps) {
   const { t } = useTranslation();
   const { formatTime, formatDateTime } = useDateFormat();
   const styles = useStyles();
-  const title = alarm?.type ?? t('alarm.title');
+  const title = alarm?.type ?? pushText?.title ?? t('alarm.title');
+  const subtitle = alarm ? alarm.address || t('alarm.noAddress') : pushText?.message;
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
   // A small screen and a long title each select the next smaller variant, so the address fits.
@@ -55,7 +57,7 @@ export function AlarmHeadline({ alarm, createdAt, onClose }: AlarmHeadlineProps)
           <Icon icon={isClosed ? faBellSlash : faBell} color="onFill" size={20} />
           <Stack gap="none" fill>
             <AppText variant="label" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-              {alarm?.brigade.name}
+              {alarm?.brigade.name ?? (pushText && t('alarm.title'))}
             </AppText>
             {createdAt && (
               <AppText
@@ -95,14 +97,14 @@ export function AlarmHeadline({ alarm, createdAt, onClose }: AlarmHeadlineProps)
         >
           {title}
         </AppText>
-        {alarm && (
+        {!!subtitle && (
           <AppText
             variant={ADDRESS_VARIANTS[variantIndex]}
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             weight="semibold"
             color="onFill"
           >
-            {alarm.address || t('alarm.noAddress')}
+            {subtitle}
           </AppText>
         )}
       </View>

@@ -1,4 +1,5 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,9 @@ import {
   spacing,
   ThemeProvider,
 } from '@/constants/theme';
-import { useAlarm, useOwnChoice } from '@/hooks/alarms/useAlarm';
+import { useAlarm, useAlarmPushText, useOwnChoice } from '@/hooks/alarms/useAlarm';
 import { useRespond } from '@/hooks/alarms/useRespond';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ResponseChoice } from '@/models/alarm';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
@@ -49,8 +51,10 @@ function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
   const styles = useStyles();
   const { alarmId } = route.params;
   const alarmQuery = useAlarm(alarmId);
+  const pushText = useAlarmPushText(alarmId);
   const { choice } = useOwnChoice(alarmId);
   const respond = useRespond();
+  const isOnline = useIsOnline();
   const alarm = alarmQuery.data;
   const createdAt = alarm?.createdAt ?? route.params.createdAt;
 
@@ -67,9 +71,22 @@ function AlarmContent({ route, navigation }: ScreenProps<'Alarm'>) {
       {/* The buttons stay usable if the details fail to render. */}
       <ErrorBoundary>
         <ScrollView bounces={false} contentContainerStyle={styles.grow}>
-          <AlarmHeadline alarm={alarm} createdAt={createdAt} onClose={navigation.goBack} />
+          <AlarmHeadline
+            alarm={alarm}
+            createdAt={createdAt}
+            pushText={pushText}
+            onClose={navigation.goBack}
+          />
           <View style={[styles.column, styles.grow, styles.details]}>
-            <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
+            {!alarm && !isOnline && createdAt ? (
+              <Notice
+                tone="warning"
+                icon={faPlugCircleXmark}
+                message={t('alarm.respond.offline')}
+              />
+            ) : (
+              <QueryView query={alarmQuery}>{(data) => <IncidentPreview alarm={data} />}</QueryView>
+            )}
           </View>
         </ScrollView>
       </ErrorBoundary>

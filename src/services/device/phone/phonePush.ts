@@ -20,6 +20,11 @@ function getPushData(notification: Notifications.Notification) {
   return parsePushData(notification.request.content.data);
 }
 
+function getPushText(notification: Notifications.Notification) {
+  const { title, body } = notification.request.content;
+  return title ? { title, message: body ?? '' } : undefined;
+}
+
 export const phonePush: PushService = {
   configure: configureNotifications,
   checkAlerts,
@@ -54,7 +59,7 @@ export const phonePush: PushService = {
       const data = getPushData(notification);
       const choice = isResponseChoice(actionIdentifier) ? actionIdentifier : undefined;
       const leavesAppClosed = choice !== undefined && !opensApp(choice);
-      if (data) listener({ data, choice, leavesAppClosed });
+      if (data) listener({ data, text: getPushText(notification), choice, leavesAppClosed });
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
