@@ -119,6 +119,16 @@ describe('overview', () => {
 
     expect(services.location.openSettings).toHaveBeenCalled();
   });
+
+  // Jest's window has a font scale of 2, at which only one notice is shown.
+  test('explains denied location rather than labelling a test alarm', async () => {
+    const services = createFakeDeviceServices();
+    jest.mocked(services.location.getPermission).mockResolvedValue('denied');
+
+    await openGuidance({ services, alarm: { isTest: true } });
+
+    expect(await screen.findByText(/Location is off/)).toBeOnTheScreen();
+  });
 });
 
 describe('after a wrong turn', () => {

@@ -43,7 +43,6 @@ export function useGuidanceNotices(guidance: Guidance): GuidanceNotice[] {
       onPress: guidance.acknowledgeDestination,
     });
   }
-  if (isOverview && alarm.isTest) notices.push({ icon: faFlask, title: t('alarm.test') });
   if (route && gpsStatus === 'denied') {
     notices.push({ tone: 'danger', message: t('guidance.notice.locationDenied') });
   }
@@ -53,6 +52,7 @@ export function useGuidanceNotices(guidance: Guidance): GuidanceNotice[] {
   if (isOverview && routing.requestError) {
     notices.push({ tone: 'danger', message: getErrorMessage(routing.requestError) });
   }
+  if (isOverview && alarm.isTest) notices.push({ icon: faFlask, title: t('alarm.test') });
   if (route && alarm.isApproximate && showsDestinationDetails) {
     const message = t('guidance.notice.approximate');
     notices.push({ tone: 'warning', icon: faLocationCrosshairs, message });
