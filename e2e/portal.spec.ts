@@ -265,6 +265,31 @@ test('a double click on Save adds one vehicle', async ({ openPortal }) => {
   });
 });
 
+for (const [reducedMotion, expectedAnimations] of [
+  ['no-preference', ['FadeInDown', 'FadeOut']],
+  ['reduce', []],
+] as const) {
+  test(`a toast follows prefers-reduced-motion: ${reducedMotion}`, async ({ openPortal }) => {
+    const { member } = await createBrigade();
+    const animations: string[] = [];
+    const page = await openPortal({
+      user: member,
+      path: '/app/menu/account/profile',
+      reducedMotion,
+    });
+    await page.exposeFunction('recordAnimation', (name: string) => animations.push(name));
+    await page.evaluate(`addEventListener('animationstart', ({ target, animationName }) => {
+      if (target.role === 'alert') recordAnimation(animationName);
+    })`);
+
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('alert').waitFor();
+    await page.getByRole('alert').waitFor({ state: 'detached' });
+
+    await expect.poll(() => animations).toEqual(expectedAnimations);
+  });
+}
+
 test('an open tab shows a new alarm, and answering shares no position', async ({ openPortal }) => {
   const { brigade, commander, member } = await createBrigade();
   const page = await openPortal({
