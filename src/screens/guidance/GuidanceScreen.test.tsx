@@ -73,9 +73,9 @@ describe('overview', () => {
     const { api, drive } = await openGuidance();
     await drive([createFix([0, 0], 0)]);
 
-    await fireEvent.press(await screen.findByRole('radio', { name: 'My position' }));
+    await fireEvent.press(await screen.findByRole('radio', { name: 'From here' }));
 
-    await screen.findByRole('radio', { name: 'My position', checked: true });
+    await screen.findByRole('radio', { name: 'From here', checked: true });
     expect(api.getRequests('GET /route').at(-1)?.params.from).toBe('51.100000,18.900000');
   });
 
