@@ -43,28 +43,26 @@ export function IncidentTypeFields({ form }: { form: UseFormReturn<AlarmFormValu
 
   return (
     <Stack>
-      <FormField label={t('alarm.form.class')}>
-        <Stack
-          direction="row"
-          gap="xs"
-          align="stretch"
-          role="radiogroup"
-          aria-label={t('alarm.form.class')}
-        >
-          {DISPATCHED_CLASSES.map((incidentClass) => (
-            <Touchable
-              key={incidentClass}
-              role="radio"
-              label={t(`ui.incidentClass.${incidentClass}`)}
-              aria-checked={incidentClass === selectedClass}
-              onPress={() => selectClass(incidentClass)}
-              style={[styles.classOption, incidentClass === selectedClass && styles.selected]}
-            >
-              <IncidentClassTile incidentClass={incidentClass} size={44} />
-            </Touchable>
-          ))}
-        </Stack>
-      </FormField>
+      <Stack
+        direction="row"
+        gap="xs"
+        align="stretch"
+        role="radiogroup"
+        aria-label={t('alarm.form.class')}
+      >
+        {DISPATCHED_CLASSES.map((incidentClass) => (
+          <Touchable
+            key={incidentClass}
+            role="radio"
+            label={t(`ui.incidentClass.${incidentClass}`)}
+            aria-checked={incidentClass === selectedClass}
+            onPress={() => selectClass(incidentClass)}
+            style={[styles.classOption, incidentClass === selectedClass && styles.selected]}
+          >
+            <IncidentClassTile incidentClass={incidentClass} size={44} />
+          </Touchable>
+        ))}
+      </Stack>
       <FormField label={t(`ui.incidentClass.${selectedClass}`)}>
         <View
           role="radiogroup"
