@@ -20,7 +20,16 @@ const LAYOUTS = [
   { width: 2560, height: 1440, paths: ['map', 'unit/crew', 'incidents/statistics'] },
 ];
 const DETAIL_PATHS = ['unit/vehicles', 'unit/details/edit', 'board/edit', 'menu/account'];
-const EXPIRY_MATRIX_GLOB = '/brigades/*/expiry-matrix';
+/** The forced requests never reach the server, so no record needs to have this id. */
+const ID = '00000000-0000-4000-8000-000000000000';
+/** The views with a desktop layout of their own, and the API request that each waits for. */
+const QUERY_VIEWS = {
+  expiries: { path: 'unit', pathGlob: '/brigades/*/expiry-matrix' },
+  crew: { path: 'unit/crew', pathGlob: '/brigades/*/expiry-matrix' },
+  incidents: { path: 'incidents', pathGlob: '/brigades/*/incidents*' },
+  'live-alarm': { path: `alarms/${ID}/live`, pathGlob: `/alarms/${ID}` },
+  'brigade-panel': { path: `brigades/${ID}`, pathGlob: `/brigades/${ID}` },
+};
 const TILE_TIMEOUT_MS = 60_000;
 
 /** A tile is a complete image before Leaflet has faded it in, and while it waits for a retry. */
@@ -86,29 +95,39 @@ test('a visitor', async ({ openPortal }) => {
   await captureScreen(page, 'sign-in');
 });
 
-test('states of the expiry tables', async ({ openPortal }) => {
+test('a brigade without records', async ({ openPortal }) => {
   const { commander } = await createBrigade({ name: LONG_BRIGADE_NAME });
-  const page = await openPortal({
-    user: commander,
-    path: '/app/unit',
-    prepare: (page) => forceLoading(page, EXPIRY_MATRIX_GLOB),
-  });
-  await page.getByText(translate('portal.expiries.title')).waitFor();
-  await captureScreen(page, 'expiries-loading');
-
-  await forceOffline(page);
-  await page.getByText(translate('ui.offline.message')).waitFor();
-  await captureScreen(page, 'expiries-offline');
-
-  await page.context().setOffline(false);
-  await forceError(page, EXPIRY_MATRIX_GLOB);
-  await page.reload();
-  const retryButton = page.getByRole('button', { name: translate('ui.retry') });
-  await retryButton.waitFor();
-  await captureScreen(page, 'expiries-error');
-
-  await page.unrouteAll();
-  await captureAfterPress(page, translate('ui.retry'), 'expiries-empty');
+  const page = await openPortal({ user: commander, path: '/app/unit' });
+  await page.getByText(translate('portal.expiries.emptyTitle')).waitFor();
+  await captureScreen(page, 'expiries-empty');
   await captureAfterPress(page, translate('portal.expiries.showAll'), 'crew-without-records');
   await capturePath(page, 'incidents', 'empty');
+  await capturePath(page, 'board', 'empty');
 });
+
+for (const [name, { path, pathGlob }] of Object.entries(QUERY_VIEWS)) {
+  test(`states of ${name}`, async ({ openPortal }) => {
+    const page = await openPortal({
+      user: await signInAs('commander'),
+      path: `/app/${path}`,
+      prepare: (page) => forceLoading(page, pathGlob),
+    });
+    await page.getByRole('progressbar').last().waitFor();
+    await waitForTiles(page);
+    await captureScreen(page, `${name}-loading`);
+
+    await forceOffline(page);
+    await page.getByText(translate('ui.offline.message')).last().waitFor();
+    await captureScreen(page, `${name}-offline`);
+
+    await page.context().setOffline(false);
+    await forceError(page, pathGlob);
+    await page.reload();
+    await page
+      .getByRole('button', { name: translate('ui.retry') })
+      .last()
+      .waitFor();
+    await waitForTiles(page);
+    await captureScreen(page, `${name}-error`);
+  });
+}

@@ -85,3 +85,14 @@ test('a display with several alarms, disconnected and revoked', async ({ openPor
   await display.getByText(translate('portal.display.refusedTitle')).waitFor();
   await captureScreen(display, 'display-revoked');
 });
+
+test('a display that is connecting', async ({ openPortal }) => {
+  const { brigade, commander } = await createBrigade();
+  const display = await openPortal({
+    path: (await createDisplayLink(commander, brigade.id)).url,
+    viewport: TV_VIEWPORT,
+    prepare: (page) => page.routeWebSocket('**/ws/display', () => undefined),
+  });
+  await display.getByText(translate('portal.display.connecting')).waitFor();
+  await captureScreen(display, 'display-connecting');
+});
