@@ -23,7 +23,7 @@ async function loadHistoryContext(app: App) {
     lat: number;
     lng: number;
   }>(
-    `select concat_ws(', ', city, coalesce(street, nullif(place, city)) || ' ' || house_number) as address, lat, lng
+    `select concat_ws(', ', street || ' ' || house_number, city) as address, lat, lng
        from osm_addresses where street is not null
       order by location <-> ST_SetSRID(ST_MakePoint($1, $2), 4326) limit 600`,
     [brigade.lng, brigade.lat],
