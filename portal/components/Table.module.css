@@ -41,6 +41,13 @@
   font-size: 11px;
 }
 
+/* In a narrower window this padding would make the members' names wrap. */
+@media (min-width: 1200px) {
+  .table thead .compact {
+    padding-inline: 5px;
+  }
+}
+
 .table tfoot :is(th, td) {
   position: sticky;
   bottom: 0;
@@ -60,6 +67,7 @@
 
 .table tbody th:has(+ .compact) {
   width: 240px;
+  padding-right: 0;
 }
 
 .table tbody tr {

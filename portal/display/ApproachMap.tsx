@@ -15,11 +15,13 @@ import type { DisplayAlarm } from './useDisplayFeed';
 
 const MAP_PADDING = { top: 36 };
 const MAX_ZOOM = 17;
+/** Shows the station's surroundings when the incident has no position. */
+const STATION_MAX_ZOOM = 14;
 const ROUTE_WIDTH = 6;
 const FITTED_HYDRANT_COUNT = 2;
 
-function fitPoints(points: Coordinates[]) {
-  return { points: points.map(({ lat, lng }) => ({ lat, lng })), maxZoom: MAX_ZOOM };
+function fitPoints(points: Coordinates[], maxZoom = MAX_ZOOM) {
+  return { points: points.map(({ lat, lng }) => ({ lat, lng })), maxZoom };
 }
 
 interface FactProps {
@@ -88,7 +90,7 @@ export function ApproachMap({ alarm }: { alarm: DisplayAlarm }) {
     <div className={styles.maps}>
       <AppMap
         label={t('portal.display.map')}
-        target={fitPoints([...endpoints, ...geometry])}
+        target={fitPoints([...endpoints, ...geometry], incident ? MAX_ZOOM : STATION_MAX_ZOOM)}
         padding={MAP_PADDING}
         isInteractive={false}
         markers={endpoints}

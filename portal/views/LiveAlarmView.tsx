@@ -62,7 +62,8 @@ function LargeResponderMap({ alarm }: { alarm: Alarm }) {
 
 export function LiveAlarmView({ route }: ScreenProps<'LiveAlarm'>) {
   const alarm = useAlarm(route.params.alarmId).data;
-  const hasLargeMap = useWindowDimensions().width >= MIN_MAP_WINDOW_WIDTH;
+  const fitsLargeMap = useWindowDimensions().width >= MIN_MAP_WINDOW_WIDTH;
+  const hasLargeMap = fitsLargeMap && alarm !== undefined;
 
   return (
     <Stack direction="row" align="stretch" gap="none" fill>
@@ -70,7 +71,7 @@ export function LiveAlarmView({ route }: ScreenProps<'LiveAlarm'>) {
         <LiveAlarmScreen route={route} showsMap={!hasLargeMap} />
       </Pane>
       <ErrorBoundary fallback={null}>
-        {hasLargeMap && alarm && <LargeResponderMap alarm={alarm} />}
+        {hasLargeMap && <LargeResponderMap alarm={alarm} />}
       </ErrorBoundary>
     </Stack>
   );

@@ -4,14 +4,14 @@
   padding-block: 2px;
 }
 
-.badges {
+.details {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 2px 4px;
 }
 
-.badges:empty {
+.details:empty {
   display: none;
 }
 
@@ -19,6 +19,10 @@
   color: var(--textSecondary);
   font-family: Montserrat_500Medium, sans-serif;
   font-size: 12px;
+}
+
+.text small:has(+ small)::after {
+  content: ' ·';
 }
 
 .text [data-tone='danger'] {

@@ -20,11 +20,11 @@ export function MemberName({ member }: { member: CrewMember }) {
       <Avatar name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} size={32} />
       <span className={styles.text}>
         {displayName}
-        {subtitle && <small>{subtitle}</small>}
-        <span className={styles.badges}>
+        <span className={styles.details}>
           {marks.map(({ id, label, color, applies }) => (
             <MarkBadge key={id} label={label} color={color} applies={applies} />
           ))}
+          {subtitle && <small>{subtitle}</small>}
           {ringFlag && <small data-tone={ringFlag.tone}>{t(ringFlag.key)}</small>}
         </span>
       </span>
