@@ -22,7 +22,9 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
 
   function validateDeadline(values: FormValues) {
     if (!values.deadline) return !values.mandatory || t('board.form.deadlineRequired');
-    if (!values.eventAt) return true;
+    // A stored item may have its deadline after its event, which must not block other edits.
+    const areDatesUnchanged = values.deadline === deadline && values.eventAt === eventAt;
+    if (!values.eventAt || areDatesUnchanged) return true;
     return (
       Date.parse(values.deadline) <= Date.parse(values.eventAt) ||
       t('board.form.deadlineAfterEvent')
@@ -55,6 +57,7 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
         name="eventAt"
         label={t('board.eventAt')}
         hint={t('board.form.eventAtHint')}
+        rules={{ deps: 'deadline' }}
         clearable
       />
       <SwitchField
@@ -62,6 +65,7 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
         name="mandatory"
         label={t('board.mandatory')}
         hint={t('board.form.mandatoryHint')}
+        rules={{ deps: 'deadline' }}
       />
       <DateTimeField
         control={control}

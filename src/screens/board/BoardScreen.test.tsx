@@ -89,6 +89,30 @@ test('rejects a deadline after the event', async () => {
   expect(await screen.findByText('The deadline cannot be after the event.')).toBeOnTheScreen();
 });
 
+test('clears the deadline error when the event moves after the deadline', async () => {
+  await renderFormWithTitle();
+  await typeText('Event time', '2099-01-15T16:00Z');
+  await typeText('Answer deadline', '2099-01-20T16:00Z');
+  await pressButton('Post');
+  await screen.findByText('The deadline cannot be after the event.');
+  await typeText('Event time', '2099-01-21T16:00Z');
+  expect(screen.queryByText('The deadline cannot be after the event.')).toBeNull();
+});
+
+test('saves an item whose stored deadline is after its event', async () => {
+  const item = { ...ITEM, deadline: '2099-01-20T16:00:00Z' };
+  const saveItem = jest.fn(() => item);
+  await renderScreen(BoardItemFormScreen, {
+    me: createMe(['commander']),
+    isGated: true,
+    params: { itemId: item.id },
+    routes: { [`GET ${ITEMS_PATH}/item-1`]: item, [`PUT ${ITEMS_PATH}/item-1`]: saveItem },
+  });
+  await typeText('Title', 'Drill');
+  await pressButton('Save');
+  expect(saveItem).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the form after a failed save', async () => {
   await renderFormWithTitle({ [`POST ${ITEMS_PATH}`]: failWith(400, 'DEADLINE_IN_PAST') });
   await userEvent.press(screen.getByRole('button', { name: 'Post' }));
