@@ -9,7 +9,7 @@ import { useIsDetailRoute } from '@/navigation/detailRoute';
 import { useAppNavigation } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
-import { expectsAnswer } from './boardAnswers';
+import { hasEventOrDeadline } from './boardAnswers';
 import { BoardItemChips } from './BoardItemChips';
 
 export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
@@ -37,7 +37,7 @@ export function BoardItemCard({ item }: { item: ApiSchema<'BoardItem'> }) {
         </AppText>
         {item.body ? <AppText numberOfLines={3}>{item.body}</AppText> : null}
       </Touchable>
-      {expectsAnswer(item) && (
+      {hasEventOrDeadline(item) && (
         <>
           <AnswerButtons item={item} />
           <AppText variant="meta" color="textSecondary">

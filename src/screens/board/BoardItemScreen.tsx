@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { AnswerButtons } from './AnswerButtons';
 import { AnswerGroups } from './AnswerGroups';
-import { expectsAnswer } from './boardAnswers';
+import { hasEventOrDeadline } from './boardAnswers';
 import { BoardItemActions } from './BoardItemActions';
 import { BoardItemChips } from './BoardItemChips';
 import { BoardItemDates } from './BoardItemDates';
@@ -47,14 +47,10 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
               </AppText>
             </Stack>
             {item.body ? <AppText selectable>{item.body}</AppText> : null}
-            {expectsAnswer(item) && (
-              <>
-                <BoardItemDates item={item} />
-                <OfflineEditNotice />
-                <AnswerButtons item={item} />
-                <AnswerGroups members={item.members} isEvent={item.eventAt !== null} />
-              </>
-            )}
+            {hasEventOrDeadline(item) && <BoardItemDates item={item} />}
+            <OfflineEditNotice />
+            <AnswerButtons item={item} />
+            <AnswerGroups members={item.members} isEvent={item.eventAt !== null} />
           </>
         )}
       </QueryView>

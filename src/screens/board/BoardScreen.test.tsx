@@ -24,6 +24,7 @@ const ITEM = {
   answeredCount: 3,
   memberCount: 12,
 };
+const UNDATED_ITEM = { ...ITEM, eventAt: null, deadline: null, mandatory: false };
 
 const renderBoard = (items: object[], routes = {}) =>
   renderScreen(BoardScreen, {
@@ -62,16 +63,23 @@ test('disables answering offline', async () => {
   expect(screen.getByRole('radio', { name: 'Yes' })).toBeDisabled();
 });
 
-test('asks for no answer to an item without an event or a deadline', async () => {
-  const item = { ...ITEM, eventAt: null, deadline: null, mandatory: false, members: [] };
+test('offers no answers in the list for an undated item', async () => {
+  await renderBoard([UNDATED_ITEM]);
+  await screen.findByText('Annual meeting');
+  expect(screen.queryByRole('radio', { name: 'Yes' })).toBeNull();
+});
+
+test('offers and lists answers on the page of an undated item', async () => {
+  const member = { userId: 'user-2', displayName: 'Jan Lis', avatarUrl: null, answer: 'yes' };
+  const item = { ...UNDATED_ITEM, members: [member] };
   await renderScreen(BoardItemScreen, {
     me: createMe(['member']),
     isGated: true,
     params: { itemId: item.id },
     routes: { [`GET ${ITEMS_PATH}/item-1`]: item },
   });
-  await screen.findByText('Annual meeting');
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(await screen.findByRole('radio', { name: 'Yes' })).toBeEnabled();
+  expect(screen.getByText('Yes · 1')).toBeOnTheScreen();
 });
 
 test('asks for the deadline of a mandatory item', async () => {
