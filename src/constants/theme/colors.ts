@@ -88,7 +88,7 @@ export const avatarColorsByScheme: Record<ColorScheme, string[]> = {
 export const incidentClassColors = {
   P: { background: '#D91A1A', text: WHITE },
   MZ: { background: '#0068E0', text: WHITE },
-  AF: { background: '#E3E5E8', text: INK },
+  AF: { background: '#8D949A', text: INK },
   C: { background: '#FC9E23', text: INK },
   PZR: { background: '#6142B8', text: WHITE },
 } satisfies Record<string, ColorPair>;
