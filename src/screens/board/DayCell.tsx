@@ -5,7 +5,7 @@ import { AppText, Touchable } from '@/components/ui';
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 
-const DOT_SIZE = 6;
+const DOT_SIZE = 5;
 
 interface DayCellProps {
   day: string;
@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
   selected: { backgroundColor: colors.accent },
   dot: {
     position: 'absolute',
-    bottom: spacing.xs,
+    bottom: spacing.sm,
     width: DOT_SIZE,
     height: DOT_SIZE,
     borderRadius: radii.full,

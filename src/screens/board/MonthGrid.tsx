@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/ui';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { getMonthOfDay, listMonthWeeks, shiftMonth } from '@/models/calendarMonth';
 
@@ -28,7 +28,8 @@ export function MonthGrid(props: MonthGridProps) {
   const { formatMonth } = useDateFormat();
   const weeks = listMonthWeeks(month);
   // On a narrow screen the grid extends into the page padding, to keep its days easy to tap.
-  const minWidth = Math.min(useWindowDimensions().width, WEEKDAYS.length * sizes.touchTarget);
+  const availableWidth = useWindowDimensions().width - 2 * spacing.xs;
+  const minWidth = Math.min(availableWidth, WEEKDAYS.length * sizes.touchTarget);
 
   return (
     <View style={[styles.grid, { minWidth }]}>

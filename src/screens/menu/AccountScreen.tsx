@@ -32,7 +32,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
               ))}
               <Row
                 icon={faPlus}
-                title={t('auth.join.title')}
+                title={t(memberships.length > 0 ? 'auth.switcher.joinAnother' : 'auth.join.title')}
                 onPress={() => navigation.navigate('Join')}
               />
             </RowGroup>

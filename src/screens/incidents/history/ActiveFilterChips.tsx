@@ -1,7 +1,9 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Stack, ToggleChip } from '@/components/ui';
+import { ToggleChip } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { EMPTY_FILTER, type IncidentFilter } from '@/models/incidents';
 
@@ -24,7 +26,7 @@ export function ActiveFilterChips({ filter, onChange }: ActiveFilterChipsProps) 
   if (chips.length === 0) return null;
 
   return (
-    <Stack direction="row" gap="sm" wrap>
+    <View style={styles.chips}>
       {chips.map(({ name, label }) => (
         <ToggleChip
           key={name}
@@ -34,6 +36,10 @@ export function ActiveFilterChips({ filter, onChange }: ActiveFilterChipsProps) 
           onPress={() => onChange({ ...filter, [name]: EMPTY_FILTER[name] })}
         />
       ))}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
