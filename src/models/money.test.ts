@@ -1,4 +1,4 @@
-import { parseGrosze } from './money';
+import { formatGrosze, parseGrosze } from './money';
 
 it.each([
   ['25', 2500],
@@ -9,4 +9,11 @@ it.each([
   ['', null],
 ])('parses %j as %j', (text, expected) => {
   expect(parseGrosze(text)).toBe(expected);
+});
+
+it.each([
+  ['pl', '1000,00'],
+  ['en', '1000.00'],
+] as const)('formats an amount in %s as %s', (language, expectedText) => {
+  expect(formatGrosze(100_000, language)).toBe(expectedText);
 });

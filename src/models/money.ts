@@ -1,3 +1,5 @@
+import type { Language } from '@/locales/i18n';
+
 const AMOUNT_PATTERN = /^(\d+(?:[.,]\d{1,2})?)\s*(?:zł|pln)?$/i;
 
 /** Reads an amount in złoty as people type it ("25", "25,50 zł"). Returns null for anything else. */
@@ -6,6 +8,7 @@ export function parseGrosze(text: string) {
   return amount ? Math.round(Number(amount.replace(',', '.')) * 100) : null;
 }
 
-export function formatGrosze(grosze: number | null) {
-  return grosze === null ? '' : (grosze / 100).toFixed(2).replace('.', ',');
+export function formatGrosze(grosze: number | null, language: Language) {
+  if (grosze === null) return '';
+  return (grosze / 100).toLocaleString(language, { minimumFractionDigits: 2, useGrouping: false });
 }

@@ -41,7 +41,7 @@ export function AccessKeyRow({ kind, accessKey }: AccessKeyRowProps) {
     >
       <AppText variant="caption" color={isActive ? 'textSecondary' : 'danger'}>
         {isActive
-          ? `${createdByName} · ${formatDate(createdAt)}`
+          ? `${formatDate(createdAt)} · ${createdByName}`
           : t(`${kind.textKey}.inactive`, { name: createdByName })}
       </AppText>
     </Row>

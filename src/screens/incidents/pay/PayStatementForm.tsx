@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader, DateField, Notice, Screen, SubmitButton, TextField } from '@/components/ui';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useSharePayStatement } from '@/hooks/usePaperwork';
 import type { ApiSchema } from '@/models/api';
 import { getPreviousQuarter, type Period } from '@/models/incidents';
@@ -20,13 +21,14 @@ interface PayStatementFormProps {
 
 export function PayStatementForm({ rates, title }: PayStatementFormProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const shareStatement = useSharePayStatement();
   const [defaultPeriod] = useState(() => getPreviousQuarter(Date.now()));
   const { control, handleSubmit } = useForm({
     values: {
       ...defaultPeriod,
-      rate: formatGrosze(rates.hourlyRateGrosze),
-      trainingRate: formatGrosze(rates.trainingHourlyRateGrosze),
+      rate: formatGrosze(rates.hourlyRateGrosze, language),
+      trainingRate: formatGrosze(rates.trainingHourlyRateGrosze, language),
     },
     resetOptions: { keepDirtyValues: true },
   });
