@@ -114,6 +114,18 @@ describe('editing an alarm', () => {
     expect((await alarm.edit({ ...FIRE, address: 'Polna 1' })).json().isApproximate).toBe(true);
   });
 
+  it('marks the position of a replaced address approximate', async () => {
+    const alarm = await unit.startAlarm();
+    const response = await alarm.edit({ address: 'Nieznana 1' });
+    expect(response.json()).toMatchObject({ lat: FIRE.lat, isApproximate: true });
+  });
+
+  it('keeps the position exact when text is added to the address', async () => {
+    const alarm = await unit.startAlarm();
+    const response = await alarm.edit({ address: `${FIRE.address}, od podwórza` });
+    expect(response.json().isApproximate).toBe(false);
+  });
+
   it('is refused after the close', async () => {
     const alarm = await unit.startAlarm();
     await alarm.close();

@@ -14,7 +14,10 @@ function getEditedValues(alarm: AlarmRow, changes: AlarmChanges) {
   const { lat = keptPosition.lat, lng = keptPosition.lng } = changes;
   const defaultClass = type === alarm.type ? alarm.incidentClass : deriveIncidentClass(type);
   const isMoved = lat !== alarm.lat || lng !== alarm.lng;
-  const isApproximate = changes.isApproximate ?? (alarm.isApproximate && !isMoved);
+  // A position that was exact for a replaced address may be wrong. Added text replaces nothing.
+  const isUnconfirmed = changes.lat === undefined && !address.includes(alarm.address);
+  const isApproximate =
+    changes.isApproximate ?? (isUnconfirmed || (alarm.isApproximate && !isMoved));
   return {
     type,
     incidentClass: changes.incidentClass ?? defaultClass,
