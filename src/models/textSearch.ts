@@ -1,5 +1,5 @@
 /** Lower case without diacritics. U+00C0–U+1FFF keeps the letters of other alphabets. */
-function listFoldedWords(text: string): string[] {
+export function listFoldedWords(text: string): string[] {
   return text
     .toLowerCase()
     .replaceAll('ł', 'l')

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,38 +8,28 @@ import { FormField, Stack, TextField, ToggleChip, Touchable } from '@/components
 import { createStyles, radii, spacing } from '@/constants/theme';
 
 import { MAX_TYPE_LENGTH, type AlarmFormValues } from './alarmFormValues';
-
-/** AF, a false alarm, is known only afterwards and so cannot be dispatched. */
-const CLASS_PRESETS = {
-  P: ['buildingFire', 'chimneyFire', 'carFire', 'grassFire', 'forestFire'],
-  MZ: [
-    'accident',
-    'collision',
-    'oilSpill',
-    'fallenTree',
-    'flooding',
-    'medical',
-    'police',
-    'search',
-  ],
-  C: ['exercise'],
-  PZR: ['standby'],
-  AF: [],
-} as const;
-const DISPATCHED_CLASSES = ['P', 'MZ', 'C', 'PZR'] as const;
+import { DISPATCHED_CLASSES, findPresetClass, listPresets } from './incidentPresets';
 
 export function IncidentTypeFields({ form }: { form: UseFormReturn<AlarmFormValues> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { control, setValue } = form;
   const [type, selectedClass] = useWatch({ control, name: ['type', 'incidentClass'] });
-  const presets = CLASS_PRESETS[selectedClass].map((name) => t(`alarm.types.${name}`));
+  const presets = listPresets(selectedClass, t);
+  const hasChosenClass = useRef(false);
 
   function selectClass(incidentClass: AlarmFormValues['incidentClass']) {
+    hasChosenClass.current = true;
     if (incidentClass === selectedClass) return;
     // A preset of the previous class would contradict the new one; typed text is kept.
     if (presets.includes(type)) setValue('type', '');
     setValue('incidentClass', incidentClass, { shouldDirty: true });
+  }
+
+  function suggestClass() {
+    const presetClass = findPresetClass(form.getValues('type'), t);
+    if (presetClass && !hasChosenClass.current)
+      setValue('incidentClass', presetClass, { shouldDirty: true });
   }
 
   return (
@@ -86,7 +77,10 @@ export function IncidentTypeFields({ form }: { form: UseFormReturn<AlarmFormValu
         label={t('alarm.form.type')}
         placeholder={t('alarm.form.typePlaceholder')}
         maxLength={MAX_TYPE_LENGTH}
-        rules={{ validate: (value) => value.trim() !== '' || t('alarm.form.typeRequired') }}
+        rules={{
+          onChange: suggestClass,
+          validate: (value) => value.trim() !== '' || t('alarm.form.typeRequired'),
+        }}
       />
     </Stack>
   );

@@ -49,6 +49,23 @@ test('repeats the same request and idempotency key after a failure', async () =>
   expect(secondRequest).toEqual(firstRequest);
 });
 
+test('a typed type selects the class of its preset', async () => {
+  await openForm();
+
+  await fireEvent.changeText(screen.getByLabelText('Incident type'), 'accident on DK42');
+
+  expect(screen.getByRole('radio', { name: 'Local hazard' })).toBeChecked();
+});
+
+test('a typed type keeps the class that the commander chose', async () => {
+  await openForm();
+  await userEvent.press(screen.getByRole('radio', { name: 'Exercise' }));
+
+  await fireEvent.changeText(screen.getByLabelText('Incident type'), 'Forest fire');
+
+  expect(screen.getByRole('radio', { name: 'Exercise' })).toBeChecked();
+});
+
 describe('after an address was chosen', () => {
   const PIN_WARNING = /The pin still marks Polna 14, Lipowo/;
 
