@@ -30,7 +30,7 @@ function UnreadBadge() {
 
   return (
     <span className={styles.badge} role="img" aria-label={t('portal.unreadCount', { count })}>
-      <Badge count={count} tone="danger" />
+      <Badge count={count} />
     </span>
   );
 }

@@ -6,13 +6,13 @@ import { AppText } from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
 
-export function Badge({ count, tone = 'accent' }: { count: number; tone?: 'accent' | 'danger' }) {
+export function Badge({ count }: { count: number }) {
   const styles = useStyles();
   if (count === 0) return null;
 
   return (
-    <View style={[styles.badge, styles[tone]]}>
-      <AppText variant="caption" weight="bold" color={tone === 'accent' ? 'onAccent' : 'onFill'}>
+    <View style={styles.badge}>
+      <AppText variant="caption" weight="bold" color="onAccent">
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>
@@ -27,7 +27,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
+    backgroundColor: colors.accent,
   },
-  accent: { backgroundColor: colors.accent },
-  danger: { backgroundColor: colors.alarm },
 }));
