@@ -22,7 +22,12 @@ export function IncidentClassTile({ incidentClass, size = 48 }: IncidentClassTil
       aria-label={t(`ui.incidentClass.${incidentClass}`)}
       style={[styles.tile, { width: size, height: size, backgroundColor: background }]}
     >
-      <AppText weight="bold" tint={text} allowFontScaling={false} style={{ fontSize, lineHeight: size }}>
+      <AppText
+        weight="bold"
+        tint={text}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: size }}
+      >
         {code}
       </AppText>
     </View>

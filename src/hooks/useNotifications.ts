@@ -45,5 +45,8 @@ export function useMarkNotificationRead() {
 }
 
 export function useMarkAllNotificationsRead() {
-  return useSaveMutation({ mutationFn: markAllNotificationsRead, invalidates: [notificationKeys.all] });
+  return useSaveMutation({
+    mutationFn: markAllNotificationsRead,
+    invalidates: [notificationKeys.all],
+  });
 }

@@ -14,15 +14,15 @@ export function requestSignInCode(email: string): Promise<void> {
 }
 
 export async function verifySignInCode(email: string, code: string): Promise<string> {
-  return (await postInAppLanguage<ApiSchema<'SessionToken'>>('/auth/verify', { email, code })).token;
+  return (await postInAppLanguage<ApiSchema<'SessionToken'>>('/auth/verify', { email, code }))
+    .token;
 }
 
 /** Resolves to the session token, or to null when the user closes the provider's page. */
 export async function authorizeWithProvider(links: LinkService): Promise<string | null> {
-  const { authorizationUrl, codeVerifier } = await postInAppLanguage<ApiSchema<'OidcAuthorization'>>(
-    '/auth/oidc/start',
-    { redirectUrl: links.getAuthRedirectUrl() },
-  );
+  const { authorizationUrl, codeVerifier } = await postInAppLanguage<
+    ApiSchema<'OidcAuthorization'>
+  >('/auth/oidc/start', { redirectUrl: links.getAuthRedirectUrl() });
   const callbackUrl = await links.openAuthSession(authorizationUrl);
   if (!callbackUrl) return null;
   const body = { callbackUrl, codeVerifier };

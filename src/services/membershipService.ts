@@ -5,7 +5,8 @@ export type Role = ApiSchema<'OwnMembership'>['roles'][number];
 export type JoinDecision = 'approve' | 'decline';
 
 export async function fetchJoinStatus(brigadeId: string) {
-  return (await httpClient.get<ApiSchema<'JoinStatus'>>(`/brigades/${brigadeId}/join-request`)).data;
+  return (await httpClient.get<ApiSchema<'JoinStatus'>>(`/brigades/${brigadeId}/join-request`))
+    .data;
 }
 
 export async function submitJoinRequest(brigadeId: string, note: string) {
@@ -22,7 +23,11 @@ export async function fetchJoinRequests(brigadeId: string) {
   return (await httpClient.get<{ items: ApiSchema<'JoinRequest'>[] }>(path)).data.items;
 }
 
-export async function decideJoinRequest(brigadeId: string, membershipId: string, decision: JoinDecision) {
+export async function decideJoinRequest(
+  brigadeId: string,
+  membershipId: string,
+  decision: JoinDecision,
+) {
   await httpClient.post(`/brigades/${brigadeId}/join-requests/${membershipId}/${decision}`);
 }
 

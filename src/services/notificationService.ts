@@ -2,11 +2,14 @@ import type { ApiSchema } from '@/models/api';
 import { httpClient } from '@/services/httpClient';
 
 export async function fetchNotificationPage(cursor: string | undefined) {
-  return (await httpClient.get<ApiSchema<'NotificationPage'>>('/notifications', { params: { cursor } })).data;
+  return (
+    await httpClient.get<ApiSchema<'NotificationPage'>>('/notifications', { params: { cursor } })
+  ).data;
 }
 
 export async function fetchUnreadCount(): Promise<number> {
-  return (await httpClient.get<ApiSchema<'UnreadCount'>>('/notifications/unread-count')).data.unreadCount;
+  return (await httpClient.get<ApiSchema<'UnreadCount'>>('/notifications/unread-count')).data
+    .unreadCount;
 }
 
 export async function markNotificationRead(notificationId: string): Promise<void> {

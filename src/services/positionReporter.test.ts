@@ -81,7 +81,13 @@ test.each([
   ['2 hours', () => jest.useFakeTimers({ now: Date.now() + 2 * 3_600_000, advanceTimers: true })],
   [
     'the stand-down push',
-    () => handlePushReceipt({ kind: 'alarmClosed', alarmId: ALARM_ID, brigadeId: '', alarmCreatedAt: '' }),
+    () =>
+      handlePushReceipt({
+        kind: 'alarmClosed',
+        alarmId: ALARM_ID,
+        brigadeId: '',
+        alarmCreatedAt: '',
+      }),
   ],
 ])('stops after %s', async (_name, endSharing) => {
   recordResponse(createAlarm(), '5');

@@ -21,7 +21,13 @@ export function RowGroup({ title, footer, variant = 'filled', children }: RowGro
   return (
     <Stack gap="sm">
       {title ? (
-        <AppText variant="meta" weight="semibold" color="textSecondary" role="heading" aria-level={2}>
+        <AppText
+          variant="meta"
+          weight="semibold"
+          color="textSecondary"
+          role="heading"
+          aria-level={2}
+        >
           {title}
         </AppText>
       ) : null}

@@ -4,7 +4,15 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
-import { createStyles, MAX_FIXED_FONT_SCALE, fontFamilies, radii, sizes, spacing, useTheme } from '@/constants/theme';
+import {
+  createStyles,
+  MAX_FIXED_FONT_SCALE,
+  fontFamilies,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '@/constants/theme';
 
 import { GlassSurface } from './GlassSurface';
 import { Icon } from './Icon';

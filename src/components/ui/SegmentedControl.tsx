@@ -43,7 +43,8 @@ export function SegmentedControl<Value extends string | number>({
                 variant="meta"
                 weight="semibold"
                 color={isSelected ? 'text' : 'textSecondary'}
-                align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                align="center"
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
                 {option.label}
               </AppText>

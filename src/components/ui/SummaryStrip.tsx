@@ -71,7 +71,13 @@ const useStyles = createStyles(({ colors }) => ({
   column: { gap: spacing.xs },
   item: { paddingHorizontal: spacing.xs },
   unknown: { paddingVertical: 3.5 },
-  stackedItem: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  stackedItem: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+  },
   rowItem: { flex: 1 },
   separated: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

@@ -23,7 +23,10 @@ export function AccountDataGroup() {
   }
 
   return (
-    <RowGroup title={t('menu.account.data')} footer={isOnline ? undefined : t('ui.offline.editing')}>
+    <RowGroup
+      title={t('menu.account.data')}
+      footer={isOnline ? undefined : t('ui.offline.editing')}
+    >
       <Row
         icon={faFileArrowDown}
         title={t('menu.account.export')}
@@ -32,7 +35,13 @@ export function AccountDataGroup() {
         disabled={!isOnline || dataExport.isPending}
         onPress={() => dataExport.mutate()}
       />
-      <Row destructive icon={faTrash} title={t('menu.account.delete')} disabled={!isOnline || deletion.isPending} onPress={confirmDeletion} />
+      <Row
+        destructive
+        icon={faTrash}
+        title={t('menu.account.delete')}
+        disabled={!isOnline || deletion.isPending}
+        onPress={confirmDeletion}
+      />
     </RowGroup>
   );
 }

@@ -14,7 +14,11 @@ export function ActionMenuSheet({ options, onClose }: ActionMenuSheetProps) {
   const [selectedAction, setSelectedAction] = useState<MenuAction | null>(null);
 
   return (
-    <SheetFrame visible={!selectedAction} title={options.title} onClose={() => onClose(selectedAction)}>
+    <SheetFrame
+      visible={!selectedAction}
+      title={options.title}
+      onClose={() => onClose(selectedAction)}
+    >
       <RowGroup>
         {options.actions.map((action, index) => (
           <Row

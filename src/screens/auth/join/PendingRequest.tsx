@@ -28,14 +28,24 @@ export function PendingRequest({ brigadeId, note, requestedAt }: PendingRequestP
 
   return (
     <>
-      <Notice tone="warning" icon={faHourglassHalf} title={t('auth.status.pending')} message={t('auth.join.pendingMessage')} />
+      <Notice
+        tone="warning"
+        icon={faHourglassHalf}
+        title={t('auth.status.pending')}
+        message={t('auth.join.pendingMessage')}
+      />
       <Card>
         <AppText variant="meta" color="textSecondary">
           {t('auth.join.sentAt', { time: formatDateTime(requestedAt) })}
         </AppText>
         {note !== '' && <AppText>{note}</AppText>}
       </Card>
-      <SubmitButton variant="outline" label={t('auth.join.withdraw')} loading={withdrawal.isPending} onPress={confirmWithdrawal} />
+      <SubmitButton
+        variant="outline"
+        label={t('auth.join.withdraw')}
+        loading={withdrawal.isPending}
+        onPress={confirmWithdrawal}
+      />
     </>
   );
 }

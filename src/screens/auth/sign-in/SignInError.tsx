@@ -14,12 +14,16 @@ export function SignInError({ error, onRetry }: { error: Error | null; onRetry: 
   if (!error) return null;
 
   if (isAddressLocked(error)) {
-    return <Notice tone="danger" title={t('auth.signIn.lockedTitle')} message={getErrorMessage(error)} />;
+    return (
+      <Notice tone="danger" title={t('auth.signIn.lockedTitle')} message={getErrorMessage(error)} />
+    );
   }
   return (
     <Notice
       tone="danger"
-      message={toApiError(error).code === 'OFFLINE' ? t('auth.signIn.offline') : getErrorMessage(error)}
+      message={
+        toApiError(error).code === 'OFFLINE' ? t('auth.signIn.offline') : getErrorMessage(error)
+      }
       action={isTransientError(error) ? { label: t('ui.retry'), onPress: onRetry } : undefined}
     />
   );

@@ -12,7 +12,9 @@ export function SignInScreen() {
 
   if (isSignedIn) return <ProfileStep />;
   if (isCodeSent) {
-    return <CodeStep email={email} onChangeEmail={() => setProgress({ email, isCodeSent: false })} />;
+    return (
+      <CodeStep email={email} onChangeEmail={() => setProgress({ email, isCodeSent: false })} />
+    );
   }
   return (
     <EmailStep

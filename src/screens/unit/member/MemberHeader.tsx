@@ -23,7 +23,7 @@ export function MemberHeader({ member }: { member: MemberDetails }) {
     <Stack>
       <Stack gap="sm">
         <Stack align="center">
-        <Avatar size={80} name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
+          <Avatar size={80} name={displayName} imageUrl={avatarUrl && resolveApiUrl(avatarUrl)} />
         </Stack>
         <Stack gap="xxs">
           <AppText variant="section" align="center" role="heading">
