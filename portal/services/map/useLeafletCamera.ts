@@ -28,7 +28,8 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
   // Not limited to 0–360, so that the transition from 359° to 1° takes the short way.
   const headingRef = useRef(0);
   const hasRotatedRef = useRef(false);
-  // Leaflet drops a move that arrives during a zoom animation, so the last one is repeated after it.
+  // Leaflet drops a move that arrives during a zoom animation, and starts such an animation one
+  // frame late, over any move made since. The last move is repeated after each, until a gesture.
   const lastCameraRef = useRef<CameraMove['camera']>(null);
 
   const reportCamera = useEffectEvent(() => {
@@ -63,7 +64,6 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
       moveend: () => reportCamera(),
       zoomend() {
         const camera = lastCameraRef.current;
-        lastCameraRef.current = null;
         if (camera) map.setView(camera, camera.zoom, { animate: false });
       },
       dragstart: () => reportGesture(),
