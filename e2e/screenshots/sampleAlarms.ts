@@ -97,6 +97,11 @@ export function createDifficultAlarm(brigade: SampleBrigade) {
         recordedBy: 'anna',
       }),
     ],
-    summary: createSummary({ crewCount: 2, missingCrewCount: 2, hasDriver: true }),
+    summary: createSummary({
+      crewCount: 2,
+      missingCrewCount: 2,
+      hasDriver: true,
+      hasCommander: true,
+    }),
   });
 }
