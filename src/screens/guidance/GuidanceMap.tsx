@@ -16,6 +16,8 @@ import { useRouteLines } from './useRouteLines';
 const FOLLOW_DURATION_MS = 1000;
 const OVERVIEW_MAX_ZOOM = 17;
 const ARRIVAL_MAX_ZOOM = 18;
+/** On arrival the map also frames the nearest water source, if it is this close to the incident. */
+const FRAMED_WATER_RADIUS_METERS = 300;
 /** Within it the dot of the own position would hide the station's marker. */
 const STATION_RADIUS_METERS = 50;
 /** Added above the vehicle while following, as a fraction of the uncovered height. */
@@ -42,7 +44,10 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
   const isNearEnd = activeRoute !== undefined && isNearDestination(activeRoute, progress);
   const polylines = useRouteLines(guidance);
 
-  const shownPoints = hasArrived ? [pose] : (routing.route?.geometry ?? [station]);
+  const nearbyWater = waterSources.find(
+    (source) => incident && getDistanceMeters(source, incident) <= FRAMED_WATER_RADIUS_METERS,
+  );
+  const shownPoints = hasArrived ? [pose, nearbyWater] : (routing.route?.geometry ?? [station]);
   const points = [...shownPoints, incident].flatMap((point) =>
     point ? [{ lat: point.lat, lng: point.lng }] : [],
   );
