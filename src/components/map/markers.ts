@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import { MARKER_COLORS, type MarkerIconName } from '@/constants/markerIcons';
 import type { ApiSchema } from '@/models/api';
-import { getInitials } from '@/models/initials';
 import type { MarkerAppearance, MarkerBadge } from '@/services/device/mapView';
 import type { MapFeature } from '@/services/mapService';
 
@@ -24,8 +23,7 @@ export function getStationIcon({
   return inRescueSystem ? 'rescueSystemStation' : 'station';
 }
 
-export function createInitialsAppearance(displayName: string): { badge: MarkerBadge } {
-  const text = getInitials(displayName);
+export function createInitialsAppearance(text: string): { badge: MarkerBadge } {
   return { badge: { text, color: MARKER_COLORS.accent, shape: 'circle', size: 34 } };
 }
 

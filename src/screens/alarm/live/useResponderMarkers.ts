@@ -4,6 +4,7 @@ import { createInitialsAppearance, MARKER_Z_INDEXES } from '@/components/map';
 import { useTheme } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
 import { findMember, type Alarm, type AlarmDetail } from '@/models/alarm';
+import { getDistinctInitials } from '@/models/initials';
 import type { MapMarker } from '@/services/device/mapView';
 
 import { useAlarmMarkers } from '../useAlarmMarkers';
@@ -22,8 +23,9 @@ export function useResponderMarkers(alarm: Alarm) {
   const { station, incident, waterSources } = useAlarmMarkers(alarm);
   const positions = useAlarmPart(alarm.id, selectPositions) ?? [];
 
+  const names = positions.map(({ name }) => name);
   const responders = positions.map(({ userId, name, lat, lng, isPositionStale }): MapMarker => {
-    const { badge } = createInitialsAppearance(name);
+    const { badge } = createInitialsAppearance(getDistinctInitials(name, names));
     return {
       id: userId,
       lat,
