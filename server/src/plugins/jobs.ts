@@ -142,6 +142,7 @@ class JobRunner {
   }
 
   async stop() {
+    if (this.isStopped) return;
     this.isStopped = true;
     clearTimeout(this.restartTimer);
     await this.pendingRestart;

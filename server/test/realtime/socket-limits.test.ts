@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 import WebSocket from 'ws';
 import { sendJson } from '../../src/modules/realtime/socket-server.ts';
 import { useTestServer } from '../support/test-server.ts';
@@ -8,6 +8,8 @@ import { TestSocket } from '../support/test-socket.ts';
 const ABNORMAL_CLOSE_CODE = 1006;
 
 const server = useTestServer(() => ({ environment: { LOG_LEVEL: 'silent' } }));
+// Fake timers are global: they would also capture the job runner's, which its shutdown awaits.
+beforeAll(() => server.app.jobs.stop());
 afterEach(() => vi.useRealTimers());
 
 it('closes a socket that sends no auth message within 10 s', async () => {
