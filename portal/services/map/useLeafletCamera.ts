@@ -1,6 +1,7 @@
 import type { Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { ZOOM_STEP } from '@/models/mapCamera';
 import type { CameraMove, MapViewProps } from '@/services/device/mapView';
 
 const GESTURE_EVENT_TYPES = ['pointerdown', 'wheel', 'keydown'];
@@ -28,9 +29,10 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
   // Not limited to 0–360, so that the transition from 359° to 1° takes the short way.
   const headingRef = useRef(0);
   const hasRotatedRef = useRef(false);
-  // Leaflet drops a move that arrives during a zoom animation, and starts such an animation one
-  // frame late, over any move made since. The last move is repeated after each, until a gesture.
-  const lastCameraRef = useRef<CameraMove['camera']>(null);
+  // Leaflet cannot cancel a zoom animation, and a move that overlaps one ends at a wrong position
+  // or shifts the layers apart. Such a move waits for the animation's end.
+  const isZoomingRef = useRef(false);
+  const deferredCameraRef = useRef<CameraMove['camera']>(null);
 
   const reportCamera = useEffectEvent(() => {
     const { lat, lng } = map.getCenter();
@@ -45,13 +47,19 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
     layOutContainer(map, size, hasRotatedRef.current);
     rotateContainer(map, headingRef.current, durationMs);
     const animation = { animate: durationMs > 0, duration: durationMs / 1000, easeLinearity: 1 };
-    lastCameraRef.current = camera;
-    map.setView(camera, camera.zoom, animation);
+    if (isZoomingRef.current) {
+      deferredCameraRef.current = camera;
+      return;
+    }
+    // Leaflet starts a zoom animation, and fires `zoomstart`, one frame after the call.
+    const zoom = Math.round(camera.zoom / ZOOM_STEP) * ZOOM_STEP;
+    isZoomingRef.current = zoom !== map.getZoom();
+    map.setView(camera, zoom, animation);
   });
 
   // Leaflet's gestures assume a north-up container, so a rotated map turns north first.
   const handleGestureStart = useEffectEvent(({ type }: Event) => {
-    lastCameraRef.current = null;
+    deferredCameraRef.current = null;
     if (headingRef.current === 0 && type === 'pointerdown') return;
     headingRef.current = 0;
     rotateContainer(map, 0, 0);
@@ -62,8 +70,11 @@ export function useLeafletCamera(map: LeafletMap, props: MapViewProps): void {
   useEffect(() => {
     const handlers = {
       moveend: () => reportCamera(),
+      zoomstart: () => (isZoomingRef.current = true),
       zoomend() {
-        const camera = lastCameraRef.current;
+        const camera = deferredCameraRef.current;
+        isZoomingRef.current = false;
+        deferredCameraRef.current = null;
         if (camera) map.setView(camera, camera.zoom, { animate: false });
       },
       dragstart: () => reportGesture(),
