@@ -28,3 +28,10 @@
   rotate: var(--map-heading, 0deg);
   transition: rotate var(--map-rotation-duration, 0ms) linear;
 }
+
+/* At a fractional zoom, tiles meet between pixels. Overlapping them hides the seam. */
+.map-frame .map-canvas img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+  mix-blend-mode: normal;
+}
