@@ -4,10 +4,10 @@ import { createBrigade, getDemoBrigade, signInAs } from '../support/api';
 import { expect, test } from '../support/portal';
 import {
   captureAfterPress,
+  captureLoadingAndOffline,
   captureScreen,
   forceError,
   forceLoading,
-  forceOffline,
   translate,
 } from '../support/screenshots';
 import { LONG_BRIGADE_NAME } from './longNames';
@@ -114,13 +114,8 @@ for (const [name, { path, pathGlob }] of Object.entries(QUERY_VIEWS)) {
     });
     await page.getByRole('progressbar').last().waitFor();
     await waitForTiles(page);
-    await captureScreen(page, `${name}-loading`);
+    await captureLoadingAndOffline(page, name);
 
-    await forceOffline(page);
-    await page.getByText(translate('ui.offline.message')).last().waitFor();
-    await captureScreen(page, `${name}-offline`);
-
-    await page.context().setOffline(false);
     await forceError(page, pathGlob);
     await page.reload();
     await page

@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { callApi, createBrigade } from '../support/api';
 import { test } from '../support/fixtures';
 import {
+  captureLoadingAndOffline,
   captureScreen,
   forceError,
   forceLoading,
-  forceOffline,
   translate,
 } from '../support/screenshots';
 
@@ -36,7 +36,7 @@ const SCREENS: Record<string, QueryScreen> = {
   },
   'new-alarm': { path: 'brigades/:brigadeId/new-alarm', pathGlob: '/me' },
   'edit-alarm': { path: `brigades/:brigadeId/new-alarm?alarmId=${ID}`, pathGlob: `/alarms/${ID}` },
-  alarm: { path: `alarms/${ID}`, pathGlob: `/alarms/${ID}` },
+  alarm: { path: `alarms/${ID}?createdAt=${new Date().toISOString()}`, pathGlob: `/alarms/${ID}` },
   live: { path: `alarms/${ID}/live`, pathGlob: `/alarms/${ID}` },
   guidance: { path: `alarms/${ID}/guidance`, pathGlob: `/alarms/${ID}` },
   unit: { path: 'unit', pathGlob: '/brigades/*/summary' },
@@ -127,13 +127,8 @@ for (const [name, { path, pathGlob, emptyKey, startRequest }] of Object.entries(
     });
     await startRequest?.(page);
     await page.getByRole('progressbar').last().waitFor();
-    await captureScreen(page, `${name}-loading`);
+    await captureLoadingAndOffline(page, name);
 
-    await forceOffline(page);
-    await page.getByText(translate('ui.offline.message')).last().waitFor();
-    await captureScreen(page, `${name}-offline`);
-
-    await page.context().setOffline(false);
     await forceError(page, pathGlob);
     await page.goto(appPath);
     await startRequest?.(page);

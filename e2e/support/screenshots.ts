@@ -65,6 +65,15 @@ export function forceOffline(page: Page) {
   return page.context().setOffline(true);
 }
 
+/** Captures a screen whose request is pending, then the same screen offline, and reconnects. */
+export async function captureLoadingAndOffline(page: Page, name: string) {
+  await captureScreen(page, `${name}-loading`);
+  await forceOffline(page);
+  await page.getByText(translate('ui.offline.message')).last().waitFor();
+  await captureScreen(page, `${name}-offline`);
+  await page.context().setOffline(false);
+}
+
 /** The last match belongs to the topmost screen or sheet. */
 export function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
