@@ -40,6 +40,13 @@ test('shows the URL of a new link', async () => {
   expect(await screen.findByText(LINK_URL)).toBeOnTheScreen();
 });
 
+test('shares a new link', async () => {
+  const { services } = await renderLinks();
+  await submitLink('Garage TV');
+  await pressButton('Share the link');
+  expect(services.links.shareLink).toHaveBeenCalledWith({ title: 'Garage TV', url: LINK_URL });
+});
+
 test('starts the next link with an empty form', async () => {
   await renderLinks();
   await submitLink('Garage TV');
