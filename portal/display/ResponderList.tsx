@@ -13,19 +13,36 @@ import type { DisplayAlarm } from './useDisplayFeed';
 const MAX_LINE_COUNT = 8;
 const ROLE_ICONS = { driver: faTruck, commander: faStar };
 
-function ResponderLine({ responder }: { responder: ApiSchema<'DisplayResponder'> }) {
+type Responder = ApiSchema<'DisplayResponder'>;
+
+/** An assigned role is highlighted. Without one, the roles that the member could take are grey. */
+function RoleIcons({ responder }: { responder: Responder }) {
   const { t } = useTranslation();
-  const { displayName, role, etaSource } = responder;
+  const { role, isQualifiedDriver, isQualifiedCommander } = responder;
+  if (role) {
+    return (
+      <div role="img" aria-label={t(`alarm.role.${role}`)}>
+        <Icon icon={ROLE_ICONS[role]} size={18} color="accent" />
+      </div>
+    );
+  }
+  return (
+    <>
+      {isQualifiedDriver && <Icon icon={ROLE_ICONS.driver} size={14} color="border" />}
+      {isQualifiedCommander && <Icon icon={ROLE_ICONS.commander} size={14} color="border" />}
+    </>
+  );
+}
+
+function ResponderLine({ responder }: { responder: Responder }) {
+  const { t } = useTranslation();
+  const { displayName, etaSource } = responder;
   const { headline, note } = describeResponse({ isActive: true, isClosest: false }, responder, t);
 
   return (
     <li data-arrived={etaSource === 'station'} data-uncertain={note !== undefined}>
       <span className={styles.name}>{displayName}</span>
-      {role && (
-        <div role="img" aria-label={t(`alarm.role.${role}`)}>
-          <Icon icon={ROLE_ICONS[role]} size={18} color="accent" />
-        </div>
-      )}
+      <RoleIcons responder={responder} />
       <strong title={note?.text}>{note ? `${headline}?` : headline}</strong>
     </li>
   );

@@ -31,6 +31,7 @@ const UNIT_SUMMARY: ApiSchema<'UnitSummary'> = {
   availableCount: 9,
   availableDriverCount: 2,
   availableCommanderCount: 2,
+  unreachableCount: 0,
   expiringMedicalCheckCount: 0,
   expiredMedicalCheckCount: 0,
   vehicleNames: ['GBA 2,5/16'],

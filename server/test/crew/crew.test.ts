@@ -170,6 +170,19 @@ describe('the summary', () => {
     });
   });
 
+  test('counts the available members whose phone cannot ring', async () => {
+    const before = await getSummary(crew.staff.commander);
+    const brigadeId = crew.staff.brigade.id;
+    await createMember(server.database, brigadeId);
+    await createMember(server.database, brigadeId, { unavailableUntil: new Date('2030-07-01') });
+    const after = await getSummary(crew.staff.commander);
+    expect(after.unreachableCount - before.unreachableCount).toBe(1);
+  });
+
+  test("does not reveal other members' phones to a member", async () => {
+    expect((await getSummary(crew.staff.member)).unreachableCount).toBe(1);
+  });
+
   test('counts only the medical checks that the viewer may read', async () => {
     await crew.addMedicalCheck('2030-01-01');
     expect((await getSummary(crew.staff.commander)).expiredMedicalCheckCount).toBe(1);

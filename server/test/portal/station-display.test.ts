@@ -119,6 +119,17 @@ describe('an alarm', () => {
     }
   });
 
+  it('says which responders could command', async () => {
+    const { commander, startAlarm, connectDisplay } = await createDisplayFixture();
+    const alarm = await startAlarm();
+    await alarm.respond(commander, '5');
+    const display = await connectDisplay();
+    const [{ alarms }] = display.listMessages('alarms');
+    expect(alarms[0].responders).toMatchObject([
+      { isQualifiedCommander: true, isQualifiedDriver: false, role: null },
+    ]);
+  });
+
   it('disappears when it is closed', async () => {
     const { startAlarm, connectDisplay } = await createDisplayFixture();
     const alarm = await startAlarm();

@@ -11,6 +11,7 @@ import { NewAlarmButton } from '@/screens/alarm/NewAlarmButton';
 import { AlarmSettings } from './AlarmSettings';
 import { UnitCounts } from './UnitCounts';
 import { UnitSections } from './UnitSections';
+import { UnreachableNotice } from './UnreachableNotice';
 
 /** `showsNewAlarmButton` is false where the navigation has such a button. */
 export function UnitScreen({ showsNewAlarmButton = true }) {
@@ -29,6 +30,7 @@ export function UnitScreen({ showsNewAlarmButton = true }) {
         {(summary) => (
           <>
             <UnitCounts summary={summary} />
+            <UnreachableNotice count={summary.unreachableCount} />
             <UnitSections summary={summary} />
           </>
         )}

@@ -82,6 +82,8 @@ export async function getUnitSummary(app: FastifyInstance, viewer: ActiveMembers
     availableCount: available.length,
     availableDriverCount: available.filter((member) => member.isQualifiedDriver).length,
     availableCommanderCount: available.filter((member) => member.canCommand).length,
+    unreachableCount: available.filter(({ ringStatus }) => ringStatus && ringStatus !== 'ok')
+      .length,
     expiringMedicalCheckCount: countMedicalChecks('expiring'),
     expiredMedicalCheckCount: countMedicalChecks('expired'),
     vehicleNames: data.vehicles.map((vehicle) => vehicle.name),

@@ -43,6 +43,9 @@ export const unitSummarySchema = z
     availableCount: z.int(),
     availableDriverCount: z.int(),
     availableCommanderCount: z.int(),
+    unreachableCount: z
+      .int()
+      .describe('Available members whose phone cannot ring, among those that the viewer may read'),
     expiringMedicalCheckCount: z.int().describe('Among the checks that the viewer may read'),
     expiredMedicalCheckCount: z.int().describe('Among the checks that the viewer may read'),
     vehicleNames: z.array(z.string()),

@@ -7,16 +7,18 @@ function getRole(alarm: AlarmDetail, userId: string) {
 }
 
 export function toDisplayAlarm(alarm: AlarmDetail, approach: Approach | null): DisplayAlarm {
-  const namesByUserId = new Map(alarm.members.map((member) => [member.userId, member.displayName]));
+  const membersByUserId = new Map(alarm.members.map((member) => [member.userId, member]));
   const responders = alarm.responses
     .filter(({ choice }) => choice !== 'no')
-    .map(
-      (response) =>
-        ({
-          ...response,
-          displayName: namesByUserId.get(response.userId) ?? '',
-          role: getRole(alarm, response.userId),
-        }) as const,
-    );
+    .map((response) => {
+      const member = membersByUserId.get(response.userId);
+      return {
+        ...response,
+        displayName: member?.displayName ?? '',
+        isQualifiedDriver: member?.isQualifiedDriver ?? false,
+        isQualifiedCommander: member?.isQualifiedCommander ?? false,
+        role: getRole(alarm, response.userId),
+      } as const;
+    });
   return { ...alarm, responders, approach };
 }

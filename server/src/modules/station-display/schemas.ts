@@ -28,7 +28,7 @@ const overviewSchema = z
 
 const responderSchema = alarmResponseSchema
   .pick({ choice: true, etaMin: true, etaSource: true, isOverdue: true, isPositionStale: true })
-  .extend({ displayName: z.string(), role: z.enum(['driver', 'commander']).nullable() })
+  .extend({ ...crewMemberSchema.shape, role: z.enum(['driver', 'commander']).nullable() })
   .meta({ id: 'DisplayResponder' });
 
 const approachSchema = z.object({
