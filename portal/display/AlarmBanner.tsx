@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { incidentClassColors } from '@/constants/theme';
+import { useTheme } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { formatElapsedTime } from '@/models/alarm';
 
@@ -21,11 +21,12 @@ export function AlarmBanner({ alarm, now, indexText }: AlarmBannerProps) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
   const { type, address, incidentClass, isTest, createdAt } = alarm;
-  const { background, text } = incidentClassColors[incidentClass];
+  const { colors } = useTheme();
+  const background = isTest ? colors.testAlarm : colors.alarm;
   const captions = [isTest && t('alarm.test'), t(`ui.incidentClass.${incidentClass}`), indexText];
 
   return (
-    <header role="alert" className={styles.banner} style={{ background, color: text }}>
+    <header role="alert" className={styles.banner} style={{ background, color: colors.onFill }}>
       <div className={styles.headline}>
         <p className={styles.caption}>{captions.filter(Boolean).join(' · ')}</p>
         <h1 data-long={type.length > MAX_LARGE_TYPE_LENGTH}>{type}</h1>

@@ -1,8 +1,8 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { faDroplet } from '@fortawesome/free-solid-svg-icons/faDroplet';
-import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { faWater } from '@fortawesome/free-solid-svg-icons/faWater';
 
@@ -49,7 +49,7 @@ export const MARKER_ICONS = {
   stateStation: defineIcon(42, SQUARE, MARKER_COLORS.stateService, drawGlyph(faStar, 48)),
   hydrant: defineIcon(28, CIRCLE, MARKER_COLORS.water, drawGlyph(faDroplet, 44)),
   suctionPoint: defineIcon(28, SQUARE, MARKER_COLORS.water, drawGlyph(faWater, 48)),
-  incident: defineIcon(44, CIRCLE, MARKER_COLORS.fire, drawGlyph(faFire, 46)),
+  incident: defineIcon(44, CIRCLE, MARKER_COLORS.fire, drawGlyph(faTriangleExclamation, 48, 46)),
   place: defineIcon(44, CIRCLE, MARKER_COLORS.accent, drawGlyph(faLocationDot, 46)),
   ownPosition: defineIcon(24, CIRCLE, '#0B8FBC'),
   selection: { size: 60, svg: HALO_SVG },

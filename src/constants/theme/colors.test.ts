@@ -15,6 +15,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['accent', 'accentTint'],
   ['onAccent', 'accent'],
   ['onFill', 'alarm'],
+  ['onFill', 'testAlarm'],
   ['onFill', 'go'],
 ];
 

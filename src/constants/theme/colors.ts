@@ -26,8 +26,9 @@ const lightColors = {
   warning: '#7A4B00',
   danger: '#B01C12',
   alarm: '#D91A1A',
+  testAlarm: '#086F91',
   go: '#0F7F33',
-  /** Text on `alarm` and `go`. */
+  /** Text on `alarm`, `testAlarm` and `go`. */
   onFill: WHITE,
   favorite: '#B7791F',
   route: '#0B8FBC',
@@ -53,6 +54,7 @@ const darkColors: Colors = {
   warning: '#F5C26B',
   danger: '#FF8A80',
   alarm: '#D91A1A',
+  testAlarm: '#086F91',
   go: '#0F7F33',
   onFill: WHITE,
   favorite: '#F5C26B',

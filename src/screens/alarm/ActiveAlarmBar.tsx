@@ -3,15 +3,11 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IncidentClassTile } from '@/components/IncidentClassTile';
 import { AppText, Icon, showActionMenu, Stack, Touchable } from '@/components/ui';
-import {
-  createStyles,
-  MAX_FIXED_FONT_SCALE,
-  incidentClassColors,
-  sizes,
-  spacing,
-} from '@/constants/theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useActiveAlarms } from '@/hooks/alarms/useAlarm';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useMe } from '@/hooks/useMe';
 import { findResponse, type AlarmDetail } from '@/models/alarm';
 import { useAppNavigation } from '@/navigation/types';
@@ -29,6 +25,7 @@ const TEXT_PROPS = {
 export function ActiveAlarmBar() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatTime } = useDateFormat();
   const navigation = useAppNavigation();
   const userId = useMe().data?.id;
   const queue = useResponseQueue();
@@ -43,7 +40,7 @@ export function ActiveAlarmBar() {
     const queuedChoice = findQueuedResponse(alarm.id, queue)?.choice;
     if (queuedChoice) return t('alarm.bar.pending', { choice: t(`alarm.choice.${queuedChoice}`) });
     const storedChoice = findResponse(alarm, userId)?.choice;
-    return storedChoice ? t(`alarm.choice.${storedChoice}`) : t('alarm.own.respond');
+    return storedChoice ? t(`alarm.choice.${storedChoice}`) : t('alarm.bar.unanswered');
   }
 
   function openAlarm(alarm: AlarmDetail) {
@@ -64,9 +61,12 @@ export function ActiveAlarmBar() {
       title,
       actions: alarms.map((alarm) => ({
         label: getTitle(alarm),
-        subtitle: [getOwnStatus(alarm), alarm.address, alarm.brigade.name]
-          .filter(Boolean)
-          .join(' · '),
+        leading: <IncidentClassTile incidentClass={alarm.incidentClass} size={40} />,
+        subtitle: [
+          alarm.address || t('alarm.noAddress'),
+          `${formatTime(alarm.createdAt)} · ${alarm.brigade.name}`,
+          getOwnStatus(alarm),
+        ].join('\n'),
         onPress: () => openAlarm(alarm),
       })),
     });
@@ -98,7 +98,7 @@ export function ActiveAlarmBar() {
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { backgroundColor: colors.alarm },
-  test: { backgroundColor: incidentClassColors.PZR.background },
+  test: { backgroundColor: colors.testAlarm },
   button: {
     minHeight: sizes.control,
     flexDirection: 'row',

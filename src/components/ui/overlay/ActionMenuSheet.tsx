@@ -26,6 +26,7 @@ export function ActionMenuSheet({ options, onClose }: ActionMenuSheetProps) {
             title={action.label}
             subtitle={action.subtitle}
             icon={action.icon}
+            leading={action.leading}
             checked={action.checked}
             destructive={action.destructive}
             disabled={action.disabled}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -22,6 +23,8 @@ export interface MenuAction {
   onPress: () => void;
   subtitle?: string;
   icon?: IconDefinition;
+  /** Replaces `icon`. */
+  leading?: ReactNode;
   checked?: boolean;
   destructive?: boolean;
   disabled?: boolean;

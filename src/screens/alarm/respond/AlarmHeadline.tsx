@@ -10,7 +10,6 @@ import {
   createStyles,
   MAX_FIXED_FONT_SCALE,
   MAX_FONT_SCALES,
-  incidentClassColors,
   sizes,
   spacing,
 } from '@/constants/theme';
@@ -114,7 +113,7 @@ export function AlarmHeadline({ alarm, createdAt, pushText, onClose }: AlarmHead
 
 const useStyles = createStyles(({ colors }) => ({
   banner: { backgroundColor: colors.alarm },
-  test: { backgroundColor: incidentClassColors.PZR.background },
+  test: { backgroundColor: colors.testAlarm },
   closed: { backgroundColor: colors.surface },
   column: {
     width: '100%',
