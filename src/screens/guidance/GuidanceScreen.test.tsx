@@ -249,6 +249,22 @@ describe('on the way', () => {
     expect(await screen.findByText(/Hydrant: 40.m from the incident/)).toBeOnTheScreen();
   });
 
+  test('frames the nearest water source on arrival', async () => {
+    const { lat, lng } = createFix([1000, 1250], 0);
+    const hydrant = { id: '1', kind: 'hydrant', lat, lng, distanceMeters: 250 };
+    const incident = createFix([1000, 1000], 0, 90);
+    const { drive } = await startGuidance({
+      alarm: { lat: incident.lat, lng: incident.lng },
+      routes: { [`GET /alarms/${ALARM_ID}/hydrants`]: { items: [hydrant] } },
+    });
+
+    await drive([incident]);
+    await screen.findByText(/Hydrant: 250.m/);
+
+    const { camera } = screen.getByTestId('map').props.move;
+    expect(camera.lat).toBeCloseTo((hydrant.lat + incident.lat) / 2, 4);
+  });
+
   test('announces that the alarm has closed', async () => {
     const { updateAlarm, getUtterances } = await startGuidance();
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Stack } from '@/components/ui';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
@@ -26,8 +27,13 @@ function getCaption(maneuver: Maneuver, route: MeasuredRoute, t: TFunction): str
   if (type === 'arrive') {
     return t(endsShortOfDestination(route) ? 'guidance.roadEnd' : 'alarm.map.incident');
   }
-  if (streetName) return roadRef ? `${streetName} (${roadRef})` : streetName;
+  if (streetName) return streetName;
   return roadRef ? t('guidance.road', { roadRef }) : capitalize(phraseAction(maneuver, t));
+}
+
+/** Empty unless the caption is a street name and the street has a road number. */
+function getRoadRefSuffix({ type, streetName, roadRef }: Maneuver): string {
+  return type !== 'arrive' && streetName && roadRef ? `\u00a0(${roadRef})` : '';
 }
 
 export function ManeuverBanner(props: { route: MeasuredRoute; offsetMeters: number }) {
@@ -36,7 +42,7 @@ export function ManeuverBanner(props: { route: MeasuredRoute; offsetMeters: numb
   const formatDistance = useFormatDistance();
   const { next, following } = getManeuversAround(route, offsetMeters);
   const distance = formatDistance(roundDistance(next.offsetMeters - offsetMeters));
-  const caption = getCaption(next, route, t);
+  const caption = getCaption(next, route, t) + getRoadRefSuffix(next);
   const footerTextProps = {
     variant: 'label',
     color: 'onFill',
@@ -65,8 +71,13 @@ export function ManeuverBanner(props: { route: MeasuredRoute; offsetMeters: numb
               {t('guidance.then')}
             </AppText>
             <ManeuverIcon maneuver={following} size={26} />
-            <Stack fill>
-              <AppText {...footerTextProps}>{getCaption(following, route, t)}</AppText>
+            <Stack fill direction="row" gap="none">
+              <AppText {...footerTextProps} style={styles.truncated}>
+                {getCaption(following, route, t)}
+              </AppText>
+              <AppText {...footerTextProps} style={styles.untruncated}>
+                {getRoadRefSuffix(following)}
+              </AppText>
             </Stack>
           </Stack>
         )
@@ -74,3 +85,8 @@ export function ManeuverBanner(props: { route: MeasuredRoute; offsetMeters: numb
     />
   );
 }
+
+const styles = StyleSheet.create({
+  truncated: { flexShrink: 1 },
+  untruncated: { flexShrink: 0 },
+});
