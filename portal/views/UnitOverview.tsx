@@ -1,4 +1,5 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faNotesMedical } from '@fortawesome/free-solid-svg-icons/faNotesMedical';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryView, Screen } from '@/components/ui';
@@ -26,19 +27,32 @@ function listDueRecords(crew: CrewMember[], columns: ExpiryColumn[]) {
     .sort((left, right) => (left.expiry.remainingDays ?? 0) - (right.expiry.remainingDays ?? 0));
 }
 
-function DueRecords({ records }: { records: ReturnType<typeof listDueRecords> }) {
+function NoDueRecords({ crew }: { crew: CrewMember[] }) {
+  const { t } = useTranslation();
+  const count = crew.filter(({ medicalStatus }) => medicalStatus === 'missing').length;
+
+  return count > 0 ? (
+    <EmptyState
+      icon={faNotesMedical}
+      tone="warning"
+      title={t('portal.expiries.missingChecksTitle', { count })}
+      message={t('portal.expiries.missingChecksMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={faCircleCheck}
+      tone="success"
+      title={t('portal.expiries.emptyTitle')}
+      message={t('portal.expiries.emptyMessage')}
+    />
+  );
+}
+
+function DueRecords({ crew, columns }: { crew: CrewMember[]; columns: ExpiryColumn[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (records.length === 0) {
-    return (
-      <EmptyState
-        icon={faCircleCheck}
-        tone="success"
-        title={t('portal.expiries.emptyTitle')}
-        message={t('portal.expiries.emptyMessage')}
-      />
-    );
-  }
+  const records = listDueRecords(crew, columns);
+  if (records.length === 0) return <NoDueRecords crew={crew} />;
 
   return (
     <TableScroller>
@@ -86,7 +100,7 @@ export function UnitOverview() {
       <QueryView query={crewQuery}>
         {(crew) => (
           <QueryView query={matrixQuery}>
-            {() => <DueRecords records={listDueRecords(crew, columns)} />}
+            {() => <DueRecords crew={crew} columns={columns} />}
           </QueryView>
         )}
       </QueryView>

@@ -13,6 +13,7 @@ import { pressButton } from '../../../test/interactions';
 import { BRIGADE_PATH, createPickedFile, renderUnitScreen } from '../../../test/unitFixtures';
 import { CrewScreen } from './crew/CrewScreen';
 import { MedicalCheckFormScreen } from './member/MedicalCheckFormScreen';
+import { MemberMarksScreen } from './member/MemberMarksScreen';
 import { MemberScreen } from './member/MemberScreen';
 import { QualificationFormScreen } from './member/QualificationFormScreen';
 
@@ -93,6 +94,22 @@ describe('Member', () => {
       }),
     );
   });
+});
+
+test('the mark assignment says why an assigned mark does not apply', async () => {
+  const name = { pl: 'KPP', en: 'First aid' };
+  const mark = { id: 'mark-1', label: 'KPP', name: '', color: '#0F7F33' };
+  const unmetRequirements = [{ type: 'first aid', name, reason: 'expired' as const }];
+  await renderUnitScreen(MemberMarksScreen, 'commander', {
+    params,
+    routes: {
+      [`GET ${MEMBER_PATH}`]: createMemberDetails({
+        marks: [{ ...mark, applies: false, unmetRequirements }],
+      }),
+      [`GET ${BRIGADE_PATH}/marks`]: { items: [{ ...mark, requiredQualNames: [name] }] },
+    },
+  });
+  expect(await screen.findByText('Expired: First aid')).toBeOnTheScreen();
 });
 
 describe('the record forms', () => {

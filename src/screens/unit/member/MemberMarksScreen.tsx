@@ -15,11 +15,13 @@ import { UnitFormScreen } from '../form/UnitFormScreen';
 import { MarkRow } from '../marks/MarkRow';
 import { NoMarksState } from '../marks/NoMarksState';
 import { useRequirementsText } from '../marks/useRequirementsText';
+import { useUnmetRequirementsText } from '../marks/useUnmetRequirementsText';
 
 function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: FunctionMark[] }) {
   const { t } = useTranslation();
   const { brigadeId } = useActiveMembership();
   const getRequirementsText = useRequirementsText();
+  const getUnmetRequirementsText = useUnmetRequirementsText();
   const form = useForm({ defaultValues: { markIds: member.marks.map(({ id }) => id) } });
   const { field } = useController({ control: form.control, name: 'markIds' });
 
@@ -41,19 +43,23 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
         <NoMarksState />
       ) : (
         <RowGroup footer={t('unit.marks.rule')}>
-          {marks.map((mark) => (
-            <MarkRow
-              key={mark.id}
-              mark={mark}
-              subtitle={getRequirementsText(mark)}
-              checkRole="checkbox"
-              checked={field.value.includes(mark.id)}
-              trailing={
-                !field.value.includes(mark.id) && <Icon icon={faPlus} color="textSecondary" />
-              }
-              onPress={() => toggleMark(mark.id)}
-            />
-          ))}
+          {marks.map((mark) => {
+            const inactiveMark = member.marks.find(({ id, applies }) => id === mark.id && !applies);
+            const isChecked = field.value.includes(mark.id);
+            return (
+              <MarkRow
+                key={mark.id}
+                mark={inactiveMark ?? mark}
+                subtitle={
+                  inactiveMark ? getUnmetRequirementsText(inactiveMark) : getRequirementsText(mark)
+                }
+                checkRole="checkbox"
+                checked={isChecked}
+                trailing={!isChecked && <Icon icon={faPlus} color="textSecondary" />}
+                onPress={() => toggleMark(mark.id)}
+              />
+            );
+          })}
         </RowGroup>
       )}
     </UnitFormScreen>

@@ -4,31 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptySection } from '@/components/EmptySection';
 import { IconButton, RowGroup, Section } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useAppNavigation } from '@/navigation/types';
 import type { MemberDetails } from '@/services/crewService';
-import type { AssignedMark } from '@/services/markService';
 
 import { MarkRow } from '../marks/MarkRow';
-
-function AssignedMarkRow({ mark }: { mark: AssignedMark }) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const reasonTexts = (['missing', 'expired'] as const).flatMap((reason) => {
-    const names = mark.unmetRequirements
-      .filter((requirement) => requirement.reason === reason)
-      .map(({ name }) => name[language])
-      .join(', ');
-    return names ? t(`unit.member.markReasons.${reason}`, { names }) : [];
-  });
-
-  return <MarkRow mark={mark} subtitle={reasonTexts.join('\n')} />;
-}
+import { useUnmetRequirementsText } from '../marks/useUnmetRequirementsText';
 
 export function MemberMarksSection({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isCommander } = useActiveMembership();
+  const getUnmetRequirementsText = useUnmetRequirementsText();
   const { membershipId, marks } = member;
 
   return (
@@ -49,7 +35,7 @@ export function MemberMarksSection({ member }: { member: MemberDetails }) {
       ) : (
         <RowGroup>
           {marks.map((mark) => (
-            <AssignedMarkRow key={mark.id} mark={mark} />
+            <MarkRow key={mark.id} mark={mark} subtitle={getUnmetRequirementsText(mark)} />
           ))}
         </RowGroup>
       )}

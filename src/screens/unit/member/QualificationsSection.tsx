@@ -28,10 +28,12 @@ function QualificationRow({ membershipId, qualification }: QualificationRowProps
   const { brigadeId, isCommander } = useActiveMembership();
   const { formatDate } = useDateFormat();
   const download = useDocumentDownload({ brigadeId, membershipId }, qualification);
-  const { id: qualificationId, validUntil, document } = qualification;
+  const { id: qualificationId, status, validUntil, document } = qualification;
   const name = qualification.name[useLanguage()];
   const subtitle = validUntil
-    ? t('unit.expiry.validUntil', { date: formatDate(validUntil) })
+    ? t(status === 'expired' ? 'unit.expiry.wasValidUntil' : 'unit.expiry.validUntil', {
+        date: formatDate(validUntil),
+      })
     : t('unit.expiry.unlimited');
 
   const openForm = () =>
