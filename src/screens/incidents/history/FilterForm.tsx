@@ -2,7 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceField, DateField, Stack, SwitchField } from '@/components/ui';
-import { EMPTY_FILTER, INCIDENT_CLASSES, type IncidentFilter } from '@/models/incidents';
+import { EMPTY_FILTER, type IncidentFilter } from '@/models/incidents';
+
+import { listIncidentClassOptions } from '../incidentClassOptions';
 
 interface FilterFormProps {
   filter: IncidentFilter;
@@ -29,10 +31,7 @@ export function FilterForm({ filter, onApply }: FilterFormProps) {
         control={control}
         name="incidentClass"
         label={t('incidents.incidentClass')}
-        options={INCIDENT_CLASSES.map((value) => ({
-          value,
-          label: t(`ui.incidentClass.${value}`),
-        }))}
+        options={listIncidentClassOptions(t)}
       />
       <SwitchField
         control={control}

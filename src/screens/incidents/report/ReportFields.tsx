@@ -1,10 +1,11 @@
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { ChoiceField, DateTimeField, SelectField, TextField } from '@/components/ui';
 import type { ApiSchema } from '@/models/api';
-import { INCIDENT_CLASSES } from '@/models/incidents';
+
+import { listIncidentClassOptions } from '../incidentClassOptions';
 
 type ReportValues = ApiSchema<'ReportValues'>;
 
@@ -19,6 +20,7 @@ interface ReportFieldsProps {
 export function ReportFields({ control, serverForm, isDepartureRequired }: ReportFieldsProps) {
   const { t } = useTranslation();
   const { crewOptions, vehicleOptions } = serverForm;
+  const crewCount = useWatch({ control, name: 'crewIds' }).length;
 
   function validateTimeOrder(fieldIndex: number, time: string | null, values: ReportValues) {
     const precedesEarlierField = TIME_FIELDS.slice(0, fieldIndex).some((name) => {
@@ -40,10 +42,7 @@ export function ReportFields({ control, serverForm, isDepartureRequired }: Repor
         control={control}
         name="incidentClass"
         label={t('incidents.incidentClass')}
-        options={INCIDENT_CLASSES.map((value) => ({
-          value,
-          label: t(`ui.incidentClass.${value}`),
-        }))}
+        options={listIncidentClassOptions(t)}
       />
       <TextField
         control={control}
@@ -85,6 +84,7 @@ export function ReportFields({ control, serverForm, isDepartureRequired }: Repor
         control={control}
         name="crewIds"
         label={t('incidents.report.crew')}
+        hint={t('incidents.report.crewHint', { crewCount })}
         options={crewOptions.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         multiple
       />

@@ -15,6 +15,7 @@ const TOTAL_LABEL_HEIGHT = 18;
 
 export interface Column {
   label: string;
+  showsTotal?: boolean;
   segments: { value: number; color: string }[];
 }
 
@@ -23,28 +24,29 @@ interface ColumnChartProps {
   height: number;
   /** Replaces the picture for screen readers. */
   description: string;
-  showsTotals?: boolean;
 }
 
 const getTotal = (column: Column) => sumCounts(column.segments.map(({ value }) => value));
 
-export function ColumnChart({ columns, height, description, showsTotals }: ColumnChartProps) {
+export function ColumnChart({ columns, height, description }: ColumnChartProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const columnWidth = width / columns.length;
   const gap = columnWidth * (1 - BAR_WIDTH_RATIO);
   const maxTotal = Math.max(MIN_AXIS_MAXIMUM, ...columns.map(getTotal));
+  const totalsHeight = columns.some(({ showsTotal }) => showsTotal) ? TOTAL_LABEL_HEIGHT : 0;
   const stackData = columns.map((column) => ({
-    stacks: column.segments,
+    // The library rounds the last segment, so an empty one must not be last. It needs at least one.
+    stacks: column.segments.filter(({ value }, index) => value > 0 || index === 0),
     topLabelContainerStyle: styles.total,
     topLabelComponent: () =>
-      showsTotals && getTotal(column) > 0 ? (
+      column.showsTotal && getTotal(column) > 0 ? (
         <AppText
           variant="caption"
           tabular
           allowFontScaling={false}
           align="center"
-          style={{ width: columnWidth }}
+          style={styles.label}
         >
           {getTotal(column)}
         </AppText>
@@ -64,8 +66,8 @@ export function ColumnChart({ columns, height, description, showsTotals }: Colum
           <BarChart
             stackData={stackData}
             width={width}
-            height={height - (showsTotals ? TOTAL_LABEL_HEIGHT : 0)}
-            yAxisExtraHeight={showsTotals ? TOTAL_LABEL_HEIGHT : 0}
+            height={height - totalsHeight}
+            yAxisExtraHeight={totalsHeight}
             maxValue={maxTotal}
             barWidth={columnWidth - gap}
             spacing={gap}

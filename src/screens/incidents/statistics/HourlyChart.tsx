@@ -4,14 +4,16 @@ import { useTheme } from '@/constants/theme';
 
 import { ColumnChart } from './ColumnChart';
 
-const CHART_HEIGHT = 110;
+const CHART_HEIGHT = 128;
 const HOURS_PER_LABEL = 3;
 
 export function HourlyChart({ hourlyCounts }: { hourlyCounts: number[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const peakHour = hourlyCounts.indexOf(Math.max(...hourlyCounts));
   const columns = hourlyCounts.map((value, hour) => ({
     label: hour % HOURS_PER_LABEL === 0 ? String(hour) : '',
+    showsTotal: hour === peakHour,
     segments: [{ value, color: colors.accent }],
   }));
   const hourTexts = hourlyCounts.flatMap((count, hour) => (count ? `${hour}:00 – ${count}` : []));

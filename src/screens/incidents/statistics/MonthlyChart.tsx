@@ -13,11 +13,12 @@ interface MonthlyChartProps {
   showsTotals?: boolean;
 }
 
-export function MonthlyChart({ months, ...chartProps }: MonthlyChartProps) {
+export function MonthlyChart({ months, height, showsTotals }: MonthlyChartProps) {
   const { t } = useTranslation();
   const { formatMonth } = useDateFormat();
   const columns = months.map(({ month, counts }) => ({
     label: formatMonth(`${month}-01`).charAt(0),
+    showsTotal: showsTotals,
     segments: INCIDENT_CLASSES.map((incidentClass) => ({
       value: counts[incidentClass],
       color: incidentClassColors[incidentClass].background,
@@ -28,5 +29,5 @@ export function MonthlyChart({ months, ...chartProps }: MonthlyChartProps) {
   );
   const description = `${t('incidents.statistics.byMonth')}. ${monthTexts.join(', ')}`;
 
-  return <ColumnChart columns={columns} description={description} {...chartProps} />;
+  return <ColumnChart columns={columns} height={height} description={description} />;
 }
