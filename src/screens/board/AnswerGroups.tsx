@@ -9,13 +9,14 @@ import { ANSWERS } from './boardAnswers';
 interface AnswerGroupsProps {
   members: ApiSchema<'BoardMember'>[];
   isEvent: boolean;
+  listsUnanswered: boolean;
 }
 
-export function AnswerGroups({ members, isEvent }: AnswerGroupsProps) {
+export function AnswerGroups({ members, isEvent, listsUnanswered }: AnswerGroupsProps) {
   const { t } = useTranslation();
   const labelKey = isEvent ? 'board.answerGroups' : 'board.pollAnswers';
 
-  return [null, ...ANSWERS].map((answer) => {
+  return (listsUnanswered ? [null, ...ANSWERS] : ANSWERS).map((answer) => {
     const groupMembers = members.filter((member) => member.answer === answer);
     if (groupMembers.length === 0) return null;
     const label = answer ? t(`${labelKey}.${answer}`) : t('board.answerGroups.none');

@@ -49,8 +49,17 @@ export function BoardItemScreen({ route }: ScreenProps<'BoardItem'>) {
             {item.body ? <AppText selectable>{item.body}</AppText> : null}
             {hasEventOrDeadline(item) && <BoardItemDates item={item} />}
             <OfflineEditNotice />
+            {!hasEventOrDeadline(item) && (
+              <AppText variant="meta" color="textSecondary">
+                {t('board.optionalAnswer')}
+              </AppText>
+            )}
             <AnswerButtons item={item} />
-            <AnswerGroups members={item.members} isEvent={item.eventAt !== null} />
+            <AnswerGroups
+              members={item.members}
+              isEvent={item.eventAt !== null}
+              listsUnanswered={hasEventOrDeadline(item)}
+            />
           </>
         )}
       </QueryView>

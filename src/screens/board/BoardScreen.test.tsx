@@ -69,17 +69,29 @@ test('offers no answers in the list for an undated item', async () => {
   expect(screen.queryByRole('radio', { name: 'Yes' })).toBeNull();
 });
 
-test('offers and lists answers on the page of an undated item', async () => {
-  const member = { userId: 'user-2', displayName: 'Jan Lis', avatarUrl: null, answer: 'yes' };
-  const item = { ...UNDATED_ITEM, members: [member] };
-  await renderScreen(BoardItemScreen, {
-    me: createMe(['member']),
-    isGated: true,
-    params: { itemId: item.id },
-    routes: { [`GET ${ITEMS_PATH}/item-1`]: item },
+describe('the page of an undated item', () => {
+  const member = { userId: 'user-2', displayName: 'Jan Lis', avatarUrl: null };
+  const renderItem = (answer: string | null) =>
+    renderScreen(BoardItemScreen, {
+      me: createMe(['member']),
+      isGated: true,
+      params: { itemId: UNDATED_ITEM.id },
+      routes: {
+        [`GET ${ITEMS_PATH}/item-1`]: { ...UNDATED_ITEM, members: [{ ...member, answer }] },
+      },
+    });
+
+  test('offers and lists answers', async () => {
+    await renderItem('yes');
+    expect(await screen.findByRole('radio', { name: 'Yes' })).toBeEnabled();
+    expect(screen.getByText('Yes · 1')).toBeOnTheScreen();
   });
-  expect(await screen.findByRole('radio', { name: 'Yes' })).toBeEnabled();
-  expect(screen.getByText('Yes · 1')).toBeOnTheScreen();
+
+  test('omits the members who have not answered', async () => {
+    await renderItem(null);
+    await screen.findByText('This notice needs no answer.');
+    expect(screen.queryByText('Jan Lis')).toBeNull();
+  });
 });
 
 test('asks for the deadline of a mandatory item', async () => {
