@@ -38,14 +38,11 @@
 }
 
 .table thead .compact {
+  padding-inline: 4px;
+  background:
+    linear-gradient(var(--divider) 0 0) left / 1px 60% no-repeat,
+    var(--background);
   font-size: 11px;
-}
-
-/* In a narrower window this padding would make the members' names wrap. */
-@media (min-width: 1200px) {
-  .table thead .compact {
-    padding-inline: 5px;
-  }
 }
 
 .table tfoot :is(th, td) {

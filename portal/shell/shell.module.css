@@ -80,6 +80,6 @@
 
   .dialog[data-compact='true'] {
     width: 480px;
-    height: min(100% - 48px, 580px);
+    height: min(100% - 48px, 520px);
   }
 }

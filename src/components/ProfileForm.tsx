@@ -1,8 +1,9 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AvatarEditor } from '@/components/AvatarEditor';
-import { SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
+import { Stack, SubmitButton, TextField, useUnsavedChangesGuard } from '@/components/ui';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import type { ApiSchema } from '@/models/api';
 
@@ -50,7 +51,11 @@ export function ProfileForm({ me, submitLabel, onSaved }: ProfileFormProps) {
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
-      <SubmitButton label={submitLabel} loading={profileUpdate.isPending} onPress={submit} />
+      <Stack style={styles.submit}>
+        <SubmitButton label={submitLabel} loading={profileUpdate.isPending} onPress={submit} />
+      </Stack>
     </>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: 'auto' } });

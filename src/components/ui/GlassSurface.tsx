@@ -28,7 +28,11 @@ export function GlassSurface({ style, children }: GlassSurfaceProps) {
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.backdrop, { borderRadius }]}>
-        <BlurView tint={scheme} intensity={40} style={StyleSheet.absoluteFill} />
+        <BlurView
+          tint={scheme}
+          intensity={40}
+          style={[StyleSheet.absoluteFill, { borderRadius }]}
+        />
         <View style={[StyleSheet.absoluteFill, styles.tint]} />
       </View>
       {children}

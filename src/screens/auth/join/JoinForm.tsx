@@ -7,7 +7,7 @@ import { useSubmitJoinRequest } from '@/hooks/useJoinStatus';
 
 const MAX_NOTE_LENGTH = 500;
 
-export function JoinForm({ brigadeId }: { brigadeId: string }) {
+export function JoinForm({ brigadeId, hasAdmin }: { brigadeId: string; hasAdmin: boolean }) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '' } });
   const submission = useSubmitJoinRequest(brigadeId);
@@ -18,8 +18,10 @@ export function JoinForm({ brigadeId }: { brigadeId: string }) {
       <TextField
         control={control}
         name="note"
-        label={t('auth.join.note')}
-        placeholder={t('auth.join.notePlaceholder')}
+        label={t(hasAdmin ? 'auth.join.note' : 'auth.join.operatorNote')}
+        placeholder={t(
+          hasAdmin ? 'auth.join.notePlaceholder' : 'auth.join.operatorNotePlaceholder',
+        )}
         hint={t('auth.join.noteHint')}
         maxLength={MAX_NOTE_LENGTH}
         multiline

@@ -62,7 +62,7 @@ function JoinStatusView({
       {request?.status === 'pending' ? (
         <PendingRequest brigadeId={id} note={request.note} requestedAt={request.requestedAt} />
       ) : (
-        <JoinForm brigadeId={id} />
+        <JoinForm brigadeId={id} hasAdmin={hasAdmin} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { faStar as faStarOutline } from '@fortawesome/free-regular-svg-icons/faStar';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +14,9 @@ import { toggleFavorite, useFavoritesStore } from '@/services/local/favoritesSto
 import { useIsWideLayout } from '../mapLayout';
 import { PhotoCarousel } from './PhotoCarousel';
 
-const HEIGHT = 220;
-const WIDE_HEIGHT = 340;
+const MIN_HEIGHT = 220;
+const MAX_HEIGHT = 340;
+const ASPECT_RATIO = 16 / 9;
 
 function FavoriteButton({ brigade }: { brigade: BrigadeCard }) {
   const { t } = useTranslation();
@@ -41,11 +43,15 @@ function FavoriteButton({ brigade }: { brigade: BrigadeCard }) {
 export function BrigadeBanner({ brigade }: { brigade: BrigadeCard }) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const height = isWide ? WIDE_HEIGHT : HEIGHT;
+  const [width, setWidth] = useState(0);
+  const height = Math.min(Math.max(Math.round(width / ASPECT_RATIO), MIN_HEIGHT), MAX_HEIGHT);
   const { id, name, lat, lng, photos } = brigade;
 
   return (
-    <View style={isWide && styles.inset}>
+    <View
+      style={isWide && styles.inset}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {photos.length > 0 ? (
         <PhotoCarousel photos={photos} height={height} />
       ) : (

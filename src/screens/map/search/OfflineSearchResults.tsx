@@ -1,4 +1,4 @@
-import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,8 +25,8 @@ export function OfflineSearchResults({ text, center, onPinPress }: OfflineSearch
   if (matches.length === 0) {
     return (
       <EmptyState
-        icon={faMagnifyingGlass}
-        title={t('map.search.emptyTitle')}
+        icon={faPlugCircleXmark}
+        title={t('ui.offline.title')}
         message={t('map.search.offlineEmptyMessage')}
       />
     );
