@@ -62,6 +62,8 @@ test('long names, then offline', async ({ openApp }) => {
     deadline: new Date(Date.now() + WEEK_MS),
   });
   const page = await openApp({ path, user: commander });
+  await page.getByRole('radio', { name: translate('board.pollAnswers.maybe') }).click();
+  await captureScreen(page, 'notices-answered');
   await captureAfterPress(page, title, 'item-long-names');
   await page.goBack();
   await forceOffline(page);

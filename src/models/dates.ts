@@ -1,6 +1,5 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
 
@@ -14,8 +13,6 @@ export type DateValue = string | number | Date;
 const DATE_LOCALES = { pl, en: enGB };
 
 const HOUR_MS = 60 * 60 * 1000;
-/** The day on which summer time ends has 25 hours. */
-const MAX_DAY_MS = 25 * HOUR_MS;
 const MARCH_INDEX = 2;
 const OCTOBER_INDEX = 9;
 
@@ -64,14 +61,6 @@ export function createDateFormatters(language: Language) {
     formatMonth: (value: DateValue) => {
       const month = formatPattern(value, 'LLLL yyyy');
       return month.charAt(0).toUpperCase() + month.slice(1);
-    },
-    /** Beyond a day, counts Warsaw calendar days: on Monday, all of Thursday is "in 3 days". */
-    formatRelative: (value: DateValue, now: DateValue = Date.now()) => {
-      const options = { locale, addSuffix: true };
-      const distanceMs = Math.abs(new Date(value).getTime() - new Date(now).getTime());
-      return distanceMs < MAX_DAY_MS
-        ? formatDistanceStrict(value, now, options)
-        : formatDistanceStrict(toIsoDate(value), toIsoDate(now), options);
     },
   };
 }

@@ -4,18 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  isCompact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const title = t('ui.loadFailed');
+  const action = { label: t('ui.retry'), onPress: onRetry };
 
+  if (isCompact) return <Notice tone="danger" title={title} action={action} />;
   return (
     <EmptyState
       icon={faTriangleExclamation}
       tone="danger"
-      title={t('ui.loadFailed')}
+      title={title}
       message={getErrorMessage(error)}
-      action={{ label: t('ui.retry'), onPress: onRetry }}
+      action={action}
     />
   );
 }

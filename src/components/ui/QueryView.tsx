@@ -22,22 +22,31 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   isEmpty?: (data: Data) => boolean;
   empty?: ReactNode;
+  /** Shows a failure as a notice, for a query that fills only a small part of the screen. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Cached data stays visible when a refetch fails, unless the user may no longer see it. */
-export function QueryView<Data>({ query, isEmpty, empty, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  isEmpty,
+  empty,
+  isCompact,
+  children,
+}: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   // Read only for outdated data: once it has been read, every update renders the query's owner.
   const updatedAt = !isOnline || query.isRefetchError ? (query.dataUpdatedAt ?? 0) : 0;
   useReportUpdateTime(updatedAt);
   const retry = () => void query.refetch();
+  const errorState = <ErrorState error={query.error} onRetry={retry} isCompact={isCompact} />;
 
-  if (isAccessLost(query.error)) return <ErrorState error={query.error} onRetry={retry} />;
+  if (isAccessLost(query.error)) return errorState;
   if (query.data === undefined) {
-    if (!isOnline) return <OfflineState />;
-    if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={retry} />;
+    if (!isOnline) return <OfflineState isCompact={isCompact} />;
+    if (query.error && !query.isFetching) return errorState;
     return <LoadingState />;
   }
 

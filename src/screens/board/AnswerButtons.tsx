@@ -1,4 +1,3 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Stack } from '@/components/ui';
@@ -35,7 +34,6 @@ export function AnswerButtons({ item }: { item: ApiSchema<'BoardItem'> }) {
             label={t(`${labelKey}.${answer}`)}
             selected={answer === selectedAnswer}
             variant={answer === selectedAnswer ? 'primary' : 'tonal'}
-            icon={answer === selectedAnswer ? faCheck : undefined}
             onPress={() => {
               haptics.playSelection();
               mutate({ itemId: item.id, answer });

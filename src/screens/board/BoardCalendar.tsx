@@ -47,6 +47,7 @@ export function BoardCalendar() {
         />
         <QueryView
           query={query}
+          isCompact
           isEmpty={() => visibleEntries.length === 0}
           empty={<EmptySection message={t(emptyKey)} />}
         >

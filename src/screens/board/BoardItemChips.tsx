@@ -8,19 +8,22 @@ import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNow } from '@/hooks/useNow';
 import type { ApiSchema } from '@/models/api';
+import { toIsoDate } from '@/models/dates';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
 export function BoardItemChips({ item }: { item: ApiSchema<'BoardItem'> }) {
   const { t } = useTranslation();
-  const { formatRelative } = useDateFormat();
+  const { formatShortDate, formatTime } = useDateFormat();
   const now = useNow(REFRESH_INTERVAL_MS);
   if (!item.deadline) return null;
 
   const isOpen = Date.parse(item.deadline) > now;
-  const deadlineLabel = isOpen
-    ? t('board.deadlineIn', { relativeTime: formatRelative(item.deadline, now) })
-    : t('board.deadlinePassed');
+  const isDueToday = toIsoDate(item.deadline) === toIsoDate(now);
+  const openLabel = isDueToday
+    ? t('board.dueToday', { time: formatTime(item.deadline) })
+    : t('board.dueOn', { date: formatShortDate(item.deadline) });
+  const deadlineLabel = isOpen ? openLabel : t('board.deadlinePassed');
 
   return (
     <View style={styles.chips}>

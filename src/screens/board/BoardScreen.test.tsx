@@ -39,6 +39,7 @@ async function renderFormWithTitle(routes = {}) {
   await userEvent.paste(await screen.findByLabelText('Title'), 'Drill');
 }
 
+afterEach(() => jest.restoreAllMocks());
 afterEach(() => act(() => onlineManager.setOnline(true)));
 
 test('says when nothing is posted', async () => {
@@ -61,6 +62,17 @@ test('disables answering offline', async () => {
   await act(() => onlineManager.setOnline(false));
   expect(screen.getByText('Offline – changes need a connection')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Yes' })).toBeDisabled();
+});
+
+test('names the Warsaw day of a deadline', async () => {
+  await renderBoard([{ ...ITEM, deadline: '2099-01-14T23:30:00Z' }]);
+  expect(await screen.findByText('Answer by 15 Jan')).toBeOnTheScreen();
+});
+
+test('names the time of a deadline on its last day', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-14T08:00:00Z'));
+  await renderBoard([ITEM]);
+  expect(await screen.findByText('Answer by 17:00 today')).toBeOnTheScreen();
 });
 
 test('offers no answers in the list for an undated item', async () => {
