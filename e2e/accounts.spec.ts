@@ -73,7 +73,7 @@ test('a visitor signs in, enters a name and returns to the request to join', asy
   const email = `${randomUUID()}@zastep.test`;
   const page = await openApp({ path: `/app/join?brigadeId=${brigade.id}` });
   await pressButton(page, 'Sign in');
-  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Email address').fill(email);
   await pressButton(page, 'Send code');
   await page.getByLabel('Six-digit code').waitFor();
   const { code } = await callApi<{ code: string }>(null, 'GET', `/dev/last-code?email=${email}`);

@@ -63,7 +63,7 @@ test('from the public map to an answered and closed alarm', async ({ openApp }) 
   await test.step('the commander signs in with an e-mailed code', async () => {
     await commanderPage.getByRole('tab', { name: 'Unit' }).click();
     await pressButton(commanderPage, 'Sign in');
-    await commanderPage.getByRole('textbox', { name: /e-mail/i }).fill(commander.email);
+    await commanderPage.getByRole('textbox', { name: /email/i }).fill(commander.email);
     await commanderPage.keyboard.press('Enter');
     const codeField = commanderPage.getByRole('textbox', { name: /code/i });
     await codeField.waitFor();

@@ -98,7 +98,7 @@ test('a visitor', async ({ openPortal }) => {
 test('a brigade without records', async ({ openPortal }) => {
   const { commander } = await createBrigade({ name: LONG_BRIGADE_NAME });
   const page = await openPortal({ user: commander, path: '/app/unit' });
-  await page.getByText(translate('portal.expiries.emptyTitle')).waitFor();
+  await page.getByText(translate('portal.expiries.missingChecksMessage')).waitFor();
   await captureScreen(page, 'expiries-empty');
   await captureAfterPress(page, translate('portal.expiries.showAll'), 'crew-without-records');
   await capturePath(page, 'incidents', 'empty');

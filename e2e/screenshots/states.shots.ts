@@ -36,7 +36,7 @@ const SCREENS: Record<string, QueryScreen> = {
   },
   'new-alarm': { path: 'brigades/:brigadeId/new-alarm', pathGlob: '/me' },
   'edit-alarm': { path: `brigades/:brigadeId/new-alarm?alarmId=${ID}`, pathGlob: `/alarms/${ID}` },
-  alarm: { path: `alarms/${ID}?createdAt=${new Date().toISOString()}`, pathGlob: `/alarms/${ID}` },
+  'alarm-link': { path: `alarms/${ID}`, pathGlob: `/alarms/${ID}` },
   live: { path: `alarms/${ID}/live`, pathGlob: `/alarms/${ID}` },
   guidance: { path: `alarms/${ID}/guidance`, pathGlob: `/alarms/${ID}` },
   unit: { path: 'unit', pathGlob: '/brigades/*/summary' },

@@ -28,8 +28,8 @@ function RoleIcons({ responder }: { responder: Responder }) {
   }
   return (
     <>
-      {isQualifiedDriver && <Icon icon={ROLE_ICONS.driver} size={14} color="border" />}
-      {isQualifiedCommander && <Icon icon={ROLE_ICONS.commander} size={14} color="border" />}
+      {isQualifiedDriver && <Icon icon={ROLE_ICONS.driver} size={16} color="textSecondary" />}
+      {isQualifiedCommander && <Icon icon={ROLE_ICONS.commander} size={16} color="textSecondary" />}
     </>
   );
 }

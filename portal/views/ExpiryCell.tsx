@@ -31,7 +31,7 @@ export function ExpiryCell({ expiry }: { expiry: ApiSchema<'Expiry'> | null }) {
   const warning = getExpiryWarning(expiry, t);
   return (
     <span className={styles.cell} data-tone={warning?.tone}>
-      {formatPattern(expiry.validUntil, 'dd.MM.yyyy')}
+      {formatPattern(expiry.validUntil, t('portal.crew.datePattern'))}
       {warning && <small>{warning.label}</small>}
     </span>
   );

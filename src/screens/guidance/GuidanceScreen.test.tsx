@@ -83,7 +83,7 @@ describe('overview', () => {
     [/no position on the map/, { alarm: { lat: null, lng: null } }],
     [/Test alarm/, { alarm: { isTest: true } }],
     [/position is approximate/, { alarm: { isApproximate: true } }],
-    [/No road that a fire engine/, { routes: { 'GET /route': failWith(422, 'NO_ROUTE') } }],
+    [/cannot reach the incident by road/, { routes: { 'GET /route': failWith(422, 'NO_ROUTE') } }],
     [/outside the area/, { routes: { 'GET /route': failWith(422, 'OUTSIDE_ROUTING_AREA') } }],
     [/ends 300.m short/, { routes: { 'GET /route': { ...ROUTE, destinationGapMeters: 300 } } }],
   ])('explains %s', async (expectedText, options) => {

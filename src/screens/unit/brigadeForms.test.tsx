@@ -140,7 +140,7 @@ describe('the details forms', () => {
   test('send only the edited details', async () => {
     const { api } = await renderUnitScreen(BrigadeDetailsFormScreen, 'admin', { routes });
     await typeText('Founded', '1926');
-    await typeText('E-mail', '');
+    await typeText('Email', '');
     await pressButton('Save');
     await screen.findByText('Previous screen');
     expect(api.getRequests(SAVE_ROUTE)[0]?.body).toEqual({ foundedYear: 1926, email: null });

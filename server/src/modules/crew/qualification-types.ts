@@ -34,8 +34,8 @@ export const CATALOGUE: CatalogueEntry[] = [
   },
   {
     type: 'chief',
-    name: { pl: 'Kurs naczelnika', en: 'Chief course' },
-    aliases: ['naczelnik', 'kurs naczelników'],
+    name: { pl: 'Kurs naczelnika', en: 'Fire chief course' },
+    aliases: ['chief course', 'naczelnik', 'kurs naczelników'],
   },
   {
     type: 'driver B',

@@ -11,9 +11,9 @@ test.each([
   [2, true, true, '2 osób'],
   [0, false, true, 'kierowcy'],
   [1, true, false, 'dowódcy'],
-  [2, false, false, 'kierowcy i dowódcy'],
+  [2, false, false, 'kierowcy i\u00a0dowódcy'],
   [2, false, true, '2 osób, w tym kierowcy'],
-  [4, false, false, '4 osób, w tym kierowcy i dowódcy'],
+  [4, false, false, '4 osób, w tym kierowcy i\u00a0dowódcy'],
 ])(
   'describes %i missing seats with hasDriver %s and hasCommander %s as "%s"',
   (missingCrewCount, hasDriver, hasCommander, expectedText) => {

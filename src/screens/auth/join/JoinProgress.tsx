@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BrigadeHeading } from '@/components/BrigadeHeading';
 import { getStationIcon, MapBanner } from '@/components/map';
 import { EmptyState, Notice, QueryView } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useJoinStatus } from '@/hooks/useJoinStatus';
 import type { ApiSchema } from '@/models/api';
 import { openUnitTab } from '@/navigation/openBrigadeTab';
@@ -27,6 +28,8 @@ function JoinStatusView({
   status: ApiSchema<'JoinStatus'>;
 }) {
   const { t } = useTranslation();
+  // On a small phone the map would push the submit button out of view.
+  const isNarrow = useIsNarrowWindow();
   const { id, name, lat, lng } = brigade;
 
   if (request?.status === 'active') {
@@ -42,12 +45,14 @@ function JoinStatusView({
   }
   return (
     <>
-      <MapBanner
-        isRounded
-        height={STATION_MAP_HEIGHT}
-        label={t('brigade.stationMap')}
-        markers={[{ id, lat, lng, label: name, icon: getStationIcon(brigade) }]}
-      />
+      {!isNarrow && (
+        <MapBanner
+          isRounded
+          height={STATION_MAP_HEIGHT}
+          label={t('brigade.stationMap')}
+          markers={[{ id, lat, lng, label: name, icon: getStationIcon(brigade) }]}
+        />
+      )}
       <BrigadeHeading brigade={brigade} />
       {request?.status === 'declined' && (
         <Notice

@@ -23,7 +23,7 @@ function renderSignIn(routes: FakeRoutes = {}) {
 }
 
 async function submitEmail(email = EMAIL) {
-  await fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
+  await fireEvent.changeText(screen.getByLabelText('Email address'), email);
   await pressButton('Send code');
 }
 

@@ -82,7 +82,7 @@ it.each([
 
 it('opens a mail to the brigade', async () => {
   await renderCard({ email: 'osp@example.org' });
-  await fireEvent.press(screen.getByRole('button', { name: 'Send e-mail' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Send email' }));
   expect(Linking.openURL).toHaveBeenLastCalledWith('mailto:osp@example.org');
 });
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Sheet } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
 import { createStyles, radii } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { BrigadeCard } from '@/services/brigadeCardService';
 
 type Vehicle = BrigadeCard['vehicles'][number];
@@ -13,6 +14,7 @@ type Vehicle = BrigadeCard['vehicles'][number];
 export function BrigadeVehicles({ vehicles }: { vehicles: Vehicle[] }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [openVehicle, setOpenVehicle] = useState<Vehicle | null>(null);
   if (vehicles.length === 0) return null;
 
@@ -22,7 +24,7 @@ export function BrigadeVehicles({ vehicles }: { vehicles: Vehicle[] }) {
         {vehicles.map((vehicle) => (
           <Row
             key={vehicle.id}
-            icon={faTruck}
+            icon={isNarrow ? undefined : faTruck}
             title={vehicle.name}
             subtitle={[vehicle.callsign, t('brigade.seats', { count: vehicle.seats })]
               .filter(Boolean)
