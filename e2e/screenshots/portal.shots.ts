@@ -95,10 +95,18 @@ test('a visitor', async ({ openPortal }) => {
   await captureScreen(page, 'sign-in');
 });
 
+test('the join dialog', async ({ openPortal }) => {
+  const [{ member }, { brigade }] = await Promise.all([createBrigade(), createBrigade()]);
+  const page = await openPortal({ user: member, path: `/app/join?brigadeId=${brigade.id}` });
+  await page.getByRole('button', { name: translate('auth.join.submit') }).waitFor();
+  await waitForTiles(page);
+  await captureScreen(page, 'join-dialog');
+});
+
 test('a brigade without records', async ({ openPortal }) => {
   const { commander } = await createBrigade({ name: LONG_BRIGADE_NAME });
   const page = await openPortal({ user: commander, path: '/app/unit' });
-  await page.getByText(translate('portal.expiries.missingChecksMessage')).waitFor();
+  await page.getByText(translate('portal.expiries.emptyTitle')).waitFor();
   await captureScreen(page, 'expiries-empty');
   await captureAfterPress(page, translate('portal.expiries.showAll'), 'crew-without-records');
   await capturePath(page, 'incidents', 'empty');

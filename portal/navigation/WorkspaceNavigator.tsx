@@ -25,10 +25,10 @@ const MIN_PANEL_WINDOW_WIDTH = 1100;
 const PANEL_ROUTE_NAME = 'BrigadeCard';
 
 const DIALOGS = {
-  SignIn: { labelKey: 'common.gate.signIn', isCompact: true },
-  Join: { labelKey: 'common.gate.join', isCompact: true },
-  NewAlarm: { labelKey: 'alarm.form.newTitle', isCompact: false },
-  Alarm: { labelKey: 'alarm.title', isCompact: false },
+  SignIn: { labelKey: 'common.gate.signIn', size: 'small' },
+  Join: { labelKey: 'common.gate.join', size: 'medium' },
+  NewAlarm: { labelKey: 'alarm.form.newTitle', size: 'large' },
+  Alarm: { labelKey: 'alarm.title', size: 'large' },
 } as const;
 
 function isDialogName(routeName: string): routeName is keyof typeof DIALOGS {
@@ -92,12 +92,12 @@ export function WorkspaceNavigator({ children }: { children: ReactNode }) {
       </div>
       {stack.map(({ route, navigation, render }, index) => {
         if (!isDialogName(route.name)) return null;
-        const { labelKey, isCompact } = DIALOGS[route.name];
+        const { labelKey, size } = DIALOGS[route.name];
         return (
           <RouteDialog
             key={route.key}
             label={t(labelKey)}
-            isCompact={isCompact}
+            size={size}
             isHidden={index !== state.index}
             onEscape={navigation.goBack}
           >

@@ -4,13 +4,13 @@ import styles from './shell.module.css';
 
 interface RouteDialogProps extends PropsWithChildren {
   label: string;
-  isCompact: boolean;
+  size: 'small' | 'medium' | 'large';
   isHidden: boolean;
   onEscape(): void;
 }
 
 /** A screen over the workspace. Not a `<dialog>`, whose top layer would cover the toasts. */
-export function RouteDialog({ label, isCompact, isHidden, onEscape, children }: RouteDialogProps) {
+export function RouteDialog({ label, size, isHidden, onEscape, children }: RouteDialogProps) {
   const dialogRef = useRef<HTMLDivElement>(null);
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     // The body has the focus after the focused control, such as a suggestion, was removed.
@@ -40,7 +40,7 @@ export function RouteDialog({ label, isCompact, isHidden, onEscape, children }: 
         aria-label={label}
         tabIndex={-1}
         className={styles.dialog}
-        data-compact={isCompact}
+        data-size={size}
       >
         {children}
       </div>

@@ -78,8 +78,13 @@
       0 24px 64px rgb(0 0 0 / 30%);
   }
 
-  .dialog[data-compact='true'] {
+  .dialog[data-size='small'] {
     width: 480px;
     height: min(100% - 48px, 520px);
+  }
+
+  .dialog[data-size='medium'] {
+    width: 480px;
+    height: min(100% - 48px, 720px);
   }
 }

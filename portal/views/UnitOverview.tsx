@@ -1,8 +1,7 @@
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import { faNotesMedical } from '@fortawesome/free-solid-svg-icons/faNotesMedical';
+import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryView, Screen } from '@/components/ui';
+import { Button, EmptyState, Notice, QueryView, Screen } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useCrew } from '@/hooks/useCrew';
 import { useAppNavigation } from '@/navigation/types';
@@ -27,23 +26,18 @@ function listDueRecords(crew: CrewMember[], columns: ExpiryColumn[]) {
     .sort((left, right) => (left.expiry.remainingDays ?? 0) - (right.expiry.remainingDays ?? 0));
 }
 
-function NoDueRecords({ crew }: { crew: CrewMember[] }) {
+/** Only commanders and admins see it: another member may read their own medical checks alone. */
+function MissingChecksNotice({ crew }: { crew: CrewMember[] }) {
   const { t } = useTranslation();
+  const { isCommander, isAdmin } = useActiveMembership();
   const count = crew.filter(({ medicalStatus }) => medicalStatus === 'missing').length;
+  if (count === 0 || !(isCommander || isAdmin)) return null;
 
-  return count > 0 ? (
-    <EmptyState
-      icon={faNotesMedical}
+  return (
+    <Notice
       tone="warning"
       title={t('portal.expiries.missingChecksTitle', { count })}
       message={t('portal.expiries.missingChecksMessage')}
-    />
-  ) : (
-    <EmptyState
-      icon={faCircleCheck}
-      tone="success"
-      title={t('portal.expiries.emptyTitle')}
-      message={t('portal.expiries.emptyMessage')}
     />
   );
 }
@@ -52,7 +46,16 @@ function DueRecords({ crew, columns }: { crew: CrewMember[]; columns: ExpiryColu
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const records = listDueRecords(crew, columns);
-  if (records.length === 0) return <NoDueRecords crew={crew} />;
+  if (records.length === 0) {
+    return (
+      <EmptyState
+        icon={faCalendarCheck}
+        tone="neutral"
+        title={t('portal.expiries.emptyTitle')}
+        message={t('portal.expiries.emptyMessage')}
+      />
+    );
+  }
 
   return (
     <TableScroller>
@@ -97,6 +100,7 @@ export function UnitOverview() {
           onPress={() => navigation.navigate('Crew')}
         />
       </OverviewHeading>
+      <MissingChecksNotice crew={crewQuery.data ?? []} />
       <QueryView query={crewQuery}>
         {(crew) => (
           <QueryView query={matrixQuery}>
