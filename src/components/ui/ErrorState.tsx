@@ -15,17 +15,16 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const title = t('ui.loadFailed');
-  const action = { label: t('ui.retry'), onPress: onRetry };
+  const content = {
+    tone: 'danger',
+    title: t('ui.loadFailed'),
+    message: getErrorMessage(error),
+    action: { label: t('ui.retry'), onPress: onRetry },
+  } as const;
 
-  if (isCompact) return <Notice tone="danger" title={title} action={action} />;
-  return (
-    <EmptyState
-      icon={faTriangleExclamation}
-      tone="danger"
-      title={title}
-      message={getErrorMessage(error)}
-      action={action}
-    />
+  return isCompact ? (
+    <Notice {...content} />
+  ) : (
+    <EmptyState icon={faTriangleExclamation} {...content} />
   );
 }

@@ -30,5 +30,5 @@ test('shows a long trip in hours and minutes', async () => {
 
 test('omits the time to departure of a trip without an alarm', async () => {
   await renderSummary({ isManual: true });
-  expect(screen.queryByText('To departure')).toBeNull();
+  expect(screen.queryByText('Time to departure')).toBeNull();
 });

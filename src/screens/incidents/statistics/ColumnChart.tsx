@@ -28,6 +28,12 @@ interface ColumnChartProps {
 
 const getTotal = (column: Column) => sumCounts(column.segments.map(({ value }) => value));
 
+/** An empty segment disables the library's rounded corners, but a column needs one segment. */
+function listDrawnSegments({ segments }: Column) {
+  const filledSegments = segments.filter(({ value }) => value > 0);
+  return filledSegments.length > 0 ? filledSegments : segments.slice(0, 1);
+}
+
 export function ColumnChart({ columns, height, description }: ColumnChartProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -36,8 +42,7 @@ export function ColumnChart({ columns, height, description }: ColumnChartProps) 
   const maxTotal = Math.max(MIN_AXIS_MAXIMUM, ...columns.map(getTotal));
   const totalsHeight = columns.some(({ showsTotal }) => showsTotal) ? TOTAL_LABEL_HEIGHT : 0;
   const stackData = columns.map((column) => ({
-    // The library rounds the last segment, so an empty one must not be last. It needs at least one.
-    stacks: column.segments.filter(({ value }, index) => value > 0 || index === 0),
+    stacks: listDrawnSegments(column),
     topLabelContainerStyle: styles.total,
     topLabelComponent: () =>
       column.showsTotal && getTotal(column) > 0 ? (

@@ -40,7 +40,12 @@ export function MedicalChecksSection({ membershipId, checks }: MedicalChecksSect
           {checks.map((check) => (
             <ExpiryRow
               key={check.id}
-              title={t('unit.expiry.validUntil', { date: formatDate(check.validUntil) })}
+              title={t(
+                check.status === 'expired'
+                  ? 'unit.medical.wasValidUntil'
+                  : 'unit.expiry.validUntil',
+                { date: formatDate(check.validUntil) },
+              )}
               subtitle={getSubtitle(check)}
               expiry={check.isCurrent ? check : undefined}
               selected={isDetailRoute('MedicalCheckForm', { checkId: check.id })}

@@ -53,7 +53,7 @@ export function QualificationForm({ title, member, types, qualification }: Quali
   const typeOptions = [...(qualification ? [qualification] : []), ...unusedTypes].map(
     ({ type, name }) => ({ value: type, label: name[language] }),
   );
-  const hasOtherQualifications = !qualification && member.qualifications.length > 0;
+  const showsRenewalHint = !qualification && member.qualifications.length > 0;
   const validityYears = types.find(({ type }) => type === selectedType)?.validityYears;
 
   return (
@@ -81,7 +81,7 @@ export function QualificationForm({ title, member, types, qualification }: Quali
         control={control}
         name="type"
         label={t('unit.qualifications.type')}
-        hint={hasOtherQualifications ? t('unit.qualifications.renewalHint') : undefined}
+        hint={showsRenewalHint ? t('unit.qualifications.renewalHint') : undefined}
         options={[
           ...typeOptions,
           { value: CUSTOM_TYPE, label: t('unit.qualifications.otherType') },
