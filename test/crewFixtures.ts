@@ -12,6 +12,7 @@ export function createMemberDetails(overrides: Partial<MemberDetails> = {}): Mem
     joinedAt: '2024-01-01T00:00:00.000Z',
     unavailableUntil: null,
     marks: [],
+    unassignedMarks: [],
     isQualifiedDriver: false,
     canCommand: false,
     qualificationStatus: 'valid',

@@ -43,6 +43,13 @@ describe('marks', () => {
     ]);
   });
 
+  test('an unassigned one gives the reason that it would not apply', async () => {
+    await createMark(['driver C']);
+    expect((await crew.getMember()).unassignedMarks).toMatchObject([
+      { applies: false, unmetRequirements: [{ type: 'driver C', reason: 'missing' }] },
+    ]);
+  });
+
   test.each([null, '2030-06-01'])('one applies with validUntil %s', async (validUntil) => {
     await assignMark(['Pilarz']);
     await crew.addQualification('pilarz ', validUntil);

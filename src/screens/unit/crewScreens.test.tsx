@@ -96,21 +96,24 @@ describe('Member', () => {
   });
 });
 
-test('the mark assignment says why an assigned mark does not apply', async () => {
-  const name = { pl: 'KPP', en: 'First aid' };
-  const mark = { id: 'mark-1', label: 'KPP', name: '', color: '#0F7F33' };
-  const unmetRequirements = [{ type: 'first aid', name, reason: 'expired' as const }];
-  await renderUnitScreen(MemberMarksScreen, 'commander', {
-    params,
-    routes: {
-      [`GET ${MEMBER_PATH}`]: createMemberDetails({
-        marks: [{ ...mark, applies: false, unmetRequirements }],
-      }),
-      [`GET ${BRIGADE_PATH}/marks`]: { items: [{ ...mark, requiredQualNames: [name] }] },
-    },
-  });
-  expect(await screen.findByText('Expired: First aid')).toBeOnTheScreen();
-});
+test.each(['marks', 'unassignedMarks'])(
+  'the mark assignment says why one of %s does not apply',
+  async (listName) => {
+    const name = { pl: 'KPP', en: 'First aid' };
+    const mark = { id: 'mark-1', label: 'KPP', name: '', color: '#0F7F33' };
+    const unmetRequirements = [{ type: 'first aid', name, reason: 'expired' as const }];
+    await renderUnitScreen(MemberMarksScreen, 'commander', {
+      params,
+      routes: {
+        [`GET ${MEMBER_PATH}`]: createMemberDetails({
+          [listName]: [{ ...mark, applies: false, unmetRequirements }],
+        }),
+        [`GET ${BRIGADE_PATH}/marks`]: { items: [{ ...mark, requiredQualNames: [name] }] },
+      },
+    });
+    expect(await screen.findByText('Expired: First aid')).toBeOnTheScreen();
+  },
+);
 
 describe('the record forms', () => {
   const routes: FakeRoutes = {

@@ -53,6 +53,13 @@ export function getCapabilities(member: Member, data: CapabilityData) {
   };
 }
 
+export function listUnassignedMarks(member: Member, data: CapabilityData) {
+  const ownQualifications = data.qualificationsByUserId.get(member.userId) ?? [];
+  return data.marks
+    .filter((mark) => !member.markIds.includes(mark.id))
+    .map((mark) => evaluateMark(mark, ownQualifications, data.today));
+}
+
 interface CrewCapabilities {
   /** The assigned marks that apply today. */
   marks: { id: string; label: string; color: string }[];

@@ -6,7 +6,12 @@ import { photos } from '../brigade-details/tables.ts';
 import type { ActiveMembership } from '../memberships/active-membership.ts';
 import { getCurrentUnavailability } from '../memberships/availability.ts';
 import { getRingStatuses } from '../push/devices.ts';
-import { type CapabilityData, getCapabilities, loadCapabilityData } from './capabilities.ts';
+import {
+  type CapabilityData,
+  getCapabilities,
+  listUnassignedMarks,
+  loadCapabilityData,
+} from './capabilities.ts';
 import { type ExpiryStatus, getExpiryStatus } from './expiry.ts';
 import { listCurrentMedicalChecks, listMedicalChecks } from './medical-checks.ts';
 import { canReadPrivateRecords, listMembers } from './members.ts';
@@ -59,7 +64,8 @@ export async function getMemberDetails(
   membershipId: string,
 ) {
   const { members, data } = await loadCrew(app, viewer, membershipId);
-  const member = requireRow(members, 'Member');
+  const row = requireRow(members, 'Member');
+  const member = { ...row, unassignedMarks: listUnassignedMarks(row, data) };
   const qualifications = await listQualifications(app.database, member, data.today);
   if (canReadPrivateRecords(viewer, member.userId)) {
     const medicalChecks = await listMedicalChecks(app.database, member, data.today);

@@ -29,6 +29,9 @@ export const crewMemberSchema = z.object(crewMemberShape).meta({ id: 'CrewMember
 export const memberDetailsSchema = z
   .object({
     ...crewMemberShape,
+    unassignedMarks: z
+      .array(assignedMarkSchema)
+      .describe("The brigade's other marks, evaluated as if they were assigned"),
     qualifications: z.array(qualificationSchema),
     medicalChecks: z
       .array(medicalCheckSchema)

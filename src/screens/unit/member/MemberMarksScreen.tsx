@@ -24,6 +24,9 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
   const getUnmetRequirementsText = useUnmetRequirementsText();
   const form = useForm({ defaultValues: { markIds: member.marks.map(({ id }) => id) } });
   const { field } = useController({ control: form.control, name: 'markIds' });
+  const inactiveMarks = [...member.marks, ...member.unassignedMarks].filter(
+    ({ applies }) => !applies,
+  );
 
   const toggleMark = (markId: string) =>
     field.onChange(
@@ -44,7 +47,7 @@ function MemberMarksForm({ member, marks }: { member: MemberDetails; marks: Func
       ) : (
         <RowGroup footer={t('unit.marks.rule')}>
           {marks.map((mark) => {
-            const inactiveMark = member.marks.find(({ id, applies }) => id === mark.id && !applies);
+            const inactiveMark = inactiveMarks.find(({ id }) => id === mark.id);
             const isChecked = field.value.includes(mark.id);
             return (
               <MarkRow
