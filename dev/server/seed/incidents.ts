@@ -3,10 +3,11 @@ import type { App } from '../../../server/src/app.ts';
 import { type Executor, requireRow } from '../../../server/src/database/client.ts';
 import { warsawTime } from '../../../server/src/lib/time.ts';
 import { alarms, responses, timelineEntries } from '../../../server/src/modules/alarms/tables.ts';
+import { listCrewCapabilities } from '../../../server/src/modules/crew/capabilities.ts';
 import { listVehicleOptions } from '../../../server/src/modules/incidents/participants.ts';
 import { payRates, reports } from '../../../server/src/modules/incidents/tables.ts';
 import { listActiveUserIds } from '../../../server/src/modules/memberships/active-membership.ts';
-import { getItem, Random } from '../../sample-region/random.ts';
+import { Random } from '../../sample-region/random.ts';
 import { getDemoBrigade } from '../demo-brigade.ts';
 import { INCIDENT_TEMPLATES } from './incident-templates.ts';
 
@@ -29,6 +30,7 @@ async function loadHistoryContext(app: App) {
     [brigade.lng, brigade.lat],
   );
   const vehicles = await listVehicleOptions(app.database, brigade.id, []);
+  const capabilities = await listCrewCapabilities(app.database, brigade.id, app.clock.now());
   return {
     random: new Random(998),
     brigadeId: brigade.id,
@@ -38,6 +40,9 @@ async function loadHistoryContext(app: App) {
         : [{ address: brigade.name, lat: brigade.lat, lng: brigade.lng }],
     vehicleIds: vehicles.map((vehicle) => vehicle.id),
     memberIds: await listActiveUserIds(app.database, brigade.id),
+    driverIds: [...capabilities].flatMap(([id, { isQualifiedDriver }]) =>
+      isQualifiedDriver ? id : [],
+    ),
     commanderIds: await listActiveUserIds(app.database, brigade.id, 'commander'),
   };
 }
@@ -57,10 +62,11 @@ async function insertIncident(
   );
   const location = random.pickItem(context.addresses);
   const commanderId = random.pickItem(context.commanderIds);
+  const driverId = random.pickItem(context.driverIds.filter((id) => id !== commanderId));
   const otherIds = context.memberIds.filter(
-    (id, index) => id !== commanderId && random.getBoolean(0.85 - index * 0.035),
+    (id, index) => id !== commanderId && id !== driverId && random.getBoolean(0.85 - index * 0.035),
   );
-  const responderIds = [commanderId, ...otherIds];
+  const responderIds = [commanderId, driverId, ...otherIds];
   const crewIds = responderIds
     .filter((_, index) => index < 3 || random.getBoolean(0.45))
     .slice(0, MAX_CREW_COUNT);
@@ -81,7 +87,7 @@ async function insertIncident(
       status: 'closed',
       createdBy: commanderId,
       closedAt: endedAt,
-      driverId: getItem(crewIds, -1),
+      driverId,
     })
     .returning();
   const alarmId = requireRow(rows, 'Alarm').id;
