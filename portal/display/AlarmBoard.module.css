@@ -40,6 +40,12 @@
   font-size: 25px;
 }
 
+.headline h1[data-long='true'] + .address {
+  margin-top: 6px;
+  padding-top: 4px;
+  border-top: 1px solid rgb(255 255 255 / 45%);
+}
+
 .timer {
   display: grid;
   font-size: 18px;

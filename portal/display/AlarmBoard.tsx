@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useTheme } from '@/constants/theme';
-import { READINESS_TONES, useReadinessTitle } from '@/screens/alarm/live/readiness';
+import {
+  describeCrewCount,
+  READINESS_TONES,
+  useReadinessTitle,
+} from '@/screens/alarm/live/readiness';
 
 import { AlarmBanner } from './AlarmBanner';
 import styles from './AlarmBoard.module.css';
@@ -24,13 +28,13 @@ function ReadinessLine({ alarm, isLive }: { alarm: DisplayAlarm; isLive: boolean
   const { t } = useTranslation();
   const getTitle = useReadinessTitle();
   const { readiness } = alarm.summary;
-  const { crewCount, status } = readiness;
+  const { status } = readiness;
   const { text, background } = useTheme().tones[isLive ? READINESS_TONES[status] : 'neutral'];
 
   return (
     <p role="status" className={styles.readiness} style={{ color: text, background }}>
       <strong>{getTitle(readiness)}</strong>
-      <strong>{t('alarm.readiness.largeCrew', { crewCount })}</strong>
+      <strong>{describeCrewCount(readiness, t)}</strong>
     </p>
   );
 }

@@ -60,6 +60,16 @@
   color: var(--onFill);
 }
 
+/* The red bar of an active alarm is beside it, and must not be mistaken for this link. */
+.tonalAlarmLink {
+  composes: alarmLink;
+}
+
+.sidebar .tonalAlarmLink {
+  background: var(--dangerBackground);
+  color: var(--danger);
+}
+
 .sidebar .signInLink {
   margin-top: auto;
   background: var(--accent);

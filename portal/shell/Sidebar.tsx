@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Icon } from '@/components/ui';
 import { resolveApiUrl } from '@/constants/config';
+import { useActiveAlarms } from '@/hooks/alarms/useAlarm';
 import { useBrigadeRoles, useMembershipSelection } from '@/hooks/useActiveMembership';
 import { useMe } from '@/hooks/useMe';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
@@ -39,11 +40,16 @@ function NewAlarmLink() {
   const { t } = useTranslation();
   const brigadeId = useMembershipSelection().selectedMembership?.brigade.id;
   const { isCommander } = useBrigadeRoles(brigadeId);
+  const hasActiveAlarm = Boolean(useActiveAlarms().data?.length);
   if (!brigadeId || !isCommander) return null;
 
   return (
-    <SidebarLink screen="NewAlarm" params={{ brigadeId }} className={styles.alarmLink}>
-      <Icon icon={faBell} color="onFill" />
+    <SidebarLink
+      screen="NewAlarm"
+      params={{ brigadeId }}
+      className={hasActiveAlarm ? styles.tonalAlarmLink : styles.alarmLink}
+    >
+      <Icon icon={faBell} color={hasActiveAlarm ? 'danger' : 'onFill'} />
       {t('alarm.form.newTitle')}
     </SidebarLink>
   );

@@ -8,7 +8,7 @@ import { radii, spacing, useTheme } from '@/constants/theme';
 import { useAlarmPart } from '@/hooks/alarms/useAlarm';
 import { useIsSocketReady } from '@/services/alarmSocket';
 
-import { READINESS_TONES, useReadinessTitle } from './readiness';
+import { describeCrewCount, READINESS_TONES, useReadinessTitle } from './readiness';
 
 function Requirement({ label, isMet, color }: { label: string; isMet: boolean; color: string }) {
   return (
@@ -31,7 +31,7 @@ export function ReadinessCard({ alarmId }: { alarmId: string }) {
   if (!readiness) return null;
 
   const { text, background } = tones[isLive ? READINESS_TONES[readiness.status] : 'neutral'];
-  const { crewCount, minimumCrewCount, missingCrewCount, hasDriver, hasCommander } = readiness;
+  const { missingCrewCount, hasDriver, hasCommander } = readiness;
 
   return (
     <View role="status" aria-live="polite" style={[styles.card, { backgroundColor: background }]}>
@@ -40,10 +40,7 @@ export function ReadinessCard({ alarmId }: { alarmId: string }) {
       </AppText>
       <View style={styles.requirements}>
         <Requirement
-          label={t(
-            crewCount > minimumCrewCount ? 'alarm.readiness.largeCrew' : 'alarm.readiness.crew',
-            { crewCount, minimumCrewCount },
-          )}
+          label={describeCrewCount(readiness, t)}
           isMet={missingCrewCount === 0}
           color={text}
         />

@@ -30,6 +30,12 @@ export function describeMissingCrew(
   return t('alarm.readiness.missingCrewAndRoles', { crew, roles });
 }
 
+export function describeCrewCount({ crewCount, minimumCrewCount }: Readiness, t: TFunction) {
+  return crewCount > minimumCrewCount
+    ? t('alarm.readiness.largeCrew', { crewCount })
+    : t('alarm.readiness.crew', { crewCount, minimumCrewCount });
+}
+
 export function useReadinessTitle() {
   const { t } = useTranslation();
   return (readiness: Readiness) =>
