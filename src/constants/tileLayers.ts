@@ -21,8 +21,15 @@ export const LAND_COLORS: Record<ColorScheme, string> = { light: '#F6F4EF', dark
 function defineLayer(name: string): MapTileLayer {
   const urlTemplate = resolveApiUrl(`/tiles/${name}/{z}/{x}/{y}`);
   // The operator of the orthophoto forbids keeping copies of it.
-  if (name === 'orthophoto') return { name, urlTemplate, tileSizePixels: 256, isStored: false };
-  return { name, urlTemplate, tileSizePixels: 512, isStored: true };
+  if (name === 'orthophoto')
+    return { name, urlTemplate, tileSizePixels: 256, isOpaque: true, isStored: false };
+  return {
+    name,
+    urlTemplate,
+    tileSizePixels: 512,
+    isOpaque: name.startsWith('base-'),
+    isStored: true,
+  };
 }
 
 export function listTileLayers(

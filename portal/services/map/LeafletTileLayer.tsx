@@ -44,7 +44,7 @@ async function recoverTile(layerName: string, { tile, coords }: TileErrorEvent):
 }
 
 export function LeafletTileLayer({ map, layer, zIndex }: LeafletTileLayerProps) {
-  const { name, urlTemplate } = layer;
+  const { name, urlTemplate, isOpaque } = layer;
   const isOnline = useIsOnline();
 
   // `isOnline` is a dependency so that the tiles that failed offline load again.
@@ -52,12 +52,13 @@ export function LeafletTileLayer({ map, layer, zIndex }: LeafletTileLayerProps) 
     const leafletLayer = tileLayer(urlTemplate, {
       maxZoom: MAX_ZOOM,
       zIndex,
+      className: isOpaque ? 'map-opaque-layer' : '',
       updateWhenIdle: false,
     })
       .on('tileerror', (event) => void recoverTile(name, event))
       .addTo(map);
     return () => void leafletLayer.remove();
-  }, [map, name, urlTemplate, zIndex, isOnline]);
+  }, [map, name, urlTemplate, isOpaque, zIndex, isOnline]);
 
   return null;
 }

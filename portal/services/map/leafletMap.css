@@ -30,7 +30,7 @@
 }
 
 /* At a fractional zoom, tiles meet between pixels. Overlapping them hides the seam. */
-.map-frame .map-canvas img.leaflet-tile {
+.map-frame .map-opaque-layer img.leaflet-tile {
   width: 257px !important;
   height: 257px !important;
   mix-blend-mode: normal;

@@ -30,6 +30,8 @@ export interface AppMapProps {
   /** The camera moves whenever this value changes. */
   target: MapTarget;
   padding?: MapPadding;
+  /** Moves the map's credit out from under a panel that covers its corner. */
+  attributionInset?: MapPadding;
   animationDurationMs?: number;
   /** House numbers and road numbers are on unless turned off here. */
   layers?: MapLayerSelection;
@@ -122,7 +124,7 @@ export function AppMap({
           onPress={props.onPress}
         />
       </View>
-      <MapAttribution hasOrthophoto={Boolean(layers.orthophoto)} padding={padding} />
+      <MapAttribution hasOrthophoto={Boolean(layers.orthophoto)} inset={props.attributionInset} />
       {props.children}
     </View>
   );

@@ -6,11 +6,11 @@ import type { MapPadding } from '@/models/mapCamera';
 
 interface MapAttributionProps {
   hasOrthophoto: boolean;
-  padding?: MapPadding;
+  inset?: MapPadding;
 }
 
 /** At the right, because the native maps draw their own legal notice at the left. */
-export function MapAttribution({ hasOrthophoto, padding }: MapAttributionProps) {
+export function MapAttribution({ hasOrthophoto, inset }: MapAttributionProps) {
   const styles = useStyles();
   const { t } = useTranslation();
 
@@ -19,7 +19,7 @@ export function MapAttribution({ hasOrthophoto, padding }: MapAttributionProps) 
       variant="caption"
       color="textSecondary"
       maxFontSizeMultiplier={1.2}
-      style={[styles.attribution, { right: padding?.right ?? 0, bottom: padding?.bottom ?? 0 }]}
+      style={[styles.attribution, { right: inset?.right ?? 0, bottom: inset?.bottom ?? 0 }]}
     >
       {t(hasOrthophoto ? 'map.attributionWithOrthophoto' : 'map.attribution')}
     </AppText>

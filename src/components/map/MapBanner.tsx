@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { radii } from '@/constants/theme';
+import { createStyles, radii } from '@/constants/theme';
 import type { MapTarget } from '@/models/mapCamera';
 
 import { AppMap, type AppMapProps } from './AppMap';
@@ -25,6 +23,7 @@ export function MapBanner({
   isRounded,
   ...props
 }: MapBannerProps) {
+  const styles = useStyles();
   const { markers = [], polylines = [] } = props;
   const points = [
     ...markers.map(({ lat, lng }) => ({ lat, lng })),
@@ -41,4 +40,6 @@ export function MapBanner({
   );
 }
 
-const styles = StyleSheet.create({ rounded: { borderRadius: radii.card } });
+const useStyles = createStyles(({ colors }) => ({
+  rounded: { borderWidth: 1, borderColor: colors.divider, borderRadius: radii.card },
+}));

@@ -92,6 +92,7 @@ export function GuidanceMap({ guidance, padding, isFollowing, onUserGesture }: G
         label={t('guidance.map')}
         target={initialTarget}
         padding={cameraPadding}
+        attributionInset={padding}
         animationDurationMs={followTarget && FOLLOW_DURATION_MS}
         layers={{ houseNumbers: isNearEnd || !activeRoute, hydrants: isNearEnd }}
         markers={markers}

@@ -8,6 +8,8 @@ export interface MapTileLayer {
   urlTemplate: string;
   /** The width of a tile image. Every tile covers 256 points of the screen. */
   tileSizePixels: number;
+  /** False for an overlay of labels. */
+  isOpaque: boolean;
   /** Whether its tiles are kept for offline use. */
   isStored: boolean;
 }
