@@ -9,7 +9,7 @@
 
 .cell small {
   font-family: Montserrat_700Bold, sans-serif;
-  font-size: 10px;
+  font-size: 0.85em;
 }
 
 .cell[data-tone='warning'] {

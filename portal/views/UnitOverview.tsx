@@ -71,7 +71,6 @@ function DueRecords({ crew, columns }: { crew: CrewMember[]; columns: ExpiryColu
           {
             key: 'expiry',
             title: t('portal.expiries.validUntil'),
-            isCompact: true,
             renderCell: ({ expiry }) => <ExpiryCell expiry={expiry} />,
           },
         ]}

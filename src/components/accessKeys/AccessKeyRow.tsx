@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/forms/DeleteButton';
-import { AppText, Row } from '@/components/ui';
+import { AppText, Row, RowAction } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useRevokeAccessKey } from '@/hooks/useAccessKeys';
 import type { ApiSchema } from '@/models/api';
@@ -29,14 +29,16 @@ export function AccessKeyRow({ kind, accessKey }: AccessKeyRowProps) {
           : t(`${kind.textKey}.neverUsed`)
       }
       trailing={
-        <DeleteButton
-          title={t(`${kind.textKey}.revokeTitle`, { name })}
-          message={t(`${kind.textKey}.revokeMessage`)}
-          label={`${t(`${kind.textKey}.revoke`)}: ${name}`}
-          confirmLabel={t(`${kind.textKey}.revoke`)}
-          isPending={revokeKey.isPending}
-          onConfirm={() => revokeKey.mutate(id)}
-        />
+        <RowAction>
+          <DeleteButton
+            title={t(`${kind.textKey}.revokeTitle`, { name })}
+            message={t(`${kind.textKey}.revokeMessage`)}
+            label={`${t(`${kind.textKey}.revoke`)}: ${name}`}
+            confirmLabel={t(`${kind.textKey}.revoke`)}
+            isPending={revokeKey.isPending}
+            onConfirm={() => revokeKey.mutate(id)}
+          />
+        </RowAction>
       }
     >
       <AppText variant="caption" color={isActive ? 'textSecondary' : 'danger'}>

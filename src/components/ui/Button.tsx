@@ -36,7 +36,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shares the width of a row equally with its siblings. */
   fill?: boolean;
-  /** Makes the button a radio option with this state. */
+  /** Makes the button a radio option with this state. A selected one is never dimmed. */
   selected?: boolean;
   /** Replaces `label` for assistive technology when the label alone is ambiguous. */
   accessibleLabel?: string;
@@ -73,7 +73,7 @@ export function Button({
         styles[variant],
         isLarge && styles.large,
         fill && styles.fill,
-        disabled && styles.disabled,
+        disabled && !selected && styles.disabled,
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}

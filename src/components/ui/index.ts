@@ -36,6 +36,7 @@ export { PageTitle } from './PageTitle';
 export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
 export { Row } from './Row';
+export { RowAction } from './RowAction';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

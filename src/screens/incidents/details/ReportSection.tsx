@@ -4,7 +4,7 @@ import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/PersonRow';
-import { AppText, Button, Row, RowGroup, Section } from '@/components/ui';
+import { AppText, Button, Row, RowGroup, Section, Stack } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useShareConfirmationForm } from '@/hooks/usePaperwork';
 import type { ApiSchema } from '@/models/api';
@@ -30,30 +30,32 @@ export function ReportSection({ incident }: { incident: ApiSchema<'Incident'> })
       <AppText variant="meta" color="textSecondary">
         {formatDateTime(report.updatedAt)} · {report.authorName}
       </AppText>
-      <RowGroup>
-        <Row
-          icon={faHashtag}
-          title={t('incidents.report.controlRoomNumber')}
-          value={report.controlRoomNumber || '—'}
-        />
-        {report.vehicles.map((vehicle) => (
-          <Row key={vehicle.id} icon={faTruck} title={vehicle.name} value={vehicle.callsign} />
-        ))}
-      </RowGroup>
-      {report.crew.length > 0 && (
-        <RowGroup title={`${t('incidents.report.crew')} · ${report.crew.length}`}>
-          {report.crew.map((person) => (
-            <PersonRow key={person.id} person={person} subtitle={describeDuties(person.id)} />
+      <Stack gap="lg">
+        <RowGroup>
+          <Row
+            icon={faHashtag}
+            title={t('incidents.report.controlRoomNumber')}
+            value={report.controlRoomNumber || '—'}
+          />
+          {report.vehicles.map((vehicle) => (
+            <Row key={vehicle.id} icon={faTruck} title={vehicle.name} value={vehicle.callsign} />
           ))}
         </RowGroup>
-      )}
-      <Button
-        variant="tonal"
-        icon={faFilePdf}
-        label={t('incidents.details.confirmationForm')}
-        loading={shareForm.isPending}
-        onPress={() => shareForm.mutate()}
-      />
+        {report.crew.length > 0 && (
+          <RowGroup title={`${t('incidents.report.crew')} · ${report.crew.length}`}>
+            {report.crew.map((person) => (
+              <PersonRow key={person.id} person={person} subtitle={describeDuties(person.id)} />
+            ))}
+          </RowGroup>
+        )}
+        <Button
+          variant="tonal"
+          icon={faFilePdf}
+          label={t('incidents.details.confirmationForm')}
+          loading={shareForm.isPending}
+          onPress={() => shareForm.mutate()}
+        />
+      </Stack>
     </Section>
   );
 }

@@ -3,7 +3,15 @@ import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormField, IconButton, Row, RowGroup, showToast } from '@/components/ui';
+import {
+  Button,
+  FormField,
+  IconButton,
+  Row,
+  RowAction,
+  RowGroup,
+  showToast,
+} from '@/components/ui';
 import { UploadStatus } from '@/components/UploadStatus';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -43,12 +51,14 @@ export function DocumentField({ upload, isAttached, onRemove }: DocumentFieldPro
             icon={faFileLines}
             title={upload.file?.name ?? t('unit.qualifications.attachedDocument')}
             trailing={
-              <IconButton
-                icon={faXmark}
-                color="textSecondary"
-                label={t('unit.qualifications.removeDocument')}
-                onPress={onRemove}
-              />
+              <RowAction>
+                <IconButton
+                  icon={faXmark}
+                  color="textSecondary"
+                  label={t('unit.qualifications.removeDocument')}
+                  onPress={onRemove}
+                />
+              </RowAction>
             }
           />
         </RowGroup>

@@ -41,9 +41,7 @@ export function MedicalChecksSection({ membershipId, checks }: MedicalChecksSect
             <ExpiryRow
               key={check.id}
               title={t(
-                check.status === 'expired'
-                  ? 'unit.medical.wasValidUntil'
-                  : 'unit.expiry.validUntil',
+                check.status === 'expired' ? 'unit.expiry.wasValidUntil' : 'unit.expiry.validUntil',
                 { date: formatDate(check.validUntil) },
               )}
               subtitle={getSubtitle(check)}

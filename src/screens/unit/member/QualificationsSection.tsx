@@ -1,10 +1,8 @@
 import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptySection } from '@/components/EmptySection';
-import { IconButton, RowGroup, Section, Stack } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { IconButton, RowAction, RowGroup, Section, Stack } from '@/components/ui';
 import { useActiveMembership } from '@/hooks/useActiveMembership';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDocumentDownload } from '@/hooks/useDocumentDownload';
@@ -53,14 +51,14 @@ function QualificationRow({ membershipId, qualification }: QualificationRowProps
         />
       </Stack>
       {document && (
-        <View style={styles.documentButton}>
+        <RowAction>
           <IconButton
             icon={faPaperclip}
             label={t('unit.qualifications.openDocument', { name })}
             disabled={download.isPending}
             onPress={() => download.mutate(document)}
           />
-        </View>
+        </RowAction>
       )}
     </Stack>
   );
@@ -97,6 +95,3 @@ export function QualificationsSection({ member }: { member: MemberDetails }) {
     </Section>
   );
 }
-
-// Aligns the icon with the chevrons of the other rows.
-const styles = StyleSheet.create({ documentButton: { marginRight: -spacing.lg } });
