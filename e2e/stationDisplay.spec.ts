@@ -32,7 +32,7 @@ test('a commander raises an alarm at the desk, a member answers in the app, and 
   await pressButton(phone, '≤5 min');
 
   await expect(display.getByRole('listitem')).toHaveText([`${member.displayName}≤5 min`]);
-  await expect(display.getByRole('status')).toContainText('Needed');
+  await expect(display.getByRole('status')).toContainText('Still needed');
   await expect(desk.getByLabel(`${member.displayName}, ≤5 min`)).toBeVisible();
 });
 

@@ -12,6 +12,9 @@ import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A message up to this length keeps its action beside it on a small phone. */
+const MAX_SHORT_MESSAGE_LENGTH = 36;
+
 export const NOTICE_APPEARANCES = {
   info: { tone: 'accent', icon: faCircleInfo },
   success: { tone: 'success', icon: faCircleCheck },
@@ -49,6 +52,7 @@ export function Notice({
   const appearance = NOTICE_APPEARANCES[tone];
   const { text, background } = useTheme().tones[appearance.tone];
   const isStacked = useIsStackedLayout();
+  const isShort = !title && (message?.length ?? 0) <= MAX_SHORT_MESSAGE_LENGTH;
   const textProps = { tint: text, ...(maxFontScale && { maxFontSizeMultiplier: maxFontScale }) };
 
   return (
@@ -57,7 +61,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isShort && styles.shortContent]}>
         {!isStacked && <Icon icon={icon ?? appearance.icon} size={22} tint={text} />}
         <View style={styles.text}>
           {title ? (
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  shortContent: { flexBasis: 160 },
   text: { flex: 1 },
   action: {
     minHeight: sizes.touchTarget,

@@ -129,6 +129,11 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.page,
   },
-  details: { paddingTop: spacing.lg },
-  footer: { paddingVertical: spacing.lg },
+  details: { paddingVertical: spacing.md },
+  footer: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
 }));

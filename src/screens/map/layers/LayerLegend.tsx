@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { createClusterAppearance, createKmPostAppearance, MarkerGraphic } from '@/components/map';
 import { AppText } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { MarkerAppearance } from '@/services/device/mapView';
 
 import type { ToggledLayer } from './useMapLayers';
@@ -36,13 +37,14 @@ const LEGENDS = {
 
 export function LayerLegend({ layer }: { layer: ToggledLayer }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   if (LEGENDS[layer].length === 0) return null;
 
   return (
     <View style={styles.legend}>
       {LEGENDS[layer].map(([appearance, labelKey]) => (
         <View key={labelKey} style={styles.entry}>
-          <View aria-hidden>
+          <View aria-hidden style={isNarrow && styles.symbolColumn}>
             <MarkerGraphic appearance={appearance} />
           </View>
           <AppText variant="caption" color="textSecondary" style={styles.label}>
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
   },
   // `minWidth` aligns the second column after short labels.
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 80, maxWidth: '100%' },
+  symbolColumn: { minWidth: 50, alignItems: 'center' },
   label: { flexShrink: 1 },
 });
