@@ -56,7 +56,7 @@ export function ResponderList({ alarm: { responders, summary } }: { alarm: Displ
     <section className={styles.responders}>
       <header>
         <h2>
-          {t('portal.display.responders')} · {responders.length}
+          {t('portal.display.responders')} · {summary.readiness.crewCount}
         </h2>
         {t('alarm.live.groups.unanswered')} · {summary.unansweredCount}
       </header>

@@ -2,7 +2,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/forms/FormScreen';
-import { REQUIRED_TEXT } from '@/components/forms/rules';
 import { DateTimeField, SwitchField, TextField } from '@/components/ui';
 import { useSaveBoardItem } from '@/hooks/useBoard';
 import type { ApiSchema } from '@/models/api';
@@ -43,7 +42,10 @@ export function BoardItemForm({ item }: { item?: ApiSchema<'BoardItem'> }) {
         control={control}
         name="title"
         label={t('board.form.title')}
-        rules={{ ...REQUIRED_TEXT, maxLength: 120 }}
+        rules={{
+          validate: (title) => title.trim() !== '' || t('board.form.titleRequired'),
+          maxLength: 120,
+        }}
       />
       <TextField
         control={control}

@@ -106,6 +106,13 @@ describe('the page of an undated item', () => {
   });
 });
 
+test('rejects a title of only spaces', async () => {
+  await renderFormWithTitle();
+  await typeText('Title', '  ');
+  await pressButton('Post');
+  expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
+});
+
 test('asks for the deadline of a mandatory item', async () => {
   await renderFormWithTitle();
   await userEvent.press(screen.getByRole('switch', { name: /Mandatory/ }));

@@ -55,7 +55,6 @@ function BrigadeResults({ text }: { text: string }) {
       empty={
         <EmptyState
           icon={faMagnifyingGlass}
-          tone="neutral"
           title={t('auth.join.noResultsTitle')}
           message={t('auth.join.noResultsMessage')}
         />

@@ -4,6 +4,7 @@ import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   confirmAction,
@@ -11,9 +12,11 @@ import {
   Notice,
   ProgressBar,
   Row,
+  RowAction,
   RowGroup,
   Stack,
 } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useBrigadePins } from '@/hooks/useBrigadePins';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useHomeStation } from '@/hooks/useHomeStation';
@@ -35,10 +38,14 @@ function DownloadRow({ progress, onCancel }: { progress: number; onCancel: () =>
       icon={faDownload}
       title={t('map.savedArea.saving', { percent: Math.round(progress * 100) })}
       trailing={
-        <IconButton icon={faXmark} label={t('ui.cancel')} color="text" onPress={onCancel} />
+        <RowAction>
+          <IconButton icon={faXmark} label={t('ui.cancel')} color="text" onPress={onCancel} />
+        </RowAction>
       }
     >
-      <ProgressBar value={progress} label={t('map.savedArea.save')} />
+      <View style={styles.progress}>
+        <ProgressBar value={progress} label={t('map.savedArea.save')} />
+      </View>
     </Row>
   );
 }
@@ -64,12 +71,14 @@ function SavedRow({ area }: { area: SavedArea }) {
       title={t('map.savedArea.saved', { name: area.station.name })}
       subtitle={`${toMegabytes(area.sizeBytes)} MB · ${formatDate(area.savedAt)}`}
       trailing={
-        <IconButton
-          icon={faTrash}
-          label={t('map.savedArea.remove')}
-          color="danger"
-          onPress={confirmRemoval}
-        />
+        <RowAction>
+          <IconButton
+            icon={faTrash}
+            label={t('map.savedArea.remove')}
+            color="danger"
+            onPress={confirmRemoval}
+          />
+        </RowAction>
       }
     />
   );
@@ -119,3 +128,5 @@ export function SavedAreaCard({ mapCenter }: { mapCenter: Coordinates }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ progress: { marginTop: spacing.xs } });

@@ -26,6 +26,7 @@ export function OfflineSearchResults({ text, center, onPinPress }: OfflineSearch
     return (
       <EmptyState
         icon={faPlugCircleXmark}
+        tone="neutral"
         title={t('ui.offline.title')}
         message={t('map.search.offlineEmptyMessage')}
       />
