@@ -34,7 +34,7 @@ export function OfflineSearchResults({ text, center, onPinPress }: OfflineSearch
   }
   return (
     <>
-      <Notice tone="warning" message={t('map.search.offline')} />
+      <Notice tone="warning" icon={faPlugCircleXmark} message={t('map.search.offline')} />
       <NearestPinList pins={matches} center={center} onPinPress={onPinPress} />
     </>
   );
